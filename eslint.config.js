@@ -1,0 +1,86 @@
+const {defineConfig, globalIgnores} = require('eslint/config');
+const universe = require('eslint-config-universe/flat/native');
+const a11y = require('eslint-plugin-jsx-a11y');
+const promise = require('eslint-plugin-promise');
+const perf = require('eslint-plugin-react-perf');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.*', 'src/testing/**'];
+
+const SERVICE_PACKAGES = {
+  group: [
+    '@notifee/*',
+    '@react-native-async-storage/*',
+    'expo-document-picker',
+    'expo-file-system',
+    'expo-iap',
+    'expo-image-manipulator',
+    'expo-image-picker',
+    'expo-secure-store',
+    'expo-sharing',
+    'expo-sqlite',
+  ],
+  message: 'Only a service imports its native package.',
+};
+const STAND_INS = {
+  group: ['**/fake*', '**/memory/*', '**/testing/*'],
+  message: 'Stand-ins are for tests, and must stay out of the app.',
+};
+const UPPER_LAYERS = {
+  group: ['**/app/*', '**/components/*', '**/features/*'],
+  message: 'Imports run from screens down to services and utils, never up.',
+};
+const FRAMEWORKS = {
+  group: ['react', 'react-*', 'expo', 'expo-*', '@reduxjs/*'],
+  message: 'Rules and writes know nothing of React, Redux or Expo.',
+};
+
+const layer = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: {'no-restricted-imports': ['error', {patterns}]},
+});
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'android', 'ios', '.expo', '.cache', 'test-results']),
+  universe,
+  promise.configs['flat/recommended'],
+  a11y.flatConfigs.recommended,
+  {
+    rules: {
+      // Formatting has its own, faster check.
+      'prettier/prettier': 'off',
+      // It flags `const x = (cache ??= make())`.
+      'no-multi-assign': 'off',
+      'promise/catch-or-return': ['error', {allowFinally: true}],
+      'promise/always-return': ['error', {ignoreLastCallback: true}],
+      'react-hooks/exhaustive-deps': 'error',
+      // A phone form opens on its first field, and React Native has roles where the web has tags.
+      'jsx-a11y/no-autofocus': 'off',
+      'jsx-a11y/prefer-tag-over-role': 'off',
+    },
+  },
+  {
+    files: ['*.ts', '*.tsx', 'src/**/*.ts', 'src/**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    // A new prop object makes a list lay itself out again, so lists get stable ones.
+    files: ['src/**/*Tab.tsx'],
+    plugins: {'react-perf': perf},
+    rules: {'react-perf/jsx-no-new-object-as-prop': 'error'},
+  },
+  layer(['*.ts', '*.tsx', 'src/**'], SERVICE_PACKAGES, STAND_INS),
+  layer(['src/**/*Rules.ts', 'src/**/*Writes.ts'], SERVICE_PACKAGES, STAND_INS, FRAMEWORKS),
+  layer(['src/model/**', 'src/utils/**'], UPPER_LAYERS, FRAMEWORKS),
+  layer(['src/services/**'], UPPER_LAYERS),
+  {files: TESTS, languageOptions: {globals: {...globals.jest, ...globals.node}}},
+  {
+    files: ['*.config.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**'],
+    languageOptions: {globals: {...globals.node, ...globals.browser}},
+  },
+]);

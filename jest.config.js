@@ -1,0 +1,33 @@
+const preset = require('jest-expo/jest-preset');
+
+// Packages that ship untranspiled or as ES modules only.
+const TRANSFORMED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'color',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver',
+  testEnvironment: '<rootDir>/src/testing/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
+    ...preset.transformIgnorePatterns.slice(1),
+  ],
+  // A cold transform of React Native on a slow machine falls inside the first test.
+  testTimeout: 120_000,
+};
