@@ -1,0 +1,45 @@
+import {createStore, del, get, keys, promisifyRequest} from 'idb-keyval';
+
+import type {FileStore} from './types';
+
+/** Keeps the photos as blobs in IndexedDB. */
+export function createFileStore(): FileStore {
+  const store = createStore('cheese-log-files', 'files');
+  const addresses = new Map<string, string>();
+
+  const find = (path: string): Promise<Blob | undefined> => get<Blob>(path, store);
+
+  async function existing(path: string): Promise<Blob> {
+    const blob = await find(path);
+    if (!blob) throw new Error(`${path} does not exist.`);
+    return blob;
+  }
+
+  const add = (path: string, content: BlobPart): Promise<void> =>
+    store('readwrite', files => {
+      files.add(new Blob([content], {type: 'image/jpeg'}), path);
+      return promisifyRequest(files.transaction);
+    });
+
+  return {
+    async adopt(temporaryUri, path) {
+      await add(path, await (await fetch(temporaryUri)).blob());
+      URL.revokeObjectURL(temporaryUri);
+    },
+    write: (path, bytes) => add(path, bytes as Uint8Array<ArrayBuffer>),
+    read: async path => new Uint8Array(await (await existing(path)).arrayBuffer()),
+    async remove(path) {
+      await existing(path);
+      await del(path, store);
+      URL.revokeObjectURL(addresses.get(path) ?? '');
+      addresses.delete(path);
+    },
+    size: async path => (await find(path))?.size ?? null,
+    async uriOf(path) {
+      const blob = addresses.has(path) ? undefined : await find(path);
+      if (blob && !addresses.has(path)) addresses.set(path, URL.createObjectURL(blob));
+      return addresses.get(path) ?? null;
+    },
+    list: () => keys<string>(store),
+  };
+}

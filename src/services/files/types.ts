@@ -1,0 +1,21 @@
+export const PHOTO_FOLDER = 'photos';
+
+/**
+ * The app's photo files. Paths are relative (`photos/<uuid>.jpg`), because iOS moves the app's
+ * folder on each update. A file is written once and never changed.
+ */
+export interface FileStore {
+  /** Moves a temporary file in. Fails if the path is taken. */
+  adopt(temporaryUri: string, path: string): Promise<void>;
+  /** Fails if the path is taken. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Fails if the file is missing. */
+  read(path: string): Promise<Uint8Array>;
+  /** Fails if the file is missing. */
+  remove(path: string): Promise<void>;
+  /** In bytes, or null if the file is missing. */
+  size(path: string): Promise<number | null>;
+  /** An address that an image component can show, or null if the file is missing. */
+  uriOf(path: string): Promise<string | null>;
+  list(): Promise<string[]>;
+}

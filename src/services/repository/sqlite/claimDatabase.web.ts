@@ -1,0 +1,23 @@
+/** Long enough for the page before a reload to let go. */
+const WAIT_MS = 2000;
+
+let claimed = false;
+
+/** Browser storage admits one tab at a time. Holds a lock for this tab's life, or says who has it. */
+export async function claimDatabase(): Promise<void> {
+  if (claimed) return;
+  if (!window.isSecureContext) {
+    throw new Error('Browsers keep a database only for https or localhost addresses.');
+  }
+  await new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request('cheese-log', {signal: AbortSignal.timeout(WAIT_MS)}, () => {
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new Error('Your log is open in another tab. Close that tab first.')));
+  });
+  claimed = true;
+  // Asks the browser not to evict the log when space runs low. It may ask the maker, so do not wait.
+  navigator.storage.persist().catch(() => undefined);
+}

@@ -1,0 +1,26 @@
+import type {Instant, LocalDate} from './dates';
+import {toWall} from './zone';
+
+/** Formats wall values (see `zone.ts`) in the phone's locale. The costly `Intl` object is made once. */
+export function wallFormat(options: Intl.DateTimeFormatOptions): (wall: number) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return wall => {
+    format ??= new Intl.DateTimeFormat(undefined, {...options, timeZone: 'UTC'});
+    return format.format(wall);
+  };
+}
+
+const day = wallFormat({day: 'numeric', month: 'short', year: 'numeric'});
+const clock = wallFormat({hour: 'numeric', minute: '2-digit'});
+
+export function formatDate(date: LocalDate): string {
+  return day(Date.parse(`${date}T00:00:00Z`));
+}
+
+export function formatTime(instant: Instant): string {
+  return clock(toWall(instant));
+}
+
+export function formatDateTime(instant: Instant): string {
+  return `${day(toWall(instant))}, ${formatTime(instant)}`;
+}

@@ -1,0 +1,28 @@
+import {twoDigits} from './dateInput';
+import {InputError} from './errors';
+import {inRange, parseNumber, type Range} from './numbers';
+
+/** `14:00`, or `1:05:00` from an hour on. */
+export function formatDuration(seconds: number): string {
+  const minutes = Math.floor(seconds / 60);
+  const tail = `${twoDigits(minutes % 60)}:${twoDigits(seconds % 60)}`;
+  return minutes < 60 ? tail : `${Math.floor(minutes / 60)}:${tail}`;
+}
+
+/** Reads `14:30`, `1:05:00` or plain minutes (`14,5`) as seconds. Empty is null. */
+export function parseDuration(typed: string, range: Range): number | null {
+  const clock = /^(?:(\d+):(?=[0-5]\d:))?(\d+):([0-5]\d)$/.exec(typed.trim());
+  if (!clock && typed.includes(':')) {
+    throw new InputError('Enter minutes and seconds, such as 14:30.');
+  }
+  const minutes = clock
+    ? Number(clock[1] ?? 0) * 60 + Number(clock[2]) + Number(clock[3]) / 60
+    : parseNumber(typed, {min: 0, max: range.max / 60}, 'min');
+  if (minutes === null) return null;
+  const seconds = Math.round(minutes * 60);
+  if (!inRange(seconds, range)) {
+    const [low, high] = [range.min, range.max].map(formatDuration);
+    throw new InputError(`Enter a time between ${low} and ${high}.`);
+  }
+  return seconds;
+}

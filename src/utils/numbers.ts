@@ -1,0 +1,71 @@
+import {InputError} from './errors';
+
+/** Bounds are inclusive, unless `aboveMin` excludes the lower one. */
+export interface Range {
+  min: number;
+  max: number;
+  whole?: boolean;
+  aboveMin?: boolean;
+}
+
+/** Shown where a value is missing. */
+export const NO_VALUE = '—';
+
+export function inRange(value: number, {min, max, whole, aboveMin}: Range): boolean {
+  const overMin = aboveMin ? value > min : value >= min;
+  return overMin && value <= max && (!whole || Number.isInteger(value));
+}
+
+const formats: Intl.NumberFormat[] = [];
+
+/** In the phone's locale and without grouping, so that what is shown can be typed back. */
+export function formatNumber(value: number, decimals = 1): string {
+  const format = (formats[decimals] ??= new Intl.NumberFormat(undefined, {
+    maximumFractionDigits: decimals,
+    useGrouping: false,
+  }));
+  const roundsToZero = Math.abs(value) < 0.5 / 10 ** decimals;
+  return format.format(roundsToZero ? 0 : value).replace('-', '−');
+}
+
+/** "3 days", "1 day". */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
+export function rangeMessage({min, max, whole, aboveMin}: Range, unit = ''): string {
+  const kind = whole ? 'a whole number' : 'a value';
+  const [low, high] = [formatNumber(min), `${formatNumber(max)} ${unit}`.trim()];
+  return aboveMin
+    ? `Enter ${kind} above ${low}, up to ${high}.`
+    : `Enter ${kind} between ${low} and ${high}.`;
+}
+
+/** Arabic keypads type their own digits and decimal sign. */
+const latinDigits = (text: string): string =>
+  text.replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16)).replace('٫', '.');
+
+/**
+ * Reads a typed number with a decimal point or comma, and its `unit` if that was typed too.
+ * Empty is null.
+ */
+export function parseNumber(typed: string, range: Range, unit = ''): number | null {
+  let text = latinDigits(typed.normalize('NFKC'))
+    .trim()
+    .replace(/^[−–—]/, '-');
+  if (text === '') return null;
+  if (unit && text.toLowerCase().endsWith(unit.toLowerCase())) {
+    text = text.slice(0, -unit.length).trim();
+  }
+  if (!/^[-+]?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) {
+    throw new InputError('Enter a number, such as 12 or 12.5.');
+  }
+  const value = Number(text.replace(',', '.')) + 0;
+  const asThousands = Number(text.replace(/[.,]/, ''));
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && inRange(asThousands, range)) {
+    const asDecimal = text.endsWith('0') ? text.replace(/[.,]?0+$/, '') : `${text}0`;
+    throw new InputError(`Is that ${asThousands} or ${asDecimal}? Type one of those.`);
+  }
+  if (!inRange(value, range)) throw new InputError(rangeMessage(range, unit));
+  return value;
+}

@@ -1,0 +1,26 @@
+import {formatNumber} from './numbers';
+
+export type TemperatureUnit = 'C' | 'F';
+
+export const degreeSign = (unit: TemperatureUnit): string => `°${unit}`;
+
+export function fromCelsius(celsius: number, unit: TemperatureUnit): number {
+  return unit === 'C' ? celsius : (celsius * 9) / 5 + 32;
+}
+
+export function toCelsius(degrees: number, unit: TemperatureUnit): number {
+  return unit === 'C' ? degrees : ((degrees - 32) * 5) / 9;
+}
+
+/** "12.5 L", or null for no value, which makes a `ValueRow` vanish. */
+export function withUnit(value: number, unit: string, decimals?: number): string;
+export function withUnit(value: number | null, unit: string, decimals?: number): string | null;
+export function withUnit(value: number | null, unit: string, decimals = 1): string | null {
+  return value === null ? null : `${formatNumber(value, decimals)} ${unit}`;
+}
+
+export function formatTemperature(celsius: number, unit: TemperatureUnit): string;
+export function formatTemperature(celsius: number | null, unit: TemperatureUnit): string | null;
+export function formatTemperature(celsius: number | null, unit: TemperatureUnit): string | null {
+  return celsius === null ? null : withUnit(fromCelsius(celsius, unit), degreeSign(unit));
+}
