@@ -1,0 +1,43 @@
+import {useState, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+
+import {AppCrash} from './src/app/AppCrash';
+import {LaunchGate} from './src/app/LaunchGate';
+import {ThemeProvider} from './src/app/ThemeProvider';
+import {deviceServices} from './src/app/deviceServices';
+import {ServicesContext} from './src/app/hooks';
+import {Navigation} from './src/app/navigation/Navigation';
+import {createStore} from './src/app/store';
+import {ConfirmProvider} from './src/components/ConfirmProvider';
+import {Toasts} from './src/components/Toasts';
+import type {Services} from './src/services/types';
+
+export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
+  const [store] = useState(() => createStore(services));
+  return (
+    <ErrorBoundary FallbackComponent={AppCrash}>
+      <StoreProvider store={store}>
+        <ServicesContext value={services}>
+          <SafeAreaProvider>
+            <GestureHandlerRootView style={styles.root}>
+              <ThemeProvider>
+                <ConfirmProvider>
+                  <LaunchGate>
+                    <Navigation />
+                  </LaunchGate>
+                </ConfirmProvider>
+                <Toasts />
+              </ThemeProvider>
+            </GestureHandlerRootView>
+          </SafeAreaProvider>
+        </ServicesContext>
+      </StoreProvider>
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

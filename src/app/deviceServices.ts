@@ -1,0 +1,22 @@
+import {randomUUID} from 'expo-crypto';
+
+import {createFileStore} from '../services/files/fileStore';
+import {createPhotoPicker} from '../services/photoPicker/photoPicker';
+import {createPreferences} from '../services/preferences/preferences';
+import {openDatabase} from '../services/repository/sqlite/openDatabase';
+import {createSqliteRepository} from '../services/repository/sqlite/sqliteRepository';
+import type {Services} from '../services/types';
+
+let services: Services | undefined;
+
+/** One set for the screens and the background handler, so that they share the database's queue. */
+export function deviceServices(): Services {
+  return (services ??= {
+    repository: createSqliteRepository(openDatabase),
+    files: createFileStore(),
+    photoPicker: createPhotoPicker(),
+    preferences: createPreferences(),
+    now: () => Date.now(),
+    newId: randomUUID,
+  });
+}

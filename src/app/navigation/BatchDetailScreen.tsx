@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+
+import {TopTabs} from './TopTabs';
+import type {ScreenProps} from './routes';
+import {BarAction, Screen} from '../../components/Screen';
+import {AgingSection} from '../../features/aging/AgingSection';
+import {BatchGone} from '../../features/batches/BatchGone';
+import {BatchHeader} from '../../features/batches/BatchHeader';
+import {useBatch} from '../../features/batches/batchesSlice';
+import {MakeSection} from '../../features/makeLog/MakeSection';
+
+const FIRST_SECTION = {making: 'Make', aging: 'Aging', complete: 'Aging'};
+
+/** Puts the features' sections together under the batch's header. */
+export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'>): ReactElement {
+  const {batchId} = route.params;
+  const batch = useBatch(batchId);
+  if (!batch) return <BatchGone />;
+  const tabs = {
+    Make: <MakeSection batch={batch} />,
+    Aging: <AgingSection batch={batch} />,
+  };
+  return (
+    <Screen
+      title={batch.name}
+      actions={
+        <BarAction
+          icon="pencil-outline"
+          label="Edit batch"
+          onPress={() => navigation.navigate('BatchForm', {batchId})}
+        />
+      }>
+      <BatchHeader batch={batch} />
+      <TopTabs tabs={tabs} initial={FIRST_SECTION[batch.status]} noSwipe="Aging" />
+    </Screen>
+  );
+}

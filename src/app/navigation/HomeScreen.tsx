@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+
+import {TopTabs} from './TopTabs';
+import type {ScreenProps} from './routes';
+import {BarAction, Screen} from '../../components/Screen';
+import {BatchesTab} from '../../features/batches/BatchesTab';
+
+const TABS = {Batches: <BatchesTab />};
+
+export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
+  return (
+    <Screen
+      root
+      title="Cheese Making Log"
+      actions={
+        <BarAction
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
+      <TopTabs tabs={TABS} />
+    </Screen>
+  );
+}

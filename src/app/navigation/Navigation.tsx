@@ -1,0 +1,53 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {useTheme} from 'react-native-paper';
+
+import {BatchDetailScreen} from './BatchDetailScreen';
+import {HomeScreen} from './HomeScreen';
+import {ScreenBoundary} from './ScreenBoundary';
+import {Stack} from './Stack';
+import {agingScreens} from '../../features/aging/agingScreens';
+import {BatchFormScreen} from '../../features/batches/BatchFormScreen';
+import {MakeLogScreen} from '../../features/makeLog/MakeLogScreen';
+import {SettingsScreen} from '../../features/settings/SettingsScreen';
+
+// Each screen draws its own bar, through `Screen`.
+const SCREEN_OPTIONS = {headerShown: false};
+const DOCUMENT_TITLE = {enabled: false};
+
+export function Navigation(): ReactElement {
+  const {dark, colors} = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outlineVariant,
+        notification: colors.error,
+      },
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({children}) => <ScreenBoundary>{children}</ScreenBoundary>}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="BatchForm" component={BatchFormScreen} />
+        <Stack.Screen
+          name="BatchDetail"
+          component={BatchDetailScreen}
+          getId={({params}) => params.batchId}
+        />
+        <Stack.Screen name="MakeLog" component={MakeLogScreen} />
+        {agingScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

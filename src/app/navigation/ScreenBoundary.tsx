@@ -1,0 +1,23 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+
+import {useAppNavigation} from './routes';
+import {Failure} from '../../components/Failure';
+
+function ScreenCrash({error, resetErrorBoundary}: FallbackProps): ReactElement {
+  const navigation = useAppNavigation();
+  const canGoBack = navigation.canGoBack();
+  return (
+    <Failure
+      title="This screen stopped"
+      error={error}
+      action={canGoBack ? 'Go back' : 'Try again'}
+      onAction={canGoBack ? navigation.goBack : resetErrorBoundary}
+    />
+  );
+}
+
+/** Keeps a crash inside its own screen. */
+export function ScreenBoundary({children}: PropsWithChildren): ReactElement {
+  return <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>;
+}

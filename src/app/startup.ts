@@ -1,0 +1,20 @@
+import {reloadViews} from './reloadViews';
+import type {AppThunk} from './store';
+import {refreshToday} from './todaySlice';
+import {recoverPhotos} from '../features/photos/recoverPhotos';
+import {loadSettings} from '../features/settings/settingsSlice';
+import {TABLE_NAMES} from '../model/tables';
+import {refreshZone} from '../utils/zone';
+
+/** Catches up with whatever happened while the app was away. */
+export const resume = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  refreshZone(services.now());
+  dispatch(refreshToday());
+  await dispatch(reloadViews(TABLE_NAMES));
+};
+
+/** Fails if the database cannot be opened, before anything is swept. */
+export const launch = (): AppThunk<Promise<void>> => async dispatch => {
+  await Promise.all([dispatch(loadSettings()), dispatch(resume())]);
+  await dispatch(recoverPhotos());
+};

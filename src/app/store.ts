@@ -1,0 +1,35 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import {queries} from './queries';
+import {reloadViews} from './reloadViews';
+import {rootReducer, type RootState} from './rootReducer';
+import {reportFailure} from '../components/messages';
+import type {Services} from '../services/types';
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+/** SQLite is the truth. The store holds views of it, and follows every commit. */
+export function createStore(services: Services): AppStore {
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: services},
+        // These development checks walk the whole state on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(queries.middleware),
+  });
+  services.repository.onCommit(changed =>
+    store.dispatch(reloadViews([...changed])).catch(reportFailure('Could not refresh')),
+  );
+  return store;
+}

@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button as PaperButton, type ButtonProps} from 'react-native-paper';
+
+import {TOUCH} from '../app/theme';
+
+/** Paper's button, tall enough for a thumb. */
+export function Button({contentStyle, ...props}: ButtonProps): ReactElement {
+  const name = typeof props.children === 'string' ? props.children : undefined;
+  return (
+    <PaperButton
+      accessibilityLabel={name}
+      {...props}
+      contentStyle={[styles.content, contentStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({content: {minHeight: TOUCH}});

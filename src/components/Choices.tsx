@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text, TouchableRipple} from 'react-native-paper';
+
+import {SPACE, TOUCH, useColors} from '../app/theme';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+interface Props<T> {
+  label: string;
+  options: readonly Option<T>[];
+  value: T | null;
+  onChange(value: T): void;
+}
+
+/** One of a few, side by side. Unlike Paper's segmented buttons, it wraps and tells a browser which is chosen. */
+export function Choices<T>({label, options, value, onChange}: Props<T>): ReactElement {
+  const colors = useColors();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        const [backgroundColor, color] = chosen
+          ? [colors.primary, colors.onPrimary]
+          : [colors.surfaceVariant, colors.onSurface];
+        return (
+          <TouchableRipple
+            key={option.label}
+            borderless
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.choice, {backgroundColor}]}>
+            <Text variant="labelLarge" style={{color}}>
+              {option.label}
+            </Text>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
+  choice: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
+});

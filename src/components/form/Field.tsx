@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Platform, StyleSheet, View, type KeyboardTypeOptions} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native-paper';
+
+import {FieldMessage} from './FieldMessage';
+import type {Editor, FieldName} from './useEditor';
+import {TOUCH} from '../../app/theme';
+
+const KEYPADS: Record<string, KeyboardTypeOptions> = {
+  whole: 'number-pad',
+  decimal: 'decimal-pad',
+  // No platform's decimal pad has a minus sign.
+  signed: Platform.select({ios: 'numbers-and-punctuation', android: 'numeric', default: 'default'}),
+};
+
+export interface FieldProps<Values> {
+  editor: Editor<Values>;
+  name: FieldName<Values>;
+  label: string;
+  hint?: string | null;
+}
+
+type InputOptions = Pick<
+  TextInputProps,
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'returnKeyType'
+  | 'onSubmitEditing'
+  | 'submitBehavior'
+>;
+
+interface Props<Values> extends FieldProps<Values>, InputOptions {
+  /** A button at the field's end that opens a picker. */
+  picker?: {icon: string; label: string; onPress(): void};
+}
+
+/** A labelled text field, with its codec's unit and keypad, and its error beneath. */
+export function Field<Values>({
+  editor,
+  name,
+  label,
+  hint,
+  picker,
+  ...input
+}: Props<Values>): ReactElement {
+  const {
+    field: {ref, value, onChange},
+    fieldState: {error},
+  } = useController({control: editor.form.control, name: name as string});
+  const {unit, keypad} = editor.codecs[name];
+  return (
+    <View>
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        label={unit ? `${label} (${unit})` : label}
+        accessibilityLabel={label}
+        accessibilityHint={error?.message ?? unit}
+        aria-invalid={!!error}
+        error={!!error}
+        value={value}
+        onChangeText={onChange}
+        keyboardType={keypad && KEYPADS[keypad]}
+        numberOfLines={input.multiline && Platform.OS === 'web' ? 3 : undefined}
+        right={
+          picker && (
+            <TextInput.Icon
+              icon={picker.icon}
+              accessibilityLabel={picker.label}
+              forceTextInputFocus={false}
+              onPress={picker.onPress}
+              style={styles.picker}
+            />
+          )
+        }
+        {...input}
+      />
+      <FieldMessage error={error?.message} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({picker: {width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2}});

@@ -1,0 +1,36 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+
+import {Button} from '../Button';
+import {Dialog} from '../Dialog';
+
+interface Props {
+  title: string;
+  action: string;
+  onSubmit(): void;
+  onClose(): void;
+}
+
+/** A dialog around a field or two. */
+export function FormDialog({
+  title,
+  action,
+  onSubmit,
+  onClose,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button onPress={onClose}>Cancel</Button>
+          <Button mode="contained" onPress={onSubmit}>
+            {action}
+          </Button>
+        </>
+      }>
+      {children}
+    </Dialog>
+  );
+}

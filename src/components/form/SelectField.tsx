@@ -1,0 +1,75 @@
+import {useState, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import type {FieldProps} from './Field';
+import {FieldMessage} from './FieldMessage';
+import {OptionList} from './OptionList';
+import {SPACE, useColors} from '../../app/theme';
+import type {Option} from '../Choices';
+
+interface Props<Values> extends FieldProps<Values> {
+  options: readonly Option<string>[];
+}
+
+/** One choice from a dropdown. */
+export function SelectField<Values>({
+  editor,
+  name,
+  label,
+  hint,
+  options,
+}: Props<Values>): ReactElement {
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const {
+    field: {value, onChange},
+    fieldState: {error},
+  } = useController({control: editor.form.control, name: name as string});
+  const chosen = options.find(option => option.value === value)?.label ?? '';
+  return (
+    <View>
+      <TouchableRipple
+        role="combobox"
+        aria-label={label}
+        aria-expanded={open}
+        accessibilityValue={{text: chosen}}
+        onPress={() => setOpen(true)}
+        style={[styles.box, {borderColor: colors.outline}]}>
+        <>
+          <View style={styles.texts}>
+            <Text variant="bodySmall" style={{color: colors.onSurfaceVariant}}>
+              {label}
+            </Text>
+            <Text variant="bodyLarge">{chosen}</Text>
+          </View>
+          <Icon source="menu-down" size={24} color={colors.onSurfaceVariant} />
+        </>
+      </TouchableRipple>
+      <FieldMessage error={error?.message} hint={hint} />
+      {open && (
+        <OptionList
+          label={label}
+          options={options}
+          value={value}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: 3,
+  },
+  texts: {flex: 1},
+});

@@ -1,0 +1,95 @@
+import {RANGES} from '../../model/ranges';
+import {text} from '../../model/values';
+import {parseDate, parseTime} from '../../utils/dateInput';
+import type {LocalDate, LocalTime} from '../../utils/dates';
+import {formatDuration, parseDuration} from '../../utils/duration';
+import {InputError} from '../../utils/errors';
+import {formatNumber, parseNumber, type Range} from '../../utils/numbers';
+import {degreeSign, fromCelsius, toCelsius, type TemperatureUnit} from '../../utils/units';
+
+/** Turns a field's value into text and back. `read` throws an `InputError` for text it refuses. */
+export interface Codec<T> {
+  show(value: T): string;
+  read(typed: string): T;
+  unit?: string;
+  keypad?: 'whole' | 'decimal' | 'signed';
+}
+
+export type Codecs<Values> = {[Field in keyof Values]: Codec<Values[Field]>};
+
+const showNumber = (value: number | null, decimals: number): string =>
+  value === null ? '' : formatNumber(value, decimals);
+
+/** Trimmed text, where empty stays empty. */
+export function textCodec(limit: number): Codec<string> {
+  const schema = text(limit);
+  return {
+    show: value => value,
+    read(typed) {
+      const problem = schema.safeParse(typed.trim()).error?.issues[0];
+      if (problem) throw new InputError(problem.message);
+      return typed.trim();
+    },
+  };
+}
+
+/** Trimmed text, where empty is null. */
+export function optionalTextCodec(limit: number): Codec<string | null> {
+  const {read} = textCodec(limit);
+  return {show: value => value ?? '', read: typed => read(typed) || null};
+}
+
+export function numberCodec(range: Range, unit?: string): Codec<number | null> {
+  const unsigned = range.whole ? 'whole' : 'decimal';
+  return {
+    show: value => showNumber(value, 4),
+    read: typed => parseNumber(typed, range, unit),
+    unit,
+    keypad: range.min < 0 ? 'signed' : unsigned,
+  };
+}
+
+/** Holds °C, and shows and reads the maker's unit. */
+export function temperatureCodec(unit: TemperatureUnit): Codec<number | null> {
+  const {min, max} = RANGES.tempC;
+  const shown = numberCodec(
+    {min: fromCelsius(min, unit), max: fromCelsius(max, unit)},
+    degreeSign(unit),
+  );
+  return {
+    ...shown,
+    show: celsius => showNumber(celsius === null ? null : fromCelsius(celsius, unit), 2),
+    read(typed) {
+      const degrees = shown.read(typed);
+      return degrees === null ? null : toCelsius(degrees, unit);
+    },
+  };
+}
+
+/** Holds seconds, and shows minutes and seconds. */
+export function durationCodec(range: Range): Codec<number | null> {
+  return {
+    show: seconds => (seconds === null ? '' : formatDuration(seconds)),
+    read: typed => parseDuration(typed, range),
+    unit: 'min:sec',
+  };
+}
+
+export function dateCodec(today: LocalDate): Codec<LocalDate> {
+  return {show: date => date, read: typed => parseDate(typed, today)};
+}
+
+export const timeCodec: Codec<LocalTime> = {show: time => time, read: parseTime};
+
+/** For a value that is picked, never typed. */
+export function choiceCodec<T extends string>(): Codec<T> {
+  return {show: value => value, read: typed => typed as T};
+}
+
+export function optional<T>(codec: Codec<T>): Codec<T | null> {
+  return {
+    ...codec,
+    show: value => (value === null ? '' : codec.show(value)),
+    read: typed => (typed.trim() === '' ? null : codec.read(typed)),
+  };
+}

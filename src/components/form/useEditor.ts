@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useForm, type FieldErrors, type UseFormReturn} from 'react-hook-form';
+
+import type {Codec, Codecs} from './codecs';
+import {InputError, describeError} from '../../utils/errors';
+import {reportFailure} from '../messages';
+import {useAction} from '../useAction';
+
+type Texts = Record<string, string>;
+type Loose = Record<string, unknown>;
+
+export type FieldName<Values> = keyof Values & string;
+
+export interface Editor<Values> {
+  /** Holds each field's text. */
+  form: UseFormReturn<Texts, unknown, Loose>;
+  codecs: Codecs<Values>;
+  /** Whether any field differs from how it began. */
+  edited: boolean;
+  /**
+   * A press handler that checks the fields and calls `save` with all values, and with those that
+   * changed. An `InputError` from `save` appears beside its field.
+   */
+  submit(save: (values: Values, changes: Partial<Values>) => Promise<unknown>): () => Promise<void>;
+}
+
+interface Options<Values> {
+  codecs: Codecs<Values>;
+  /** Read once, when the form opens. */
+  initial: NoInfer<Values>;
+  /** The message for each field that may not stay empty. */
+  required?: Partial<Record<keyof NoInfer<Values>, string>>;
+}
+
+/** A form over typed text. A field that was not touched keeps its exact value, unrounded. */
+export function useEditor<Values>({codecs, initial, required}: Options<Values>): Editor<Values> {
+  const fields = Object.entries(codecs) as [string, Codec<unknown>][];
+  const [start] = useState(() => {
+    const values = initial as Loose;
+    const texts = fields.map(([name, codec]) => [name, codec.show(values[name])]);
+    return {values, texts: Object.fromEntries(texts) as Texts};
+  });
+
+  function readAll(texts: Texts): {values: Loose; errors: FieldErrors<Texts>} {
+    const values: Loose = {};
+    const errors: FieldErrors<Texts> = {};
+    for (const [name, codec] of fields) {
+      const typed = texts[name] ?? '';
+      const demand = required?.[name as keyof Values];
+      try {
+        if (demand && typed.trim() === '') throw new InputError(demand);
+        values[name] = typed === start.texts[name] ? start.values[name] : codec.read(typed);
+      } catch (error) {
+        errors[name] = {type: 'value', message: describeError(error)};
+      }
+    }
+    return {values, errors};
+  }
+
+  const form = useForm<Texts, unknown, Loose>({
+    defaultValues: start.texts,
+    resolver(texts) {
+      const {values, errors} = readAll(texts);
+      return Object.keys(errors).length > 0 ? {values: {}, errors} : {values, errors: {}};
+    },
+  });
+
+  const run = useAction('Not saved', async (save: Parameters<Editor<Values>['submit']>[0]) => {
+    await form.handleSubmit(async values => {
+      const changes = Object.entries(values).filter(
+        ([name, value]) => value !== start.values[name],
+      );
+      try {
+        await save(values as Values, Object.fromEntries(changes) as Partial<Values>);
+      } catch (error) {
+        if (error instanceof InputError && error.field && error.field in codecs) {
+          form.setError(error.field, {message: error.message}, {shouldFocus: true});
+        } else {
+          reportFailure('Not saved')(error);
+        }
+      }
+    })();
+  });
+
+  return {form, codecs, edited: form.formState.isDirty, submit: save => () => run(save)};
+}

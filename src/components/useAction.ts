@@ -1,0 +1,22 @@
+import {useRef} from 'react';
+
+import {reportFailure} from './messages';
+
+/** A press handler for async work. It ignores presses while the work runs, and shows a failure. */
+export function useAction<Args extends unknown[] = []>(
+  failureTitle: string,
+  work: (...args: Args) => Promise<unknown>,
+): (...args: Args) => Promise<void> {
+  const busy = useRef(false);
+  return async (...args) => {
+    if (busy.current) return;
+    busy.current = true;
+    try {
+      await work(...args);
+    } catch (error) {
+      reportFailure(failureTitle)(error);
+    } finally {
+      busy.current = false;
+    }
+  };
+}

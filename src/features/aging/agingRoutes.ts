@@ -1,0 +1,4 @@
+export type AgingRoutes = {
+  /** Without an `entryId`, a new entry. */
+  EntryForm: {batchId: string; entryId?: string};
+};

@@ -1,0 +1,70 @@
+import {useState, type ReactElement} from 'react';
+
+import {DeleteBatchButton} from './DeleteBatchButton';
+import {createBatch, updateBatch, type NewBatch} from './batchWrites';
+import {useBatch} from './batchesSlice';
+import {useAppSelector, useServices} from '../../app/hooks';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {selectToday} from '../../app/todaySlice';
+import {CheeseTypeField} from '../../components/form/CheeseTypeField';
+import {DateField} from '../../components/form/DateField';
+import {Field} from '../../components/form/Field';
+import {FormScreen} from '../../components/form/FormScreen';
+import {
+  choiceCodec,
+  dateCodec,
+  numberCodec,
+  optional,
+  textCodec,
+} from '../../components/form/codecs';
+import {useEditor} from '../../components/form/useEditor';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import type {Batch} from '../../model/entities';
+import {LENGTHS, RANGES} from '../../model/ranges';
+
+type Values = NewBatch & Pick<Batch, 'agingStartDate'>;
+
+const BLANK = {name: '', cheeseType: '', milkLitres: null, recipeId: null, agingStartDate: null};
+
+/** New Batch, and with a `batchId` the same form for editing. */
+export function BatchFormScreen({navigation, route}: ScreenProps<'BatchForm'>): ReactElement {
+  const services = useServices();
+  const today = useAppSelector(selectToday);
+  // Held from the opening, so that deleting the batch does not turn this into a new one.
+  const [batch] = useState(useBatch(route.params.batchId));
+  const editor = useEditor<Values>({
+    codecs: {
+      name: textCodec(LENGTHS.name),
+      cheeseType: textCodec(LENGTHS.name),
+      makeDate: dateCodec(today),
+      agingStartDate: optional(dateCodec(today)),
+      milkLitres: numberCodec(RANGES.milkLitres, 'L'),
+      recipeId: optional(choiceCodec<string>()),
+    },
+    initial: batch ?? {...BLANK, makeDate: today},
+    required: {name: 'Enter a name.'},
+  });
+  const {leave, leaving} = useLeaveGuard(editor.edited);
+
+  const save = editor.submit(async (values, changes) => {
+    if (batch) {
+      await updateBatch(services, batch.id, changes);
+      return leave();
+    }
+    const {id} = await createBatch(services, values);
+    leave(() => navigation.replace('BatchDetail', {batchId: id}));
+  });
+
+  return (
+    <FormScreen title={batch ? 'Edit batch' : 'New batch'} onSave={save} disabled={leaving}>
+      <Field editor={editor} name="name" label="Name" autoFocus={!batch} />
+      <CheeseTypeField editor={editor} />
+      <DateField editor={editor} name="makeDate" label="Make date" />
+      {batch && batch.status !== 'making' && (
+        <DateField editor={editor} name="agingStartDate" label="Aging start" />
+      )}
+      <Field editor={editor} name="milkLitres" label="Milk volume" />
+      {batch && <DeleteBatchButton batch={batch} onDeleted={() => leave(navigation.popToTop)} />}
+    </FormScreen>
+  );
+}

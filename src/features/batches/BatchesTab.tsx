@@ -1,0 +1,76 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {BatchRow} from './BatchRow';
+import {STATUS_LABELS} from './batchRules';
+import {selectBatches} from './batchesSlice';
+import {useAppSelector} from '../../app/hooks';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {SPACE, useColors} from '../../app/theme';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Footer} from '../../components/Screen';
+import {Heading} from '../../components/Typography';
+import type {Batch} from '../../model/entities';
+
+/** A group's title, or a batch. */
+type Item = string | Batch;
+
+const selectItems = createSelector(selectBatches, (batches): Item[] =>
+  Object.entries(STATUS_LABELS).flatMap(([status, title]) => {
+    const group = batches.filter(batch => batch.status === status);
+    return group.length > 0 ? [title, ...group] : [];
+  }),
+);
+
+function GroupTitle({title}: {title: string}): ReactElement {
+  const {surfaceVariant, onSurfaceVariant} = useColors();
+  return (
+    <Heading style={[styles.group, {backgroundColor: surfaceVariant, color: onSurfaceVariant}]}>
+      {title}
+    </Heading>
+  );
+}
+
+const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id);
+const typeOf = (item: Item): string => typeof item;
+const renderItem = ({item}: ListRenderItemInfo<Item>): ReactElement =>
+  typeof item === 'string' ? <GroupTitle title={item} /> : <BatchRow batch={item} />;
+
+// A new batch lands at the top, and should be seen there.
+const NO_ANCHOR = {disabled: true};
+
+export function BatchesTab(): ReactElement {
+  const navigation = useAppNavigation();
+  const items = useAppSelector(selectItems);
+  return (
+    <>
+      {items.length === 0 ? (
+        <EmptyState
+          icon="cheese"
+          title="Create your first batch"
+          text="Time the curd, log the cave and keep what worked. Everything stays on this device."
+        />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={NO_ANCHOR}
+        />
+      )}
+      <Footer>
+        <Button mode="contained" icon="plus" onPress={() => navigation.navigate('BatchForm', {})}>
+          New batch
+        </Button>
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {fontSize: 14, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs},
+});

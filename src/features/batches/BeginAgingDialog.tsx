@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+
+import {beginAging} from './batchWrites';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {selectToday} from '../../app/todaySlice';
+import {Note} from '../../components/Typography';
+import {DateField} from '../../components/form/DateField';
+import {FormDialog} from '../../components/form/FormDialog';
+import {dateCodec} from '../../components/form/codecs';
+import {useEditor} from '../../components/form/useEditor';
+
+interface Props {
+  batchId: string;
+  onBegun(): void;
+  onClose(): void;
+}
+
+export function BeginAgingDialog({batchId, onBegun, onClose}: Props): ReactElement {
+  const services = useServices();
+  const today = useAppSelector(selectToday);
+  const editor = useEditor({
+    codecs: {agingStartDate: dateCodec(today)},
+    initial: {agingStartDate: today},
+  });
+  const begin = editor.submit(async ({agingStartDate}) => {
+    await beginAging(services, batchId, agingStartDate);
+    onClose();
+    onBegun();
+  });
+  return (
+    <FormDialog title="Begin aging" action="Begin aging" onSubmit={begin} onClose={onClose}>
+      <Note>If the wheel is already in the cave, give the day that it went in.</Note>
+      <DateField editor={editor} name="agingStartDate" label="Aging start" />
+    </FormDialog>
+  );
+}

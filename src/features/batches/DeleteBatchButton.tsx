@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+
+import {deleteBatch} from './batchWrites';
+import {useServices} from '../../app/hooks';
+import {useConfirm} from '../../components/ConfirmProvider';
+import {DeleteButton} from '../../components/DeleteButton';
+import type {Batch} from '../../model/entities';
+import {countOf} from '../../utils/numbers';
+
+interface Props {
+  batch: Batch;
+  onDeleted(): void;
+}
+
+export function DeleteBatchButton({batch, onDeleted}: Props): ReactElement {
+  const services = useServices();
+  const confirm = useConfirm();
+
+  async function confirmAndDelete(): Promise<void> {
+    const batchId = batch.id;
+    const text = await services.repository.read(async db => {
+      const entries = countOf(await db.agingEntries.count({batchId}), 'entry', 'entries');
+      const photos = countOf((await db.photoPaths(batchId)).length, 'photo');
+      const timer = (await db.timerStates.count({batchId, running: true})) > 0;
+      const loss = `Its make log, tasks, tasting, ${entries} and ${photos} are deleted for good.`;
+      return timer ? `${loss} Its running timer is stopped.` : loss;
+    });
+    if (await confirm({title: `Delete ${batch.name}?`, text, yes: 'Delete', destructive: true})) {
+      await deleteBatch(services, batchId);
+      onDeleted();
+    }
+  }
+
+  return <DeleteButton label="Delete batch" onDelete={confirmAndDelete} />;
+}

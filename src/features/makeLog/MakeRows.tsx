@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+
+import {summarizeMake} from './makeSummary';
+import {useAppSelector} from '../../app/hooks';
+import {ValueRow} from '../../components/ValueRow';
+import type {MakeFields} from '../../model/entities';
+import {formatDuration} from '../../utils/duration';
+import {selectUnit} from '../settings/settingsSlice';
+
+/** A make log, or a recipe's defaults, as label and value rows. */
+export function MakeRows({make}: {make: MakeFields & {flocSeconds?: number | null}}): ReactElement {
+  const summary = summarizeMake(make, useAppSelector(selectUnit));
+  return (
+    <>
+      <ValueRow label="Culture" value={summary.culture} />
+      <ValueRow label="Rennet" value={summary.rennet} />
+      <ValueRow label="Coagulation temperature" value={summary.coagTemp} />
+      <ValueRow label="Coagulation time" value={summary.coagTime} />
+      <ValueRow
+        label="Flocculation time"
+        value={make.flocSeconds ? formatDuration(make.flocSeconds) : null}
+      />
+      <ValueRow label="Flocculation multiplier" value={summary.multiplier} />
+      <ValueRow label="Cutting notes" value={make.cuttingNotes} />
+      <ValueRow label="Press" value={summary.press} />
+      <ValueRow label="Memo" value={make.memo} />
+    </>
+  );
+}

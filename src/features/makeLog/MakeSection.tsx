@@ -1,0 +1,65 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {MakeRows} from './MakeRows';
+import {useMakeLogQuery} from './makeLogSlice';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {Button} from '../../components/Button';
+import {Loaded} from '../../components/Loaded';
+import {Footer, Scroll} from '../../components/Screen';
+import {ValueRow} from '../../components/ValueRow';
+import type {Batch} from '../../model/entities';
+import {formatDate} from '../../utils/dateFormat';
+import {withUnit} from '../../utils/units';
+import {BeginAgingDialog} from '../batches/BeginAgingDialog';
+
+export function MakeSection({batch}: {batch: Batch}): ReactElement {
+  const batchId = batch.id;
+  const navigation = useAppNavigation();
+  const query = useMakeLogQuery(batchId);
+  const [beginning, setBeginning] = useState(false);
+  const making = batch.status === 'making';
+  return (
+    <>
+      <Scroll>
+        <View>
+          <ValueRow label="Made" value={formatDate(batch.makeDate)} />
+          <ValueRow
+            label="Aging since"
+            value={batch.agingStartDate && formatDate(batch.agingStartDate)}
+          />
+          <ValueRow label="Milk" value={withUnit(batch.milkLitres, 'L', 3)} />
+          <Loaded query={query}>{log => <MakeRows make={log} />}</Loaded>
+        </View>
+        <Button
+          mode="outlined"
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('MakeLog', {batchId})}>
+          Edit make log
+        </Button>
+        {making && (
+          <Button mode="outlined" onPress={() => setBeginning(true)}>
+            Begin aging
+          </Button>
+        )}
+      </Scroll>
+      {making && (
+        <Footer>
+          <Button
+            mode="contained"
+            icon="timer-outline"
+            onPress={() => navigation.navigate('Timer', {batchId})}>
+            Start timer
+          </Button>
+        </Footer>
+      )}
+      {beginning && (
+        <BeginAgingDialog
+          batchId={batchId}
+          onClose={() => setBeginning(false)}
+          onBegun={() => navigation.navigate('BatchDetail', {batchId, screen: 'Aging'})}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+
+import App from '../../App';
+
+jest.mock('../app/deviceServices', () => ({}));
+
+/** Mounts the whole app as a phone would run it, and waits for Batches. */
+export async function renderApp(services) {
+  await render(<App services={services} />);
+  await screen.findByRole('button', {name: 'New batch'}, {timeout: 15_000});
+}
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, {name}, {timeout: 10_000}));
+
+export async function type(values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) {
+    await fireEvent.changeText(await screen.findByLabelText(label), value);
+  }
+}

@@ -1,0 +1,38 @@
+import {randomUUID} from 'node:crypto';
+
+import {NOW, insertRows} from './fixtures';
+import {openTestDatabase} from './sqlite';
+import {createFakeFileStore} from '../services/files/fakeFileStore';
+import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
+import {createFakePreferences} from '../services/preferences/fakePreferences';
+import {createSqliteRepository} from '../services/repository/sqlite/sqliteRepository';
+
+/** Real SQLite holding `rows`, stand-ins for the rest, and a clock that moves only when `clock.time` is set. */
+export async function testServices(rows = {}) {
+  const sql = openTestDatabase();
+  const clock = {time: NOW};
+  const now = () => clock.time;
+  const files = createFakeFileStore();
+  const services = {
+    sql,
+    clock,
+    repository: createSqliteRepository(async () => sql),
+    files,
+    photoPicker: createFakePhotoPicker(files),
+    preferences: createFakePreferences(),
+    now,
+    newId: randomUUID,
+  };
+  await insertRows(services.repository, rows);
+  return services;
+}
+
+/** The same device after the app's process ended: what was not committed is gone. */
+export function afterKill(services) {
+  services.sql.onStatement = undefined;
+  if (services.sql.database.inTransaction) services.sql.database.exec('ROLLBACK');
+  return {...services, repository: createSqliteRepository(async () => services.sql)};
+}
+
+export const rowsOf = (services, table, match = {}) =>
+  services.repository.read(db => db[table].find(match));

@@ -1,0 +1,20 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import {configureGlobal} from 'fast-check';
+
+import {ZONES, setZone} from './zones';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 80}),
+}));
+
+configureGlobal({seed: 20260615});
+
+afterEach(() => setZone(ZONES[0]));
