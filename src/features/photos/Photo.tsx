@@ -1,0 +1,49 @@
+import {Image} from 'expo-image';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Icon} from 'react-native-paper';
+
+import {usePhotoUri} from './usePhotoUri';
+import {useColors} from '../../app/theme';
+
+interface Props {
+  /** As a record holds it: `photos/<uuid>.jpg`. */
+  path: string;
+  label: string;
+  /** Gives the photo its size. */
+  style?: StyleProp<ViewStyle>;
+  fit?: 'cover' | 'contain';
+}
+
+/** A stored photo, or a placeholder if its file is missing or unreadable. */
+export function Photo({path, label, style, fit = 'cover'}: Props): ReactElement {
+  const colors = useColors();
+  const uri = usePhotoUri(path);
+  const [brokenPath, setBrokenPath] = useState<string>();
+  const missing = uri === null || brokenPath === path;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={missing ? `${label}, file missing` : label}
+      style={[styles.frame, {backgroundColor: colors.surfaceVariant}, style]}>
+      {missing && <Icon source="image-off-outline" size={24} color={colors.onSurfaceVariant} />}
+      {uri && !missing ? (
+        <Image
+          key={path}
+          source={{uri}}
+          accessibilityLabel=""
+          contentFit={fit}
+          // The file is already on this device, so a disk cache would only hold a second copy.
+          cachePolicy="memory"
+          onError={() => setBrokenPath(path)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+});
