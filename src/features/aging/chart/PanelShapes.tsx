@@ -1,0 +1,78 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Path, Rect} from 'react-native-svg';
+
+import type {Series} from './chartData';
+import type {ChartLayout, Plot} from './chartLayout';
+import {panelPaths} from './chartPaths';
+
+interface Props {
+  series: Series;
+  plot: Plot;
+  layout: ChartLayout;
+  step: number;
+  scale: number;
+  color: string;
+  ground: string;
+}
+
+/** One panel's target, sensor data and typed readings, from back to front. */
+export function PanelShapes({
+  series,
+  plot,
+  layout,
+  step,
+  scale,
+  color,
+  ground,
+}: Props): ReactElement {
+  const paths = panelPaths(series, plot, layout, step, scale);
+  const {min, max} = series.target;
+  const top = max === null ? plot.top : plot.y(max);
+  const bottom = min === null ? plot.bottom : plot.y(min);
+  const dot = paths.dense ? 4.5 : 7;
+
+  const stroked = (name: string, d: string, width: number, stroke = color): ReactNode =>
+    d ? (
+      <Path
+        testID={`${series.field}-${name}`}
+        d={d}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={width * scale}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    ) : null;
+
+  return (
+    <>
+      {min === null && max === null ? null : (
+        <Rect
+          testID={`${series.field}-target`}
+          x={layout.left}
+          y={top}
+          width={layout.right - layout.left}
+          height={Math.max(scale, bottom - top)}
+          fill={color}
+          opacity={0.11}
+        />
+      )}
+      {paths.sensorBand ? (
+        <Path
+          testID={`${series.field}-sensor-band`}
+          d={paths.sensorBand}
+          fill={color}
+          stroke={color}
+          strokeWidth={scale}
+          strokeLinejoin="round"
+          opacity={0.32}
+        />
+      ) : null}
+      {stroked('sensor-line', paths.sensorLine, 1.5)}
+      {stroked('sensor-dots', paths.sensorDots, 3.5)}
+      {stroked('line', paths.line, paths.dense ? 1.5 : 2)}
+      {paths.sensorBand ? stroked('halos', paths.dots, dot + 3, ground) : null}
+      {stroked('dots', paths.dots, dot)}
+    </>
+  );
+}

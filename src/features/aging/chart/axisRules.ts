@@ -1,0 +1,57 @@
+import {scaleLinear, scaleUtc} from 'd3-scale';
+
+import type {Series} from './chartData';
+import type {Measure} from './measures';
+import type {Period} from '../../../services/repository/chartQueries';
+import {formatTime, wallFormat} from '../../../utils/dateFormat';
+import type {Instant} from '../../../utils/dates';
+import {DAY, fromWall, toWall} from '../../../utils/zone';
+
+const dayLabel = wallFormat({day: 'numeric', month: 'short'});
+const monthLabel = wallFormat({month: 'short'});
+const yearLabel = wallFormat({year: 'numeric'});
+
+/** At most `room` round times on the maker's own clock and calendar. */
+export function timeTicks({from, to}: Period, room: number): {at: Instant; label: string}[] {
+  const scale = scaleUtc().domain([toWall(from), toWall(to)]);
+  // d3 takes the count as a hint, and its steps are far apart: ask for plenty and skip some.
+  const plenty = scale.ticks(room * 1.4);
+  const skip = Math.ceil(plenty.length / room);
+  const walls = plenty.filter((_, index) => index % skip === 0);
+  const monthly =
+    walls.length > 1 && walls.every(wall => +wall % DAY === 0 && wall.getUTCDate() === 1);
+  return walls
+    .map(wall => {
+      const at = fromWall(+wall);
+      if (monthly) return {at, label: (wall.getUTCMonth() === 0 ? yearLabel : monthLabel)(+wall)};
+      return {at, label: +wall % DAY === 0 ? dayLabel(+wall) : formatTime(at)};
+    })
+    .filter(({at}) => at >= from && at <= to);
+}
+
+/** The least that an axis spans, so that a steady cave looks steady and one value has an axis. */
+function leastSpan({field}: Series, high: number): number {
+  if (field === 'weightG') return Math.max(4, high / 50);
+  return field === 'tempC' ? 3 : 6;
+}
+
+/** Round values in the shown unit. The first and last are the axis's ends, and hold all data and the target. */
+export function valueTicks(series: Series, measure: Measure, room: number): number[] {
+  const values = [series.entrySummary, series.sensorSummary, series.target]
+    .flatMap(bounds => [bounds?.min ?? null, bounds?.max ?? null])
+    .filter(value => value !== null)
+    .map(measure.shown);
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const span = Math.max(max - min, leastSpan(series, max));
+  const floor = series.field === 'tempC' ? -Infinity : 0;
+  const ceiling = series.field === 'humidityPct' ? 100 : Infinity;
+  const low = Math.max(floor, Math.min((min + max - span) / 2, ceiling - span, min));
+  const high = Math.min(ceiling, Math.max(low + span, max));
+
+  for (let count = room - 1; ; count--) {
+    const ticks = scaleLinear().domain([low, high]).nice(count).ticks(count);
+    const holdsAll = ticks[0]! <= low && ticks.at(-1)! >= high;
+    if (holdsAll && ticks.length <= room && ticks.every(Number.isInteger)) return ticks;
+    if (count <= 2) return holdsAll ? ticks : [Math.floor(low), Math.ceil(high)];
+  }
+}

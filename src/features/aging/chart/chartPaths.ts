@@ -1,0 +1,65 @@
+import {area, line} from 'd3-shape';
+
+import type {Series} from './chartData';
+import type {ChartLayout, Plot} from './chartLayout';
+import {entryRuns, middleOf, sensorRuns, type Point} from './traceRules';
+import type {SensorColumn} from '../../../services/repository/chartQueries';
+
+/** With fewer points of width than this for each column, dots would crowd the line. */
+const ROOM_FOR_DOTS = 8;
+
+/** SVG path data. However many readings there are, a panel is these few paths. */
+export interface PanelPaths {
+  line: string;
+  /** Round-capped specks, which a thick stroke turns into dots. */
+  dots: string;
+  sensorLine: string;
+  sensorDots: string;
+  sensorBand: string;
+  /** Whether the readings are too many for a bold line and large dots. */
+  dense: boolean;
+}
+
+const round = (value: number): number => Math.round(value * 10) / 10;
+
+export const speck = (x: number, y: number): string => `M${round(x)},${round(y)}h.01`;
+
+export function panelPaths(
+  series: Series,
+  plot: Plot,
+  layout: ChartLayout,
+  step: number,
+  scale: number,
+): PanelPaths {
+  const {x, left, right} = layout;
+  const {y} = plot;
+  const through = line<Point>(
+    point => x(point[0]),
+    point => y(point[1]),
+  ).digits(1);
+  const lineOf = (runs: Point[][]): string =>
+    runs.map(run => (run.length > 1 ? through(run) : '')).join('');
+  const dotsOf = (points: Point[]): string =>
+    points.map(([at, value]) => speck(x(at), y(value))).join('');
+  // A stretch too short to show as a line.
+  const isLone = (run: Point[]): boolean => run.at(-1)![0] - run[0]![0] < 2 * step;
+
+  const runs = entryRuns(series.entries, step);
+  const dense = series.entries.length * ROOM_FOR_DOTS * scale > right - left;
+  const sensed = sensorRuns(series.sensor);
+  const means = sensed.map(run => run.map((c): Point => [middleOf(c), c.sum / c.count]));
+  const band = area<SensorColumn>(
+    column => x(middleOf(column)),
+    column => y(column.min),
+    column => y(column.max),
+  ).digits(1);
+  const onSensor = sensed.length > 0;
+  return {
+    line: onSensor ? '' : lineOf(runs),
+    dots: dotsOf((dense && !onSensor ? runs.filter(isLone) : runs).flat()),
+    sensorLine: lineOf(means),
+    sensorDots: dotsOf(means.filter(isLone).flat()),
+    sensorBand: sensed.map(run => band(run)).join(''),
+    dense,
+  };
+}
