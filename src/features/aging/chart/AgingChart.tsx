@@ -11,7 +11,13 @@ import type {AppColors} from '../../../app/theme';
 
 export type ChartColors = Pick<
   AppColors,
-  'temperature' | 'humidity' | 'weight' | 'background' | 'outlineVariant' | 'onSurfaceVariant'
+  | 'good'
+  | 'temperature'
+  | 'humidity'
+  | 'weight'
+  | 'background'
+  | 'outlineVariant'
+  | 'onSurfaceVariant'
 >;
 
 function gridPath({left, right, panels, timeTicks}: ChartLayout): string {
@@ -69,7 +75,7 @@ export const AgingChart = memo(function AgingChart(
               step={data.grid.step}
               scale={scale}
               color={colors[measure.color]}
-              ground={colors.background}
+              colors={colors}
             />
           ) : null,
         )}

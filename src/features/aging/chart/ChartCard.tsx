@@ -81,4 +81,6 @@ export function ChartCard({batch}: {batch: Batch}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({card: {paddingHorizontal: SPACE.l, gap: SPACE.s}});
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, gap: SPACE.s},
+});

@@ -38,7 +38,7 @@ export function ChartLabels({layout, width, scale, colors}: Props): ReactElement
     const color = colors[measure.color];
     add(`${measure.name}, ${measure.unit}`, {top, left: 0, color, fontFamily: FONTS.strong});
     const note = plot ? describeTarget(measure, series.target) : 'No readings';
-    if (note) add(note, {top, right: margin});
+    if (note) add(note, {top, right: margin, ...(plot && {color: colors.good})});
     for (const {y, label} of plot?.ticks ?? []) {
       add(label, {top: y - lineHeight / 2, right: width - layout.left + margin});
     }

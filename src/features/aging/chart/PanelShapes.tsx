@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Path, Rect} from 'react-native-svg';
 
+import type {ChartColors} from './AgingChart';
 import type {Series} from './chartData';
 import type {ChartLayout, Plot} from './chartLayout';
 import {panelPaths} from './chartPaths';
@@ -12,7 +13,7 @@ interface Props {
   step: number;
   scale: number;
   color: string;
-  ground: string;
+  colors: ChartColors;
 }
 
 /** One panel's target, sensor data and typed readings, from back to front. */
@@ -23,12 +24,14 @@ export function PanelShapes({
   step,
   scale,
   color,
-  ground,
+  colors,
 }: Props): ReactElement {
   const paths = panelPaths(series, plot, layout, step, scale);
   const {min, max} = series.target;
   const top = max === null ? plot.top : plot.y(max);
   const bottom = min === null ? plot.bottom : plot.y(min);
+  // Where each column holds many readings, a thin line would leave stripes between them.
+  const crowded = (series.entrySummary?.count ?? 0) > 3 * series.entries.length;
   const dot = paths.dense ? 4.5 : 7;
 
   const stroked = (name: string, d: string, width: number, stroke = color): ReactNode =>
@@ -53,8 +56,8 @@ export function PanelShapes({
           y={top}
           width={layout.right - layout.left}
           height={Math.max(scale, bottom - top)}
-          fill={color}
-          opacity={0.11}
+          fill={colors.good}
+          opacity={0.12}
         />
       )}
       {paths.sensorBand ? (
@@ -70,8 +73,8 @@ export function PanelShapes({
       ) : null}
       {stroked('sensor-line', paths.sensorLine, 1.5)}
       {stroked('sensor-dots', paths.sensorDots, 3.5)}
-      {stroked('line', paths.line, paths.dense ? 1.5 : 2)}
-      {paths.sensorBand ? stroked('halos', paths.dots, dot + 3, ground) : null}
+      {stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)}
+      {paths.sensorBand ? stroked('halos', paths.dots, dot + 3, colors.background) : null}
       {stroked('dots', paths.dots, dot)}
     </>
   );

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, IconButton, Text, TouchableRipple} from 'react-native-paper';
 
 import type {ChartPoint} from './chartPoint';
 import {measureOf, valueIn} from './measures';
+import {useAppNavigation} from '../../../app/navigation/routes';
 import {SPACE, TOUCH, useColors} from '../../../app/theme';
 import type {Batch} from '../../../model/entities';
 import {CHART_FIELDS} from '../../../services/repository/chartQueries';
@@ -23,7 +23,7 @@ interface Props {
 
 /** The touched point in words. Pressing an entry's opens it. */
 export function Readout({batch, point, unit, onClose}: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const colors = useColors();
   const {entry} = point;
   const at = entry ? point.at : point.since;

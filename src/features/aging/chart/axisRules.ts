@@ -37,10 +37,14 @@ function leastSpan({field}: Series, high: number): number {
 
 /** Round values in the shown unit. The first and last are the axis's ends, and hold all data and the target. */
 export function valueTicks(series: Series, measure: Measure, room: number): number[] {
-  const values = [series.entrySummary, series.sensorSummary, series.target]
-    .flatMap(bounds => [bounds?.min ?? null, bounds?.max ?? null])
-    .filter(value => value !== null)
-    .map(measure.shown);
+  const {entrySummary, sensorSummary, target} = series;
+  const shown = (...stored: (number | null | undefined)[]): number[] =>
+    stored.flatMap(value => (typeof value === 'number' ? measure.shown(value) : []));
+  const values = [
+    ...shown(entrySummary?.min, entrySummary?.max, sensorSummary?.min, sensorSummary?.max),
+    // A target that filled the panel would not look like a band.
+    ...shown(target.min, target.max).flatMap(edge => [edge - 0.1, edge + 0.1]),
+  ];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const span = Math.max(max - min, leastSpan(series, max));
   const floor = series.field === 'tempC' ? -Infinity : 0;

@@ -6,6 +6,8 @@ import type {Instant} from '../../../utils/dates';
 
 /** Over sensor data, a typed reading wins when the finger is within this many points of it. */
 const ENTRY_REACH = 8;
+/** Time decides what is touched. Height counts just enough for a finger to catch a narrow spike. */
+const HEIGHT_WEIGHT = 0.15;
 
 /** `period` is the touched column. */
 export type EntryTouch = {period: Period; wish: EntryWish};
@@ -24,7 +26,7 @@ function nearest<T>(items: T[], distance: (item: T) => number): T | undefined {
   );
 }
 
-/** What a finger at that point means. In a crowded column its height picks the reading, so a spike can be read. */
+/** What a finger at that point means. Within a column, its height picks the reading. */
 export function touchAt(data: ChartData, layout: ChartLayout, x: number, y: number): Touch | null {
   const away = (at: Instant): number => Math.abs(layout.x(at) - x);
   const photoAt = y > layout.panelsBottom ? nearest(data.photos, away) : undefined;
@@ -37,9 +39,9 @@ export function touchAt(data: ChartData, layout: ChartLayout, x: number, y: numb
   if (!panel?.plot) return null;
   const {plot, series} = panel;
   const entryAt = nearest(
-    series.entries.filter(column => column.count > 0).map(column => column.at),
-    away,
-  );
+    series.entries.filter(column => column.count > 0),
+    ({at, min, max}) => away(at) + HEIGHT_WEIGHT * Math.max(0, plot.y(max!) - y, y - plot.y(min!)),
+  )?.at;
   const sensorAt = nearest(series.sensor.map(middleOf), away);
   if (sensorAt !== undefined) {
     const entryWins = entryAt !== undefined && away(entryAt) <= away(sensorAt) + ENTRY_REACH;
