@@ -23,9 +23,36 @@ const config: ExpoConfig = {
     adaptiveIcon: {foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE},
     allowBackup: false,
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
+    // Libraries and Expo's template ask for these. The app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   web: {output: 'single', favicon: './assets/favicon.png'},
   plugins: [
+    './plugins/withNotificationIcon',
+    'expo-iap',
+    [
+      'expo-build-properties',
+      // Gradle does not find notifee's core library without this. The path starts at android/app.
+      {android: {extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs']}},
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take photos of your cheeses for their aging and tasting logs.',
+        photosPermission: 'Add photos of your cheeses to their aging and tasting logs.',
+        microphonePermission: false,
+      },
+    ],
+    // Its backup rules would keep the database and photos out of a phone-to-phone transfer.
+    ['expo-secure-store', {configureAndroidBackup: false, faceIDPermission: false}],
     [
       'expo-splash-screen',
       {

@@ -24,6 +24,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testEnvironment: '<rootDir>/src/testing/environment.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transform: {'\\.mjs$': preset.transform['\\.[jt]sx?$']},
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
     ...preset.transformIgnorePatterns.slice(1),

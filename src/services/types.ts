@@ -3,6 +3,7 @@ import type {PhotoPicker} from './photoPicker/types';
 import type {Preferences} from './preferences/types';
 import type {Repository} from './repository/types';
 import type {Instant} from '../utils/dates';
+import type {Reminders} from './reminders/types';
 
 /** Everything that the features need from the device. */
 export interface Services {
@@ -10,6 +11,7 @@ export interface Services {
   files: FileStore;
   photoPicker: PhotoPicker;
   preferences: Preferences;
+  reminders: Reminders;
   now(): Instant;
   newId(): string;
 }

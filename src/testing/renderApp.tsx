@@ -4,10 +4,10 @@ import App from '../../App';
 
 jest.mock('../app/deviceServices', () => ({}));
 
-/** Mounts the whole app as a phone would run it, and waits for Batches. */
-export async function renderApp(services) {
+/** Mounts the whole app as a phone would run it, and waits for its first screen. */
+export async function renderApp(services, firstButton = 'New batch') {
   await render(<App services={services} />);
-  await screen.findByRole('button', {name: 'New batch'}, {timeout: 15_000});
+  await screen.findByRole('button', {name: firstButton}, {timeout: 15_000});
 }
 
 export const press = async (name: string | RegExp, role = 'button') =>

@@ -5,6 +5,7 @@ import {openTestDatabase} from './sqlite';
 import {createFakeFileStore} from '../services/files/fakeFileStore';
 import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
 import {createFakePreferences} from '../services/preferences/fakePreferences';
+import {createFakeReminders} from '../services/reminders/fakeReminders';
 import {createSqliteRepository} from '../services/repository/sqlite/sqliteRepository';
 
 /** Real SQLite holding `rows`, stand-ins for the rest, and a clock that moves only when `clock.time` is set. */
@@ -20,6 +21,7 @@ export async function testServices(rows = {}) {
     files,
     photoPicker: createFakePhotoPicker(files),
     preferences: createFakePreferences(),
+    reminders: createFakeReminders(now),
     now,
     newId: randomUUID,
   };

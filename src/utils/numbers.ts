@@ -50,7 +50,7 @@ const latinDigits = (text: string): string =>
  * Empty is null.
  */
 export function parseNumber(typed: string, range: Range, unit = ''): number | null {
-  let text = latinDigits(typed.normalize('NFKC'))
+  let text = latinDigits(typed)
     .trim()
     .replace(/^[−–—]/, '-');
   if (text === '') return null;

@@ -31,7 +31,16 @@ export const MAX_PENDING = 46;
 
 export const SNOOZE_MINUTES = 5;
 
-export interface Reminders {
+/** Whether notifications can reach the maker. */
+export interface ReminderAccess {
+  permissionState(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  obstacles(): Promise<Obstacle[]>;
+  /** Opens the system page on which that can be put right. */
+  openSettings(page: Obstacle | 'notifications'): Promise<void>;
+}
+
+export interface Reminders extends ReminderAccess {
   /** Replaces whatever is pending under that id. Fails if `fireAt` is not in the future. */
   schedule(
     id: string,
@@ -48,12 +57,6 @@ export interface Reminders {
   shown(): Promise<string[]>;
   /** A silent live countdown in Android's notification shade. Other platforms have none. */
   showCountdown(id: string, title: string, body: string, subject: TimerSubject): Promise<void>;
-
-  permissionState(): Promise<PermissionState>;
-  requestPermission(): Promise<PermissionState>;
-  obstacles(): Promise<Obstacle[]>;
-  /** Opens the system page on which that can be put right. */
-  openSettings(page: Obstacle | 'notifications'): Promise<void>;
 
   /** Events while the app is on screen. */
   onEvent(listener: ReminderListener): () => void;

@@ -1,0 +1,59 @@
+import {Linking} from 'react-native';
+
+import {installNotifeeDouble} from '../../testing/notifeeDouble';
+import {createFakePreferences} from '../preferences/fakePreferences';
+
+const phone = installNotifeeDouble('ios');
+const {EventType} = require('./notifee');
+const reminders = require('./reminders').createReminders(createFakePreferences());
+
+const second = Math.ceil(Date.now() / 1000) * 1000 + 3_600_000;
+const timer = {kind: 'timer', batchId: 'b', endsAt: second + 400};
+const task = {kind: 'task', batchId: 'b', taskId: 't', due: '2026-06-20'};
+
+test('only the timer is time-sensitive, both have sound and a button, and none is early', async () => {
+  await reminders.schedule('timer:b', timer.endsAt, 'Cut <it>', 'Now', timer);
+  await reminders.schedule('task:t', second, 'Flip', 'Today', task);
+  await reminders.showCountdown('countdown:b', 'Tomme', 'Cut at 10:45', timer);
+  expect([...phone.rows.values()].map(row => row.notification)).toMatchObject([
+    {
+      title: 'Cut <it>',
+      ios: {sound: 'default', interruptionLevel: 'timeSensitive', categoryId: 'timer'},
+    },
+    {ios: {sound: 'default', interruptionLevel: 'active', categoryId: 'task'}},
+  ]);
+  expect(phone.categories.slice(0, 2)).toMatchObject([
+    {id: 'timer', actions: [{id: 'extend'}]},
+    {id: 'task', actions: [{id: 'done'}]},
+  ]);
+  expect(phone.alarms.get('timer:b').timestamp).toBe(second + 1000);
+  expect(phone.displayed.size).toBe(0);
+  await reminders.cancel('task:t');
+  expect(await reminders.pending()).toEqual([{id: 'timer:b', subject: timer}]);
+});
+
+test('a tap arrives as an event, or as the launch event', async () => {
+  await reminders.schedule('timer:b', timer.endsAt, 'Cut', 'Now', timer);
+  const detail = {
+    notification: phone.rows.get('timer:b').notification,
+    pressAction: {id: 'default'},
+  };
+  const listener = jest.fn();
+  const stop = reminders.onEvent(listener);
+  phone.emitInForeground({type: EventType.TRIGGER_NOTIFICATION_CREATED, detail});
+  phone.emitInForeground({type: EventType.PRESS, detail});
+  stop();
+  expect(listener.mock.calls).toEqual([[{action: 'open', subject: timer}]]);
+  phone.initial = detail;
+  expect(await reminders.launchEvent()).toEqual({action: 'open', subject: timer});
+});
+
+test('unasked, denied and muted are told apart, and lead to the Settings app', async () => {
+  Object.assign(phone, {authorizationStatus: -1, answer: 0});
+  expect(await reminders.permissionState()).toBe('unasked');
+  expect(await reminders.requestPermission()).toBe('denied');
+  Object.assign(phone, {authorizationStatus: 1, soundOn: false});
+  expect(await reminders.obstacles()).toEqual(['timerChannel']);
+  await reminders.openSettings('timerChannel');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,125 @@
+import {Platform} from 'react-native';
+
+import {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidVisibility,
+  type AndroidChannel,
+  type IOSNotificationCategory,
+  type Notification,
+  type NotificationAndroid,
+} from './notifee';
+import {SNOOZE_MINUTES, subjectSchema, type Subject, type TimerSubject} from './types';
+
+/** Android freezes a channel's settings when it is made, and a channel without `sound` is silent. */
+export const CHANNELS = {
+  timer: {
+    id: 'timer',
+    name: 'Coagulation timer',
+    importance: AndroidImportance.HIGH,
+    visibility: AndroidVisibility.PUBLIC,
+    sound: 'default',
+    vibrationPattern: [300, 600, 300, 600],
+  },
+  task: {id: 'tasks', name: 'Care tasks', importance: AndroidImportance.DEFAULT, sound: 'default'},
+  countdown: {
+    id: 'countdown',
+    name: 'Timer countdown',
+    importance: AndroidImportance.LOW,
+    vibration: false,
+    badge: false,
+  },
+} satisfies Record<string, AndroidChannel>;
+
+/** The buttons on each kind of notification. Their ids are `ReminderEvent` actions. */
+const BUTTONS = {
+  timer: [{id: 'extend', title: `+${SNOOZE_MINUTES} min`}],
+  task: [{id: 'done', title: 'Done'}],
+  test: [],
+};
+
+export const CATEGORIES: IOSNotificationCategory[] = Object.entries(BUTTONS).map(
+  ([id, actions]) => ({id, actions}),
+);
+
+const ANDROID_BASE: NotificationAndroid = {
+  smallIcon: 'ic_notification',
+  color: '#17599E',
+  // Without it, a tap opens nothing.
+  pressAction: {id: 'default'},
+};
+
+const RINGING: NotificationAndroid = {
+  channelId: CHANNELS.timer.id,
+  category: AndroidCategory.ALARM,
+  importance: AndroidImportance.HIGH,
+  visibility: AndroidVisibility.PUBLIC,
+  loopSound: true,
+  lightUpScreen: true,
+};
+
+/** Android reads a notification's text as HTML. */
+function asText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
+function common(id: string, title: string, body: string, subject: Subject): Notification {
+  return {id, title: asText(title), body: asText(body), data: {subject: JSON.stringify(subject)}};
+}
+
+export function alertContent(
+  id: string,
+  title: string,
+  body: string,
+  subject: Subject,
+): Notification {
+  const urgent = subject.kind !== 'task';
+  return {
+    ...common(id, title, body, subject),
+    android: {
+      ...ANDROID_BASE,
+      ...(urgent ? RINGING : {channelId: CHANNELS.task.id, category: AndroidCategory.REMINDER}),
+      // Android 7 has no channels, and takes the sound from here.
+      sound: 'default',
+      actions: BUTTONS[subject.kind].map(button => ({
+        title: button.title,
+        pressAction: {id: button.id},
+      })),
+    },
+    ios: {
+      sound: 'default',
+      categoryId: subject.kind,
+      interruptionLevel: urgent ? 'timeSensitive' : 'active',
+    },
+  };
+}
+
+export function countdownContent(
+  id: string,
+  title: string,
+  body: string,
+  subject: TimerSubject,
+): Notification {
+  return {
+    ...common(id, title, body, subject),
+    android: {
+      ...ANDROID_BASE,
+      channelId: CHANNELS.countdown.id,
+      importance: AndroidImportance.LOW,
+      visibility: AndroidVisibility.PUBLIC,
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      showChronometer: true,
+      chronometerDirection: 'down',
+      timestamp: subject.endsAt,
+      // The chronometer would run on past zero.
+      timeoutAfter: Math.max(1, subject.endsAt - Date.now()),
+    },
+  };
+}
+
+export function subjectOf(notification: Notification | undefined): Subject | null {
+  const json = notification?.data?.subject;
+  return typeof json === 'string' ? (subjectSchema.safeParse(JSON.parse(json)).data ?? null) : null;
+}

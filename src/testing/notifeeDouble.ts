@@ -1,0 +1,101 @@
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+
+const EXACT_TYPES = [2, 3, 4];
+
+/**
+ * Notifee's native half, written from its Java and Objective-C sources. Its real JavaScript half,
+ * validators included, runs on top. Load the code under test after this, with `require`.
+ */
+export function installNotifeeDouble(os: 'android' | 'ios') {
+  Platform.OS = os;
+  const android = os === 'android';
+  const phone = {
+    authorizationStatus: 1,
+    answer: 1,
+    exactAlarms: true,
+    soundOn: true,
+    batterySaver: false,
+    channels: new Map(),
+    categories: [],
+    /** What notifee has stored, and lists as pending. */
+    rows: new Map(),
+    /** What the system will really fire, by id. */
+    alarms: new Map(),
+    displayed: new Map(),
+    opened: [],
+    initial: null,
+    fireUntil(time) {
+      for (const [id, {timestamp}] of phone.alarms) {
+        if (timestamp > time) continue;
+        phone.alarms.delete(id);
+        // Android looks the content up when the alarm goes off, and shows nothing without it.
+        if (phone.rows.has(id)) display(phone.rows.get(id).notification);
+        phone.rows.delete(id);
+      }
+    },
+    emitInForeground: event => DeviceEventEmitter.emit('app.notifee.notification-event', event),
+  };
+
+  function display(notification) {
+    const channel = phone.channels.get(notification.android?.channelId);
+    const channelOpen = !android || channel?.importance > 0;
+    if (phone.authorizationStatus > 0 && channelOpen)
+      phone.displayed.set(notification.id, notification);
+  }
+
+  const settings = async () => ({
+    authorizationStatus: phone.authorizationStatus,
+    android: {alarm: phone.exactAlarms ? 1 : 0},
+    ios: {sound: phone.soundOn ? 1 : 0},
+  });
+
+  async function cancelTrigger(id) {
+    phone.alarms.delete(id);
+    // Android answers first, and deletes its row a moment later.
+    if (android) setTimeout(() => phone.rows.delete(id), 5);
+    else phone.rows.delete(id);
+  }
+
+  NativeModules.NotifeeApiModule = {
+    ANDROID_API_LEVEL: 34,
+    addListener() {},
+    removeListeners() {},
+    getNotificationSettings: settings,
+    async requestPermission() {
+      phone.authorizationStatus = phone.answer;
+      return settings();
+    },
+    async createChannels(channels) {
+      for (const channel of channels)
+        if (!phone.channels.has(channel.id)) phone.channels.set(channel.id, channel);
+    },
+    getChannel: async id => phone.channels.get(id) ?? null,
+    isChannelBlocked: async id => phone.channels.get(id)?.importance === 0,
+    isBatteryOptimizationEnabled: async () => phone.batterySaver,
+    setNotificationCategories: async categories => (phone.categories = categories),
+    async createTriggerNotification(notification, trigger) {
+      const {id} = notification;
+      if (!phone.rows.has(id) && phone.rows.size >= (android ? 50 : 64)) return;
+      phone.rows.set(id, {notification, trigger});
+      if (android && !phone.exactAlarms && EXACT_TYPES.includes(trigger.alarmManager?.type)) return;
+      const timestamp = android ? trigger.timestamp : Math.floor(trigger.timestamp / 1000) * 1000;
+      phone.alarms.set(id, {...trigger, timestamp});
+    },
+    displayNotification: async notification => display(notification),
+    getTriggerNotifications: async () => [...phone.rows.values()],
+    getTriggerNotificationIds: async () => [...phone.rows.keys()],
+    getDisplayedNotifications: async () =>
+      [...phone.displayed].map(([id, notification]) => ({id, notification})),
+    async cancelAllNotificationsWithIds([id], type) {
+      if (type !== 2) phone.displayed.delete(id);
+      if (type !== 1) await cancelTrigger(id);
+    },
+    cancelTriggerNotification: cancelTrigger,
+    cancelDisplayedNotification: async id => phone.displayed.delete(id),
+    getInitialNotification: async () => phone.initial,
+    openNotificationSettings: async channel => phone.opened.push(`notifications:${channel}`),
+    openAlarmPermissionSettings: async () => phone.opened.push('alarms'),
+    openBatteryOptimizationSettings: async () => phone.opened.push('battery'),
+  };
+  return phone;
+}
