@@ -3,6 +3,7 @@ import {randomUUID} from 'expo-crypto';
 import {createFileStore} from '../services/files/fileStore';
 import {createPhotoPicker} from '../services/photoPicker/photoPicker';
 import {createPreferences} from '../services/preferences/preferences';
+import {createReminders} from '../services/reminders/reminders';
 import {openDatabase} from '../services/repository/sqlite/openDatabase';
 import {createSqliteRepository} from '../services/repository/sqlite/sqliteRepository';
 import type {Services} from '../services/types';
@@ -16,6 +17,7 @@ export function deviceServices(): Services {
     files: createFileStore(),
     photoPicker: createPhotoPicker(),
     preferences: createPreferences(),
+    reminders: createReminders(createPreferences()),
     now: () => Date.now(),
     newId: randomUUID,
   });

@@ -1,11 +1,13 @@
 import {queries} from './queries';
 import type {AppThunk} from './store';
 import {loadBatches} from '../features/batches/batchesSlice';
+import {loadTimers} from '../features/timer/timerSlice';
 import type {TableName} from '../model/tables';
 
 /** What is held whole in the store, and the tables whose changes outdate it. */
 const VIEWS: [load: () => AppThunk<Promise<void>>, tables: TableName[]][] = [
   [loadBatches, ['batches']],
+  [loadTimers, ['timerStates']],
 ];
 
 export const reloadViews =

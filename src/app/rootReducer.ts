@@ -3,11 +3,15 @@ import {combineReducers} from '@reduxjs/toolkit';
 import {queries} from './queries';
 import {todayReducer} from './todaySlice';
 import {batchesReducer} from '../features/batches/batchesSlice';
+import {remindersReducer} from '../features/reminders/remindersSlice';
 import {settingsReducer} from '../features/settings/settingsSlice';
+import {timersReducer} from '../features/timer/timerSlice';
 
 export const rootReducer = combineReducers({
   today: todayReducer,
   batches: batchesReducer,
+  timers: timersReducer,
+  reminders: remindersReducer,
   settings: settingsReducer,
   queries: queries.reducer,
 });

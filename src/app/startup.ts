@@ -2,6 +2,7 @@ import {reloadViews} from './reloadViews';
 import type {AppThunk} from './store';
 import {refreshToday} from './todaySlice';
 import {recoverPhotos} from '../features/photos/recoverPhotos';
+import {refreshReminders} from '../features/reminders/remindersSlice';
 import {loadSettings} from '../features/settings/settingsSlice';
 import {TABLE_NAMES} from '../model/tables';
 import {refreshZone} from '../utils/zone';
@@ -11,6 +12,8 @@ export const resume = (): AppThunk<Promise<void>> => async (dispatch, _getState,
   refreshZone(services.now());
   dispatch(refreshToday());
   await dispatch(reloadViews(TABLE_NAMES));
+  // The first screen does not wait for the notification system.
+  dispatch(refreshReminders());
 };
 
 /** Fails if the database cannot be opened, before anything is swept. */

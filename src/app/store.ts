@@ -10,13 +10,15 @@ import {queries} from './queries';
 import {reloadViews} from './reloadViews';
 import {rootReducer, type RootState} from './rootReducer';
 import {reportFailure} from '../components/messages';
+import {REMINDER_TABLES} from '../features/reminders/planReminders';
+import {refreshReminders} from '../features/reminders/remindersSlice';
 import type {Services} from '../services/types';
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
-/** SQLite is the truth. The store holds views of it, and follows every commit. */
+/** SQLite is the truth. The store holds views of it, and they and the reminders follow every commit. */
 export function createStore(services: Services): AppStore {
   const store = configureStore({
     reducer: rootReducer,
@@ -31,5 +33,8 @@ export function createStore(services: Services): AppStore {
   services.repository.onCommit(changed =>
     store.dispatch(reloadViews([...changed])).catch(reportFailure('Could not refresh')),
   );
+  services.repository.onCommit(async changed => {
+    if (REMINDER_TABLES.some(table => changed.has(table))) await store.dispatch(refreshReminders());
+  });
   return store;
 }

@@ -8,6 +8,7 @@ import {BatchGone} from '../../features/batches/BatchGone';
 import {BatchHeader} from '../../features/batches/BatchHeader';
 import {useBatch} from '../../features/batches/batchesSlice';
 import {MakeSection} from '../../features/makeLog/MakeSection';
+import {TimerStrip} from '../../features/timer/TimerStrip';
 
 const FIRST_SECTION = {making: 'Make', aging: 'Aging', complete: 'Aging'};
 
@@ -31,6 +32,7 @@ export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'
         />
       }>
       <BatchHeader batch={batch} />
+      <TimerStrip batch={batch} />
       <TopTabs tabs={tabs} initial={FIRST_SECTION[batch.status]} noSwipe="Aging" />
     </Screen>
   );

@@ -1,21 +1,31 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTheme} from 'react-native-paper';
 
 import {BatchDetailScreen} from './BatchDetailScreen';
 import {HomeScreen} from './HomeScreen';
 import {ScreenBoundary} from './ScreenBoundary';
 import {Stack} from './Stack';
+import type {Routes} from './routes';
+import {useNotificationTaps} from './useNotificationTaps';
 import {agingScreens} from '../../features/aging/agingScreens';
 import {BatchFormScreen} from '../../features/batches/BatchFormScreen';
 import {MakeLogScreen} from '../../features/makeLog/MakeLogScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
+import {TimerScreen} from '../../features/timer/TimerScreen';
 
 // Each screen draws its own bar, through `Screen`.
 const SCREEN_OPTIONS = {headerShown: false};
 const DOCUMENT_TITLE = {enabled: false};
 
 export function Navigation(): ReactElement {
+  const navigator = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  useNotificationTaps(navigator, ready);
   const {dark, colors} = useTheme();
   const theme = useMemo(
     () => ({
@@ -33,19 +43,20 @@ export function Navigation(): ReactElement {
     [dark, colors],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigator}
+      onReady={() => setReady(true)}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({children}) => <ScreenBoundary>{children}</ScreenBoundary>}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="BatchForm" component={BatchFormScreen} />
-        <Stack.Screen
-          name="BatchDetail"
-          component={BatchDetailScreen}
-          getId={({params}) => params.batchId}
-        />
+        <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
         <Stack.Screen name="MakeLog" component={MakeLogScreen} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
         {agingScreens}
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import {SPACE, useColors} from '../../app/theme';
 import {selectToday} from '../../app/todaySlice';
 import {Note} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
+import {TimerStrip} from '../timer/TimerStrip';
 
 export const BatchRow = memo(function BatchRow({batch}: {batch: Batch}): ReactElement {
   const navigation = useAppNavigation();
@@ -26,6 +27,7 @@ export const BatchRow = memo(function BatchRow({batch}: {batch: Batch}): ReactEl
           <Text variant="titleMedium">Day {dayCount(batch, today)}</Text>
         </View>
       </TouchableRipple>
+      <TimerStrip batch={batch} />
     </View>
   );
 });

@@ -3,11 +3,13 @@ import type {ReactElement} from 'react';
 import {beginAging} from './batchWrites';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
+import {Notice} from '../../components/Notice';
 import {Note} from '../../components/Typography';
 import {DateField} from '../../components/form/DateField';
 import {FormDialog} from '../../components/form/FormDialog';
 import {dateCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
+import {useTimerActive} from '../timer/timerSlice';
 
 interface Props {
   batchId: string;
@@ -18,6 +20,7 @@ interface Props {
 export function BeginAgingDialog({batchId, onBegun, onClose}: Props): ReactElement {
   const services = useServices();
   const today = useAppSelector(selectToday);
+  const timing = useTimerActive(batchId);
   const editor = useEditor({
     codecs: {agingStartDate: dateCodec(today)},
     initial: {agingStartDate: today},
@@ -29,6 +32,7 @@ export function BeginAgingDialog({batchId, onBegun, onClose}: Props): ReactEleme
   });
   return (
     <FormDialog title="Begin aging" action="Begin aging" onSubmit={begin} onClose={onClose}>
+      {timing && <Notice text="This stops the running timer and cancels its alert." />}
       <Note>If the wheel is already in the cave, give the day that it went in.</Note>
       <DateField editor={editor} name="agingStartDate" label="Aging start" />
     </FormDialog>

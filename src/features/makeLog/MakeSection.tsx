@@ -12,12 +12,14 @@ import type {Batch} from '../../model/entities';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
 import {BeginAgingDialog} from '../batches/BeginAgingDialog';
+import {useTimer} from '../timer/timerSlice';
 
 export function MakeSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;
   const navigation = useAppNavigation();
   const query = useMakeLogQuery(batchId);
   const [beginning, setBeginning] = useState(false);
+  const timer = useTimer(batchId);
   const making = batch.status === 'making';
   return (
     <>
@@ -43,7 +45,7 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
           </Button>
         )}
       </Scroll>
-      {making && (
+      {making && !timer && (
         <Footer>
           <Button
             mode="contained"

@@ -1,0 +1,44 @@
+import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
+import {useEffect} from 'react';
+
+import type {Routes} from './routes';
+import {reportFailure} from '../../components/messages';
+import {
+  handleReminderEvent,
+  openTapsWith,
+  stopOpeningTaps,
+} from '../../features/reminders/reminderEvents';
+import type {Subject} from '../../services/reminders/types';
+import {useServices} from '../hooks';
+
+type Navigator = NavigationContainerRef<Routes>;
+
+/** Goes on top of whatever is open, so that a half-filled form beneath is kept. */
+function open(navigator: Navigator, subject: Subject): void {
+  if (subject.kind === 'test') return;
+  const {batchId} = subject;
+  const [name, params] =
+    subject.kind === 'timer' ? ['Timer', {batchId}] : ['BatchDetail', {batchId, screen: 'Tasks'}];
+  const top = navigator.getRootState()?.routes.at(-1);
+  const alreadyThere = top?.name === name && (top.params as {batchId: string}).batchId === batchId;
+  navigator.dispatch(
+    alreadyThere ? CommonActions.navigate(name, params) : StackActions.push(name, params),
+  );
+}
+
+/** Answers notifications while the app is on screen, once navigation is `ready`. */
+export function useNotificationTaps(navigator: Navigator, ready: boolean): void {
+  const services = useServices();
+  useEffect(() => {
+    if (!ready) return;
+    const failed = reportFailure('The notification could not be answered');
+    const stopListening = services.reminders.onEvent(event =>
+      handleReminderEvent(services, event).catch(failed),
+    );
+    openTapsWith(services, subject => open(navigator, subject)).catch(failed);
+    return () => {
+      stopListening();
+      stopOpeningTaps();
+    };
+  }, [navigator, ready, services]);
+}

@@ -1,0 +1,54 @@
+import {rebuildReminders} from './rebuildReminders';
+import type {ReminderEvent, Subject} from '../../services/reminders/types';
+import type {Services} from '../../services/types';
+import {describeError} from '../../utils/errors';
+import {SECOND, refreshZone} from '../../utils/zone';
+import {snoozeTimer} from '../timer/timerWrites';
+
+type Opener = (subject: Subject) => void;
+
+let opener: Opener | undefined;
+let waiting: Subject | undefined;
+
+/** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */
+export async function handleReminderEvent(
+  services: Services,
+  {action, subject}: ReminderEvent,
+): Promise<void> {
+  if (action === 'open') {
+    if (opener) opener(subject);
+    else waiting = subject;
+    return;
+  }
+  refreshZone(services.now());
+  if (action === 'extend' && subject.kind === 'timer') await snoozeTimer(services, subject);
+  await rebuildReminders(services);
+}
+
+/** With no screen to show a failure on, a notification says it and offers the same button again. */
+export async function handleInBackground(services: Services, event: ReminderEvent): Promise<void> {
+  try {
+    await handleReminderEvent(services, event);
+  } catch (error) {
+    const soon = services.now() + 2 * SECOND;
+    await services.reminders.schedule(
+      'failure',
+      soon,
+      'That was not saved',
+      describeError(error),
+      event.subject,
+    );
+  }
+}
+
+/** Hands taps to `open`, beginning with the one that started the app, which may be reported twice. */
+export async function openTapsWith({reminders}: Services, open: Opener): Promise<void> {
+  const launch = await reminders.launchEvent().catch(() => null);
+  const first = waiting ?? (launch?.action === 'open' ? launch.subject : undefined);
+  [opener, waiting] = [open, undefined];
+  if (first) open(first);
+}
+
+export function stopOpeningTaps(): void {
+  opener = undefined;
+}

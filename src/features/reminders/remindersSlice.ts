@@ -1,0 +1,61 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import {rebuildReminders, type ReminderReport} from './rebuildReminders';
+import {TEST_ALERT_ID} from './reminderPlan';
+import type {RootState} from '../../app/rootReducer';
+import type {AppThunk} from '../../app/store';
+import {reportFailure} from '../../components/messages';
+import {InputError} from '../../utils/errors';
+import {SECOND} from '../../utils/zone';
+
+const initialState: ReminderReport = {permission: 'unasked', obstacles: [], outcomes: {}};
+
+const remindersSlice = createSlice({
+  name: 'reminders',
+  initialState,
+  reducers: {remindersRebuilt: (_report, {payload}: PayloadAction<ReminderReport>) => payload},
+});
+
+export const remindersReducer = remindersSlice.reducer;
+
+export const selectReminderReport = (state: RootState): ReminderReport => state.reminders;
+
+/** Shows its own failure, so nobody has to wait for it. */
+export const refreshReminders =
+  (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+    try {
+      dispatch(remindersSlice.actions.remindersRebuilt(await rebuildReminders(services)));
+    } catch (error) {
+      reportFailure('Reminders could not be set')(error);
+    }
+  };
+
+/** Shows the system's question, unless it has been answered. */
+export const askForNotifications =
+  (): AppThunk<Promise<ReminderReport>> =>
+  async (dispatch, getState, {reminders}) => {
+    if ((await reminders.permissionState()) === 'unasked') {
+      await reminders.requestPermission();
+      await dispatch(refreshReminders());
+    }
+    return selectReminderReport(getState());
+  };
+
+/** Goes the same way as a timer's alert. Resolves to what the maker should expect. */
+export const sendTestAlert =
+  (): AppThunk<Promise<string>> =>
+  async (dispatch, _getState, {reminders, now}) => {
+    await dispatch(askForNotifications());
+    await reminders.dismiss(TEST_ALERT_ID);
+    const result = await reminders.schedule(
+      TEST_ALERT_ID,
+      now() + 10 * SECOND,
+      'Test alert',
+      'This is how the timer calls you to the vat.',
+      {kind: 'test'},
+    );
+    if (result === 'denied') throw new InputError('Notifications are off for this app.');
+    return result === 'inexact'
+      ? 'Test alert set. Without exact alarms it may be late.'
+      : 'Test alert in 10 seconds';
+  };

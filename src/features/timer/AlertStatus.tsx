@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {alertProblem} from './alertRules';
+import {timerAlertId} from './timerReminders';
+import {useAppSelector} from '../../app/hooks';
+import {SPACE, useColors} from '../../app/theme';
+import {Notice} from '../../components/Notice';
+import {formatTime} from '../../utils/dateFormat';
+import type {Instant} from '../../utils/dates';
+import {selectReminderReport} from '../reminders/remindersSlice';
+import {useReminderFix} from '../reminders/useReminderFix';
+
+interface Props {
+  batchId: string;
+  /** Null unless the timer is counting down. */
+  endsAt: Instant | null;
+}
+
+/** Says that the alert is set only once the system has taken it, and otherwise says why not. */
+export function AlertStatus({batchId, endsAt}: Props): ReactElement | null {
+  const color = useColors().good;
+  const report = useAppSelector(selectReminderReport);
+  const fix = useReminderFix();
+  const id = timerAlertId(batchId);
+  const problem = alertProblem(report, id);
+  if (problem) {
+    return <Notice text={problem.text} action={problem.button} onAction={() => fix(problem.fix)} />;
+  }
+  if (endsAt === null) return null;
+  const isSet = report.outcomes[id]?.fireAt === endsAt;
+  return (
+    <View style={styles.row}>
+      {isSet && <Icon source="bell-ring-outline" size={22} color={color} />}
+      <Text role="status" variant="titleMedium" style={[styles.text, isSet && {color}]}>
+        {isSet ? `Alert set for ${formatTime(endsAt)}` : 'Setting the alert…'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s},
+  text: {flexShrink: 1},
+});

@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {phaseOf, type Timer} from './timerRules';
+import {useTimer} from './timerSlice';
+import {PHASE_LABELS, digitsOf} from './timerWords';
+import {useClock} from './useClock';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {SPACE, TOUCH, useColors} from '../../app/theme';
+import type {Batch} from '../../model/entities';
+
+function Strip({batch, timer}: {batch: Batch; timer: Timer}): ReactElement {
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const phase = useClock(now => phaseOf(timer, now));
+  const digits = useClock(now => digitsOf(timer, now));
+  const [backgroundColor, color] =
+    phase === 'due'
+      ? [colors.errorContainer, colors.onErrorContainer]
+      : [colors.primaryContainer, colors.onPrimaryContainer];
+  return (
+    <View style={styles.frame}>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={`Timer for ${batch.name}: ${PHASE_LABELS[phase]}`}
+        onPress={() => navigation.navigate('Timer', {batchId: batch.id})}
+        style={[styles.button, {backgroundColor}]}>
+        <>
+          <Icon
+            source={phase === 'due' ? 'bell-ring-outline' : 'timer-outline'}
+            size={22}
+            color={color}
+          />
+          <Text variant="titleSmall" maxFontSizeMultiplier={1.3} style={{color}}>
+            {PHASE_LABELS[phase]}
+          </Text>
+        </>
+      </TouchableRipple>
+      {/* Over the button rather than in it, so that its spoken name does not change every second. */}
+      <View style={styles.overlay}>
+        <Text
+          role="timer"
+          variant="titleLarge"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.digits, {color}]}>
+          {digits}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A batch's timer in one line, a tap away from its screen. Nothing while it is idle. */
+export function TimerStrip({batch}: {batch: Batch}): ReactElement | null {
+  const timer = useTimer(batch.id);
+  return timer && <Strip batch={batch} timer={timer} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {justifyContent: 'center', marginHorizontal: SPACE.l, marginVertical: SPACE.s},
+  button: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    borderRadius: 8,
+  },
+  overlay: {position: 'absolute', right: SPACE.m, pointerEvents: 'none'},
+  digits: {fontVariant: ['tabular-nums']},
+});

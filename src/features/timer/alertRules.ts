@@ -1,0 +1,37 @@
+import type {ReminderReport} from '../reminders/rebuildReminders';
+import type {ReminderFix} from '../reminders/useReminderFix';
+
+export interface AlertProblem {
+  text: string;
+  button: string;
+  fix: ReminderFix;
+}
+
+/** The gravest thing that stands between the timer and the maker's ear, with what fixes it. */
+export function alertProblem(report: ReminderReport, alertId: string): AlertProblem | null {
+  const outcome = report.outcomes[alertId];
+  if (report.permission === 'denied') {
+    const text = 'No alert will sound: notifications are off for this app.';
+    return {text, button: 'Open settings', fix: 'notifications'};
+  }
+  if (outcome?.result === 'denied') {
+    const text = 'No alert will sound until you allow notifications.';
+    return {text, button: 'Allow notifications', fix: 'ask'};
+  }
+  if (outcome?.result === 'failed') {
+    return {
+      text: `The alert could not be set. ${outcome.cause}`,
+      button: 'Try again',
+      fix: 'retry',
+    };
+  }
+  if (report.obstacles.includes('timerChannel')) {
+    const text = 'No alert will sound: timer alerts are blocked or muted in the phone’s settings.';
+    return {text, button: 'Open settings', fix: 'timerChannel'};
+  }
+  if (outcome?.result === 'inexact' || report.obstacles.includes('exactAlarms')) {
+    const text = 'The alert may be an hour late or more: exact alarms are off for this app.';
+    return {text, button: 'Allow exact alarms', fix: 'exactAlarms'};
+  }
+  return null;
+}
