@@ -4,10 +4,12 @@ import {TopTabs} from './TopTabs';
 import type {ScreenProps} from './routes';
 import {BarAction, Screen} from '../../components/Screen';
 import {BatchesTab} from '../../features/batches/BatchesTab';
+import {useDraftRecovery} from '../../features/photos/useDraftRecovery';
 
 const TABS = {Batches: <BatchesTab />};
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
+  useDraftRecovery();
   return (
     <Screen
       root

@@ -1,8 +1,64 @@
-import type {ReactElement} from 'react';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {useCallback, useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {ChartCard} from './chart/ChartCard';
-import type {Batch} from '../../model/entities';
+import {AgingHeader} from './AgingHeader';
+import {EntryRow} from './EntryRow';
+import {useEntries, useLatestQuery} from './agingSlice';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {Button} from '../../components/Button';
+import {Loaded} from '../../components/Loaded';
+import {Footer} from '../../components/Screen';
+import type {AgingEntry, Batch} from '../../model/entities';
+
+const keyOf = (entry: AgingEntry): string => entry.id;
+
+// The header grows as its parts load, which must not scroll it out of sight.
+const NO_ANCHOR = {disabled: true};
 
 export function AgingSection({batch}: {batch: Batch}): ReactElement {
-  return <ChartCard batch={batch} />;
+  const batchId = batch.id;
+  const navigation = useAppNavigation();
+  const entries = useEntries({batchId});
+  const firstWeighing = useLatestQuery(batchId).data?.weighings?.first;
+  const hasEntries = !!entries.data?.length;
+  const header = useMemo(
+    () => <AgingHeader batch={batch} hasEntries={hasEntries} />,
+    [batch, hasEntries],
+  );
+  const renderItem = useCallback(
+    ({item}: ListRenderItemInfo<AgingEntry>) => (
+      <EntryRow batch={batch} entry={item} firstWeighing={firstWeighing} />
+    ),
+    [batch, firstWeighing],
+  );
+  return (
+    <>
+      <View style={styles.list}>
+        <Loaded query={entries}>
+          {data => (
+            <FlashList
+              data={data}
+              keyExtractor={keyOf}
+              renderItem={renderItem}
+              ListHeaderComponent={header}
+              onEndReached={entries.loadMore}
+              onEndReachedThreshold={1}
+              maintainVisibleContentPosition={NO_ANCHOR}
+            />
+          )}
+        </Loaded>
+      </View>
+      <Footer>
+        <Button
+          mode="contained"
+          icon="plus"
+          onPress={() => navigation.navigate('EntryForm', {batchId})}>
+          Add entry
+        </Button>
+      </Footer>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({list: {flex: 1}});

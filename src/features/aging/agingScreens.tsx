@@ -1,3 +1,23 @@
 import type {ReactNode} from 'react';
 
-export const agingScreens: ReactNode = null;
+import {AgingPhotosScreen} from './AgingPhotosScreen';
+import {CompareScreen} from './CompareScreen';
+import {EntryFormScreen} from './EntryFormScreen';
+import {TargetsScreen} from './TargetsScreen';
+import {Stack} from '../../app/navigation/Stack';
+import {PhotoViewerScreen} from '../photos/PhotoViewer';
+
+// A drag across a photo must not be taken for the swipe back.
+const OWN_SWIPES = {fullScreenGestureEnabled: false};
+
+export const agingScreens: ReactNode = (
+  <>
+    <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+    <Stack.Screen name="Targets" component={TargetsScreen} />
+    <Stack.Group screenOptions={OWN_SWIPES}>
+      <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
+      <Stack.Screen name="ComparePhotos" component={CompareScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    </Stack.Group>
+  </>
+);

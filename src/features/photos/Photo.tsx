@@ -13,10 +13,12 @@ interface Props {
   /** Gives the photo its size. */
   style?: StyleProp<ViewStyle>;
   fit?: 'cover' | 'contain';
+  /** Decodes every pixel, not only as many as fill the frame. */
+  zoomable?: boolean;
 }
 
 /** A stored photo, or a placeholder if its file is missing or unreadable. */
-export function Photo({path, label, style, fit = 'cover'}: Props): ReactElement {
+export function Photo({path, label, style, fit = 'cover', zoomable}: Props): ReactElement {
   const colors = useColors();
   const uri = usePhotoUri(path);
   const [brokenPath, setBrokenPath] = useState<string>();
@@ -34,6 +36,8 @@ export function Photo({path, label, style, fit = 'cover'}: Props): ReactElement 
           source={{uri}}
           accessibilityLabel=""
           contentFit={fit}
+          allowDownscaling={!zoomable}
+          draggable={false}
           // The file is already on this device, so a disk cache would only hold a second copy.
           cachePolicy="memory"
           onError={() => setBrokenPath(path)}

@@ -1,10 +1,32 @@
+import {readDraft} from './drafts';
+import {discardUnowned} from './photoWrites';
 import type {AppThunk} from '../../app/store';
-import {discardFiles} from '../../services/files/discardFiles';
+import {SECOND} from '../../utils/zone';
 
-/** Runs once at launch, after the database has opened: deletes the files that no row names. */
+/** The sweep's work grows with the photos, so the first screen goes ahead of it. */
+const SWEEP_DELAY = SECOND;
+
+/**
+ * Runs once at launch, after the database has opened, and starts the sweep of files that no row
+ * names. It spares a draft's photos and all that is written from now on. A sweep that fails leaves
+ * its files to the next launch.
+ */
 export const recoverPhotos =
   (): AppThunk<Promise<void>> => async (_dispatch, _getState, services) => {
-    const owned = new Set(await services.repository.read(db => db.photoPaths()));
-    const stray = (await services.files.list()).filter(path => !owned.has(path));
-    await discardFiles(services.files, stray);
+    // With a draft that cannot be read, there is no telling which files are its own.
+    const draft = await readDraft(services).catch(() => undefined);
+    if (draft === undefined) return;
+    const spared = new Set(draft?.added);
+    const stopListening = services.files.onWrite(path => spared.add(path));
+
+    async function sweep(): Promise<void> {
+      const paths = await services.files.list().catch(() => []);
+      stopListening();
+      await discardUnowned(
+        services,
+        paths.filter(path => !spared.has(path)),
+      );
+    }
+
+    setTimeout(sweep, SWEEP_DELAY);
   };

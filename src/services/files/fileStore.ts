@@ -1,5 +1,6 @@
 import {Directory, File, Paths} from 'expo-file-system';
 
+import {announceWrites} from './announceWrites';
 import {PHOTO_FOLDER, type FileStore} from './types';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
@@ -11,7 +12,7 @@ function photoFolder(): Directory {
 }
 
 export function createFileStore(): FileStore {
-  return {
+  return announceWrites({
     async adopt(temporaryUri, path) {
       photoFolder();
       await new File(temporaryUri).move(fileAt(path));
@@ -35,5 +36,10 @@ export function createFileStore(): FileStore {
       photoFolder()
         .list()
         .map(entry => `${PHOTO_FOLDER}/${entry.name}`),
-  };
+    async release(temporaryUri) {
+      if (!temporaryUri.startsWith(Paths.cache.uri)) return;
+      const file = new File(temporaryUri);
+      if (file.exists) file.delete();
+    },
+  });
 }

@@ -1,5 +1,6 @@
 import {createStore, del, get, keys, promisifyRequest} from 'idb-keyval';
 
+import {announceWrites} from './announceWrites';
 import type {FileStore} from './types';
 
 /** Keeps the photos as blobs in IndexedDB. */
@@ -21,7 +22,7 @@ export function createFileStore(): FileStore {
       return promisifyRequest(files.transaction);
     });
 
-  return {
+  return announceWrites({
     async adopt(temporaryUri, path) {
       await add(path, await (await fetch(temporaryUri)).blob());
       URL.revokeObjectURL(temporaryUri);
@@ -41,5 +42,6 @@ export function createFileStore(): FileStore {
       return addresses.get(path) ?? null;
     },
     list: () => keys<string>(store),
-  };
+    release: async temporaryUri => URL.revokeObjectURL(temporaryUri),
+  });
 }

@@ -18,4 +18,8 @@ export interface FileStore {
   /** An address that an image component can show, or null if the file is missing. */
   uriOf(path: string): Promise<string | null>;
   list(): Promise<string[]>;
+  /** Frees a temporary file, such as a picker's copy. Anything else is left alone. */
+  release(temporaryUri: string): Promise<void>;
+  /** Tells of each path before it is written, until the returned function is called. */
+  onWrite(listener: (path: string) => void): () => void;
 }

@@ -1,3 +1,19 @@
+import type {AgingEntry} from '../../model/entities';
+
+/** An entry's place in the log. Entries with equal times are ordered by id. */
+export type EntryKey = Pick<AgingEntry, 'takenAt' | 'id'>;
+
+export interface EntryPage {
+  batchId: string;
+  /** The last entry of the page before, or null for the first page. */
+  after: EntryKey | null;
+  limit: number;
+  onlyPhotos?: boolean;
+}
+
+export type EntryPhoto = EntryKey & {photoPath: string};
+export type Weighing = EntryKey & {weightG: number};
+
 export interface EntryAverages {
   batchId: string;
   tempC: number | null;
@@ -8,4 +24,10 @@ export interface EntryAverages {
 export interface EntryQueries {
   /** The plain mean of each field's non-empty entries. A batch with no entries has no row. */
   entryAverages(batchIds: readonly string[]): Promise<EntryAverages[]>;
+  /** Newest first. */
+  entryPage(page: EntryPage): Promise<AgingEntry[]>;
+  /** Newest first. */
+  entryPhotos(batchId: string): Promise<EntryPhoto[]>;
+  /** The first and the last, which may be the same one. Null if the wheel was never weighed. */
+  weighings(batchId: string): Promise<{first: Weighing; last: Weighing} | null>;
 }

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {LatestReading} from './LatestReading';
+import {PhotoStrip} from './PhotoStrip';
+import {TargetsRow} from './TargetsRow';
+import {ChartCard} from './chart/ChartCard';
+import {SPACE} from '../../app/theme';
+import {Heading} from '../../components/Typography';
+import type {Batch} from '../../model/entities';
+
+interface Props {
+  batch: Batch;
+  hasEntries: boolean;
+}
+
+/** All that stands above the list of entries. */
+export function AgingHeader({batch, hasEntries}: Props): ReactElement {
+  return (
+    <View>
+      <LatestReading batch={batch} />
+      <TargetsRow batch={batch} />
+      <ChartCard batch={batch} />
+      <PhotoStrip batch={batch} />
+      {hasEntries && <Heading style={styles.heading}>Entries</Heading>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: SPACE.l, paddingTop: SPACE.l, paddingBottom: SPACE.s},
+});

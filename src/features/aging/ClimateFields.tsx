@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+
+import {FieldPair} from './FieldPair';
+import type {Latest} from './agingSlice';
+import {looksLikeFahrenheit} from './entryRules';
+import type {EntryValues} from './useEntryEditor';
+import {useAppSelector} from '../../app/hooks';
+import {Notice} from '../../components/Notice';
+import {Field} from '../../components/form/Field';
+import type {Editor} from '../../components/form/useEditor';
+import {fillField} from '../../components/form/usePickedField';
+import {parseNumber} from '../../utils/numbers';
+import {formatTemperature, toCelsius, withUnit} from '../../utils/units';
+import {selectUnit} from '../settings/settingsSlice';
+
+export const lastHint = (value: string | null): string | null => value && `Last: ${value}`;
+
+/** The number as typed, even where it is out of range in °C. */
+function typedDegrees(typed: string): number | null {
+  try {
+    return parseNumber(typed, {min: 0, max: Infinity}, '°C');
+  } catch {
+    return null;
+  }
+}
+
+function FahrenheitQuestion({editor}: {editor: Editor<EntryValues>}): ReactElement | null {
+  const degrees = typedDegrees(useWatch({control: editor.form.control, name: 'tempC'}));
+  if (degrees === null || !looksLikeFahrenheit(degrees)) return null;
+  const celsius = toCelsius(degrees, 'F');
+  return (
+    <Notice
+      text={`Did you mean ${withUnit(degrees, '°F')}?`}
+      action={`Use ${formatTemperature(celsius, 'C')}`}
+      onAction={() => fillField(editor, 'tempC', celsius)}
+    />
+  );
+}
+
+interface Props {
+  editor: Editor<EntryValues>;
+  autoFocus: boolean;
+  /** The values to show as hints. */
+  latest: Latest | undefined;
+}
+
+export function ClimateFields({editor, autoFocus, latest}: Props): ReactElement {
+  const unit = useAppSelector(selectUnit);
+  return (
+    <>
+      <FieldPair>
+        <Field
+          editor={editor}
+          name="tempC"
+          label="Temperature"
+          hint={lastHint(formatTemperature(latest?.tempC ?? null, unit))}
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => editor.form.setFocus('humidityPct')}
+        />
+        <Field
+          editor={editor}
+          name="humidityPct"
+          label="Humidity"
+          hint={lastHint(withUnit(latest?.humidityPct ?? null, '%'))}
+        />
+      </FieldPair>
+      {unit === 'C' && <FahrenheitQuestion editor={editor} />}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type {ReactElement} from 'react';
+
+import {AlsoLogFor} from './AlsoLogFor';
+import {ClimateFields, lastHint} from './ClimateFields';
+import {FieldPair} from './FieldPair';
+import {useLatestQuery} from './agingSlice';
+import {addEntry, deleteEntry, updateEntry} from './entryWrites';
+import {useAlsoLogFor} from './useAlsoLogFor';
+import {useEntryEditor} from './useEntryEditor';
+import {useMoveDatesOffer} from './useMoveDatesOffer';
+import {useServices} from '../../app/hooks';
+import {useConfirm} from '../../components/ConfirmProvider';
+import {DeleteButton} from '../../components/DeleteButton';
+import {DateField} from '../../components/form/DateField';
+import {Field} from '../../components/form/Field';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TimeField} from '../../components/form/TimeField';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import {showStatus} from '../../components/messages';
+import type {AgingEntry, Batch} from '../../model/entities';
+import {countOf} from '../../utils/numbers';
+import {withUnit} from '../../utils/units';
+import {FormPhotoRow} from '../photos/FormPhotoRow';
+import {PhotoButtons} from '../photos/PhotoButtons';
+import {usePhotoForm} from '../photos/usePhotoForm';
+
+interface Props {
+  batch: Batch;
+  /** Null for a new one. */
+  entry: AgingEntry | null;
+}
+
+export function EntryForm({batch, entry}: Props): ReactElement {
+  const services = useServices();
+  const confirm = useConfirm();
+  const latest = useLatestQuery(batch.id, {skip: !!entry}).data;
+  const {editor, toFields} = useEntryEditor(entry);
+  const also = useAlsoLogFor(batch.id);
+  const photos = usePhotoForm({
+    saved: entry?.photoPath ? [{path: entry.photoPath, tag: null}] : [],
+    editor,
+    extra: {value: also.ticked, restore: also.setTicked},
+  });
+  const path = photos.photos[0]?.path;
+  const {leave, leaving} = useLeaveGuard(editor.edited || photos.edited);
+  const offerToMoveDates = useMoveDatesOffer(batch);
+
+  const save = photos.whenReady(([photo]) =>
+    editor.submit(async values => {
+      const fields = toFields(values, photo?.path ?? null);
+      let copies = 0;
+      if (entry) await updateEntry(services, entry.id, fields);
+      else copies = await addEntry(services, batch.id, fields, also.ticked);
+      leave();
+      showStatus(
+        copies ? `Entry saved, and copied to ${countOf(copies, 'other wheel')}` : 'Entry saved',
+      );
+      if (!entry) also.remember();
+      if (fields.takenAt !== entry?.takenAt) offerToMoveDates(fields.takenAt);
+    })(),
+  );
+
+  async function confirmAndDelete({id, photoPath}: AgingEntry): Promise<void> {
+    const text = photoPath
+      ? 'The entry and its photo are deleted for good.'
+      : 'It is deleted for good.';
+    if (await confirm({title: 'Delete this entry?', text, yes: 'Delete', destructive: true})) {
+      await deleteEntry(services, id);
+      leave();
+    }
+  }
+
+  return (
+    <FormScreen title={entry ? 'Edit entry' : 'Add entry'} onSave={save} disabled={leaving}>
+      <ClimateFields editor={editor} autoFocus={!entry} latest={latest} />
+      {!entry && (
+        <AlsoLogFor
+          choice={also}
+          explanation="Ticked wheels get the time, temperature and humidity."
+        />
+      )}
+      {path ? (
+        <FormPhotoRow path={path} label="Photo" onRemove={() => photos.remove(path)} />
+      ) : null}
+      <PhotoButtons form={photos} tag={null} replaces={path} />
+      <Field
+        editor={editor}
+        name="weightG"
+        label="Weight"
+        hint={lastHint(withUnit(latest?.weighings?.last.weightG ?? null, 'g'))}
+      />
+      <Field editor={editor} name="memo" label="Memo" multiline />
+      <FieldPair>
+        <DateField editor={editor} name="date" label="Date" />
+        <TimeField editor={editor} name="time" label="Time" />
+      </FieldPair>
+      {entry && <DeleteButton label="Delete entry" onDelete={() => confirmAndDelete(entry)} />}
+    </FormScreen>
+  );
+}

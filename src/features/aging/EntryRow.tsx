@@ -1,0 +1,81 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text, TouchableRipple} from 'react-native-paper';
+
+import {dayLabel, dayOrDate, weightChange} from './entryRules';
+import {useAppSelector} from '../../app/hooks';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {SPACE, TOUCH, useColors} from '../../app/theme';
+import {Note} from '../../components/Typography';
+import type {AgingEntry, Batch} from '../../model/entities';
+import type {Weighing} from '../../services/repository/entryQueries';
+import {formatDateTime} from '../../utils/dateFormat';
+import {formatTemperature, withUnit} from '../../utils/units';
+import {Photo} from '../photos/Photo';
+import {selectUnit} from '../settings/settingsSlice';
+
+/** More than two lines can show. A screen reader would otherwise read a long memo whole. */
+const MEMO_START = 240;
+
+interface Props {
+  batch: Batch;
+  entry: AgingEntry;
+  firstWeighing: Weighing | undefined;
+}
+
+function weightWords({id, weightG}: AgingEntry, first: Weighing | undefined): string | null {
+  if (weightG === null) return null;
+  const grams = withUnit(weightG, 'g');
+  return first && first.id !== id ? `${grams} (${weightChange(first.weightG, weightG)})` : grams;
+}
+
+const line = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
+
+export const EntryRow = memo(function EntryRow({batch, entry, firstWeighing}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const unit = useAppSelector(selectUnit);
+  const {id, takenAt, photoPath, memo} = entry;
+  const values = line(
+    formatTemperature(entry.tempC, unit),
+    withUnit(entry.humidityPct, '%'),
+    weightWords(entry, firstWeighing),
+  );
+  return (
+    <TouchableRipple
+      role="button"
+      onPress={() => navigation.navigate('EntryForm', {batchId: batch.id, entryId: id})}>
+      <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
+        <View style={styles.texts}>
+          <Note>{line(dayLabel(batch, takenAt), formatDateTime(takenAt))}</Note>
+          {values ? <Text variant="titleMedium">{values}</Text> : null}
+          {memo ? (
+            <Text variant="bodyMedium" numberOfLines={2}>
+              {memo.slice(0, MEMO_START)}
+            </Text>
+          ) : null}
+        </View>
+        {photoPath ? (
+          <Photo
+            path={photoPath}
+            label={`Photo, ${dayOrDate(batch, takenAt)}`}
+            style={styles.photo}
+          />
+        ) : null}
+      </View>
+    </TouchableRipple>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  texts: {flex: 1},
+  photo: {width: 56, height: 56, borderRadius: 8},
+});

@@ -1,0 +1,84 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {useLatestQuery} from './agingSlice';
+import {weightChange} from './entryRules';
+import {humidityStanding, temperatureStanding, type Standing} from './targetRules';
+import {useAppSelector} from '../../app/hooks';
+import {SPACE, useColors} from '../../app/theme';
+import {Note} from '../../components/Typography';
+import type {Batch} from '../../model/entities';
+import {formatDateTime} from '../../utils/dateFormat';
+import {formatTemperature, withUnit} from '../../utils/units';
+import {selectUnit} from '../settings/settingsSlice';
+
+interface FigureProps {
+  name: string;
+  value: string;
+  /** A verdict, or words that give none. */
+  remark: Standing | string | null;
+}
+
+function Figure({name, value, remark}: FigureProps): ReactElement {
+  const {good, warning} = useColors();
+  const judged = typeof remark === 'object' ? remark : null;
+  const words = typeof remark === 'string' ? remark : (judged?.words ?? name);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={remark ? `${name} ${value}, ${words}` : `${name} ${value}`}
+      style={styles.figure}>
+      <Text variant="titleLarge">{value}</Text>
+      <Note style={judged && {color: judged.onTarget ? good : warning}}>{words}</Note>
+    </View>
+  );
+}
+
+/** How the cave and the wheel last stood. */
+export function LatestReading({batch}: {batch: Batch}): ReactElement | null {
+  const unit = useAppSelector(selectUnit);
+  const {reading, weighings} = useLatestQuery(batch.id).data ?? {};
+  const newest = reading ?? weighings?.last;
+  if (!newest) return null;
+  const {tempC = null, humidityPct = null} = reading ?? {};
+  return (
+    <View style={styles.box}>
+      <Note>Latest reading, {formatDateTime(newest.takenAt)}</Note>
+      <View style={styles.figures}>
+        {tempC !== null && (
+          <Figure
+            name="Temperature"
+            value={formatTemperature(tempC, unit)}
+            remark={temperatureStanding(tempC, batch, unit)}
+          />
+        )}
+        {humidityPct !== null && (
+          <Figure
+            name="Humidity"
+            value={withUnit(humidityPct, '%')}
+            remark={humidityStanding(humidityPct, batch)}
+          />
+        )}
+        {weighings && (
+          <Figure
+            name="Weight"
+            value={withUnit(weighings.last.weightG, 'g')}
+            remark={
+              weighings.first.id === weighings.last.id
+                ? 'First weighing'
+                : weightChange(weighings.first.weightG, weighings.last.weightG)
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {paddingHorizontal: SPACE.l, paddingTop: SPACE.m, gap: SPACE.xs},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m, rowGap: SPACE.xs},
+  figure: {flexGrow: 1},
+});

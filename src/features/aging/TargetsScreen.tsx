@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+
+import {
+  NO_TARGETS,
+  TARGET_FIELDS,
+  checkTargets,
+  describeTargets,
+  suggestedTargets,
+  type Targets,
+} from './targetRules';
+import {useAppSelector, useServices} from '../../app/hooks';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {Button} from '../../components/Button';
+import {Note} from '../../components/Typography';
+import {Field} from '../../components/form/Field';
+import {FormScreen} from '../../components/form/FormScreen';
+import {numberCodec, temperatureCodec} from '../../components/form/codecs';
+import {useEditor} from '../../components/form/useEditor';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import {fillField} from '../../components/form/usePickedField';
+import type {Batch} from '../../model/entities';
+import {RANGES} from '../../model/ranges';
+import {BatchGone} from '../batches/BatchGone';
+import {updateBatch} from '../batches/batchWrites';
+import {useBatch} from '../batches/batchesSlice';
+import {selectUnit} from '../settings/settingsSlice';
+
+function TargetsForm({batch}: {batch: Batch}): ReactElement {
+  const services = useServices();
+  const unit = useAppSelector(selectUnit);
+  const [temperature, humidity] = [temperatureCodec(unit), numberCodec(RANGES.humidityPct, '%')];
+  const editor = useEditor<Targets>({
+    codecs: {
+      targetTempMinC: temperature,
+      targetTempMaxC: temperature,
+      targetHumidityMinPct: humidity,
+      targetHumidityMaxPct: humidity,
+    },
+    initial: batch,
+  });
+  const {leave, leaving} = useLeaveGuard(editor.edited);
+  const suggested = suggestedTargets(batch.cheeseType);
+
+  const fill = (targets: Targets): void =>
+    TARGET_FIELDS.forEach(name => fillField(editor, name, targets[name]));
+
+  const save = editor.submit(async (targets, changes) => {
+    checkTargets(targets);
+    await updateBatch(services, batch.id, changes);
+    leave();
+  });
+
+  return (
+    <FormScreen title="Targets" onSave={save} disabled={leaving}>
+      <Note>
+        Readings are compared with these. Leave a pair empty for no target, as for the humidity of a
+        waxed wheel.
+      </Note>
+      <Field editor={editor} name="targetTempMinC" label="Lowest temperature" />
+      <Field editor={editor} name="targetTempMaxC" label="Highest temperature" />
+      <Field editor={editor} name="targetHumidityMinPct" label="Lowest humidity" />
+      <Field editor={editor} name="targetHumidityMaxPct" label="Highest humidity" />
+      {suggested && (
+        <>
+          <Note>
+            A common starting point for {batch.cheeseType} is {describeTargets(suggested, unit)}.
+          </Note>
+          <Button mode="outlined" onPress={() => fill(suggested)}>
+            Use suggestion
+          </Button>
+        </>
+      )}
+      <Button onPress={() => fill(NO_TARGETS)}>Clear targets</Button>
+    </FormScreen>
+  );
+}
+
+export function TargetsScreen({route}: ScreenProps<'Targets'>): ReactElement {
+  const batch = useBatch(route.params.batchId);
+  return batch ? <TargetsForm batch={batch} /> : <BatchGone />;
+}

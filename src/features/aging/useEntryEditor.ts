@@ -1,0 +1,58 @@
+import {useState} from 'react';
+
+import type {EntryFields} from './entryRules';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {selectToday} from '../../app/todaySlice';
+import {
+  dateCodec,
+  numberCodec,
+  optionalTextCodec,
+  temperatureCodec,
+  timeCodec,
+} from '../../components/form/codecs';
+import {useEditor, type Editor} from '../../components/form/useEditor';
+import type {AgingEntry} from '../../model/entities';
+import {LENGTHS, RANGES} from '../../model/ranges';
+import {dateOf, instantAt, timeOf, type LocalDate, type LocalTime} from '../../utils/dates';
+import {selectUnit} from '../settings/settingsSlice';
+
+export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath'> & {
+  date: LocalDate;
+  time: LocalTime;
+};
+
+const BLANK = {tempC: null, humidityPct: null, weightG: null, memo: null};
+
+interface EntryEditor {
+  editor: Editor<EntryValues>;
+  /** A date and time that were left alone keep their exact instant. */
+  toFields(values: EntryValues, photoPath: string | null): EntryFields;
+}
+
+/** The typed part of an entry. A new one starts at the present moment. */
+export function useEntryEditor(entry: AgingEntry | null): EntryEditor {
+  const services = useServices();
+  const [start] = useState(() => {
+    const takenAt = entry?.takenAt ?? services.now();
+    return {takenAt, date: dateOf(takenAt), time: timeOf(takenAt)};
+  });
+  const editor = useEditor<EntryValues>({
+    codecs: {
+      tempC: temperatureCodec(useAppSelector(selectUnit)),
+      humidityPct: numberCodec(RANGES.humidityPct, '%'),
+      weightG: numberCodec(RANGES.weightG, 'g'),
+      memo: optionalTextCodec(LENGTHS.notes),
+      date: dateCodec(useAppSelector(selectToday)),
+      time: timeCodec,
+    },
+    initial: {...(entry ?? BLANK), ...start},
+  });
+  return {
+    editor,
+    toFields: ({date, time, ...values}, photoPath) => ({
+      ...values,
+      photoPath,
+      takenAt: date === start.date && time === start.time ? start.takenAt : instantAt(date, time),
+    }),
+  };
+}

@@ -1,0 +1,95 @@
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
+
+import {Photo} from './Photo';
+import {Stage} from './Stage';
+import {StepButton} from './StepButton';
+import type {LabelledPhoto} from './photoRoutes';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {SPACE} from '../../app/theme';
+import {Screen} from '../../components/Screen';
+import {Note} from '../../components/Typography';
+
+interface Props<T> {
+  items: T[];
+  /** Called only for the photos in and next to view. */
+  describe(item: T): LabelledPhoto;
+  initialIndex?: number;
+  /** Buttons for the bar, given the item in view. */
+  actions?(item: T): ReactNode;
+}
+
+/** A screen of photos: swipe between them, and pinch or double-tap to zoom. */
+export function PhotoViewer<T>({
+  items,
+  describe,
+  initialIndex = 0,
+  actions,
+}: Props<T>): ReactElement {
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(initialIndex);
+  const item = items[index];
+  const shown = item && describe(item);
+  const several = items.length > 1;
+  const step = (by: number): void => gallery.current?.setIndex(index + by);
+  return (
+    <Screen title={shown?.label ?? 'Photos'} actions={item && actions?.(item)}>
+      <Stage>
+        {size => (
+          <Gallery
+            ref={gallery}
+            data={items}
+            initialIndex={initialIndex}
+            windowSize={3}
+            gap={SPACE.l}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            renderItem={(each, at) => {
+              const {path, label} = describe(each);
+              return (
+                <View aria-hidden={at !== index}>
+                  <Photo path={path} label={label} fit="contain" zoomable style={size} />
+                </View>
+              );
+            }}
+          />
+        )}
+      </Stage>
+      <View style={styles.foot}>
+        {several && (
+          <StepButton
+            icon="chevron-left"
+            label="Previous photo"
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
+        )}
+        <View aria-live="polite" style={styles.texts}>
+          {shown?.detail ? <Note style={styles.text}>{shown.detail}</Note> : null}
+          {several && <Note style={styles.text}>{`${index + 1} of ${items.length}`}</Note>}
+        </View>
+        {several && (
+          <StepButton
+            icon="chevron-right"
+            label="Next photo"
+            disabled={index === items.length - 1}
+            onPress={() => step(1)}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+export function PhotoViewerScreen({route: {params}}: ScreenProps<'PhotoViewer'>): ReactElement {
+  return (
+    <PhotoViewer items={params.photos} describe={photo => photo} initialIndex={params.index} />
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {flexDirection: 'row', alignItems: 'center', padding: SPACE.s},
+  texts: {flex: 1},
+  text: {textAlign: 'center'},
+});

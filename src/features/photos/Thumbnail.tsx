@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Photo} from './Photo';
+import {SPACE} from '../../app/theme';
+
+export const THUMBNAIL = 88;
+
+interface Props {
+  path: string;
+  /** The button's accessible name. */
+  label: string;
+  caption?: string;
+  onPress(): void;
+}
+
+/** A small square photo that can be tapped. */
+export function Thumbnail({path, label, caption, onPress}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({pressed}) => [styles.button, pressed && styles.pressed]}>
+      <Photo path={path} label={label} style={styles.photo} />
+      {caption ? <Text variant="labelMedium">{caption}</Text> : null}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {alignItems: 'center', gap: SPACE.xs},
+  pressed: {opacity: 0.6},
+  photo: {width: THUMBNAIL, height: THUMBNAIL, borderRadius: 8},
+});

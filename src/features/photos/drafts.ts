@@ -1,0 +1,45 @@
+import {unowned} from './photoWrites';
+import type {Services} from '../../services/types';
+
+const DRAFT_KEY = 'photoDraft';
+
+export interface FormPhoto<Tag> {
+  path: string;
+  tag: Tag;
+}
+
+/** Where the picture that is being picked will go. */
+export interface Slot<Tag> {
+  tag: Tag;
+  /** The path of the photo whose place it takes. */
+  replaces?: string;
+}
+
+/** A form as it stood when it opened the picker, since Android may end the app behind it. */
+export interface Draft<Tag = unknown, Fields = unknown> {
+  /** The screens above the first one. The form is the last. */
+  routes: {name: string; params?: object}[];
+  fields: Fields;
+  photos: FormPhoto<Tag>[];
+  /** The files that the form wrote, which no record owns yet. */
+  added: string[];
+  slot: Slot<Tag>;
+  /** Set once the picker has answered. */
+  pickedUri?: string;
+}
+
+export const readDraft = ({preferences}: Services): Promise<Draft | null> =>
+  preferences.get<Draft>(DRAFT_KEY);
+
+/** Null forgets it. A draft is only a precaution, so failing to store one stops nothing. */
+export const keepDraft = ({preferences}: Services, draft: Draft | null): Promise<void> =>
+  preferences.set(DRAFT_KEY, draft).catch(() => undefined);
+
+/** Hands over the draft that the last run left, once. */
+export async function takeDraft(services: Services): Promise<Draft | null> {
+  const draft = await readDraft(services);
+  if (!draft) return null;
+  await keepDraft(services, null);
+  const wasSaved = (await unowned(services, draft.added)).length < draft.added.length;
+  return wasSaved ? null : draft;
+}

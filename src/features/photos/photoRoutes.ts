@@ -1,0 +1,10 @@
+export interface LabelledPhoto {
+  path: string;
+  /** Short, such as "Day 12" or "Cross-section". */
+  label: string;
+  detail?: string;
+}
+
+export type PhotoRoutes = {
+  PhotoViewer: {photos: LabelledPhoto[]; index?: number};
+};

@@ -1,0 +1,23 @@
+import {StackActions} from '@react-navigation/native';
+import {useEffect} from 'react';
+
+import {takeDraft} from './drafts';
+import {useServices} from '../../app/hooks';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {reportFailure} from '../../components/messages';
+
+/** For the first screen: reopens the form that was waiting for a photo when the app was ended. */
+export function useDraftRecovery(): void {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    takeDraft(services)
+      .then(draft => {
+        draft?.routes.forEach(({name, params}, index) => {
+          const isForm = index === draft.routes.length - 1;
+          navigation.dispatch(StackActions.push(name, isForm ? {...params, draft} : params));
+        });
+      })
+      .catch(reportFailure('Your unsaved form could not be reopened'));
+  }, [navigation, services]);
+}

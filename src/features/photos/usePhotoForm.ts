@@ -1,0 +1,84 @@
+import {useRoute} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import type {Draft, FormPhoto} from './drafts';
+import {createPhotoSession, type PhotoState} from './photoSession';
+import {useServices} from '../../app/hooks';
+import {useAppNavigation} from '../../app/navigation/routes';
+import type {Editor} from '../../components/form/useEditor';
+import type {PhotoSource} from '../../services/photoPicker/types';
+
+interface Options<Tag, Extra> {
+  /** The record's photos. Read once, when the form opens. */
+  saved: FormPhoto<Tag>[];
+  /** Its texts go into the draft. */
+  editor: Pick<Editor<unknown>, 'form'>;
+  /** What else the draft should hold, as JSON, and how to put it back. */
+  extra?: {value: Extra; restore(value: Extra): void};
+}
+
+export interface PhotoForm<Tag> extends PhotoState<Tag> {
+  /** For the leave guard. */
+  edited: boolean;
+  add(source: PhotoSource, tag: Tag, replaces?: string): Promise<void>;
+  remove(path: string): void;
+  retag(path: string, tag: Tag): void;
+  /**
+   * A press handler that waits for a resize, then calls `save` with the photos as they stand. If
+   * that resize fails nothing is saved, so that the maker sees why; the next press saves without it.
+   */
+  whenReady(save: (photos: FormPhoto<Tag>[]) => Promise<void>): () => Promise<void>;
+}
+
+/**
+ * The photos of a form that is a screen of the stack. Files that it added and that no record names
+ * are deleted when it closes. Deleting a record's replaced file is left to that record's write.
+ */
+export function usePhotoForm<Tag, Extra = undefined>({
+  saved,
+  editor: {form},
+  extra,
+}: Options<Tag, Extra>): PhotoForm<Tag> {
+  type Fields = {texts: Record<string, string>; extra: Extra};
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const {draft} = (useRoute().params ?? {}) as {draft?: Draft<Tag, Fields>};
+  const [start] = useState<PhotoState<Tag>>({photos: saved, activity: null, problem: null});
+  const [state, setState] = useState(start);
+  const [session] = useState(() => createPhotoSession(services, start, setState));
+
+  const restore = useEffectEvent(async () => {
+    if (!draft) return;
+    form.reset(draft.fields.texts, {keepDefaultValues: true});
+    extra?.restore(draft.fields.extra);
+    await session.resume(draft);
+  });
+
+  useEffect(() => {
+    restore();
+    return () => {
+      session.close();
+    };
+  }, [session]);
+
+  function add(source: PhotoSource, tag: Tag, replaces?: string): Promise<void> {
+    const [, ...screens] = navigation.getState().routes;
+    const routes = screens.map(({name, params}) => ({name, params: {...params, draft: undefined}}));
+    const fields = {texts: form.getValues(), extra: extra?.value};
+    return session.add(source, {tag, replaces}, {routes, fields});
+  }
+
+  return {
+    ...state,
+    edited:
+      state.activity === 'resizing' ||
+      JSON.stringify(state.photos) !== JSON.stringify(start.photos),
+    add,
+    remove: path => session.change(photos => photos.filter(photo => photo.path !== path)),
+    retag: (path, tag) =>
+      session.change(photos => photos.map(photo => (photo.path === path ? {path, tag} : photo))),
+    whenReady: save => async () => {
+      if (await session.ready()) await save(session.current());
+    },
+  };
+}
