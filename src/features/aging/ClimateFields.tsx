@@ -14,6 +14,9 @@ import {parseNumber} from '../../utils/numbers';
 import {formatTemperature, toCelsius, withUnit} from '../../utils/units';
 import {selectUnit} from '../settings/settingsSlice';
 
+// The browser's text field knows only the older of these two names.
+const KEEP_KEYBOARD = {submitBehavior: 'submit', blurOnSubmit: false} as const;
+
 export const lastHint = (value: string | null): string | null => value && `Last: ${value}`;
 
 /** The number as typed, even where it is out of range in °C. */
@@ -58,7 +61,7 @@ export function ClimateFields({editor, autoFocus, latest}: Props): ReactElement 
           autoFocus={autoFocus}
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
+          {...KEEP_KEYBOARD}
           onSubmitEditing={() => editor.form.setFocus('humidityPct')}
         />
         <Field
