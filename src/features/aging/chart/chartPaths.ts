@@ -1,3 +1,4 @@
+import type {ScaleLinear} from 'd3-scale';
 import {area, line} from 'd3-shape';
 
 import type {Series} from './chartData';
@@ -20,9 +21,13 @@ export interface PanelPaths {
   dense: boolean;
 }
 
-const round = (value: number): number => Math.round(value * 10) / 10;
-
-export const speck = (x: number, y: number): string => `M${round(x)},${round(y)}h.01`;
+/** The same scale, to a tenth of a point. Without a JIT, d3's layers of calls cost more than the rest of a path. */
+function quickly(scale: ScaleLinear<number, number>): (value: number) => number {
+  const [start = 0, end = 1] = scale.domain();
+  const origin = scale(start) * 10;
+  const slope = (scale(end) * 10 - origin) / (end - start);
+  return value => Math.round(origin + (value - start) * slope) / 10;
+}
 
 export function panelPaths(
   series: Series,
@@ -31,16 +36,16 @@ export function panelPaths(
   step: number,
   scale: number,
 ): PanelPaths {
-  const {x, left, right} = layout;
-  const {y} = plot;
+  const {left, right} = layout;
+  const [x, y] = [quickly(layout.x), quickly(plot.y)];
   const through = line<Point>(
     point => x(point[0]),
     point => y(point[1]),
-  ).digits(1);
+  ).digits(null);
   const lineOf = (runs: Point[][]): string =>
     runs.map(run => (run.length > 1 ? through(run) : '')).join('');
   const dotsOf = (points: Point[]): string =>
-    points.map(([at, value]) => speck(x(at), y(value))).join('');
+    points.map(([at, value]) => `M${x(at)},${y(value)}h.01`).join('');
   // A stretch too short to show as a line.
   const isLone = (run: Point[]): boolean => run.at(-1)![0] - run[0]![0] < 2 * step;
 
@@ -52,7 +57,7 @@ export function panelPaths(
     column => x(middleOf(column)),
     column => y(column.min),
     column => y(column.max),
-  ).digits(1);
+  ).digits(null);
   const onSensor = sensed.length > 0;
   return {
     line: onSensor ? '' : lineOf(runs),

@@ -7,45 +7,43 @@ import {
   type Grid,
 } from '../chartQueries';
 
-type Row = Record<string, number | null>;
+type Values = (number | null)[];
+/** A column's first entry, its last, and its totals. Each ends with the fields in order. */
+type Parts = [first: Values, last: Values, totals: Values];
 
-// Joining a list of column starts to the index visits each entry once, already grouped.
-// Grouping by a computed column number would sort every entry first.
+// Asking the index once for each column visits every entry once, where grouping by a column
+// number would sort them all first. One JSON text a column is also the cheapest thing to hand over.
 function statementFor(fields: readonly ChartField[]): string {
-  const edge = (field: string, at: string, order: string): string =>
-    `CASE WHEN entries = 1 THEN ${field}Min ELSE (SELECT ${field} FROM agingEntries
-       WHERE batchId = (SELECT batchId FROM given) AND takenAt = ${at} ORDER BY id ${order} LIMIT 1) END`;
-  const totals = fields.map(
-    f =>
-      `count(${f}) AS ${f}Count, total(${f}) AS ${f}Sum, min(${f}) AS ${f}Min, max(${f}) AS ${f}Max`,
+  const select = (values: string, rest = ''): string =>
+    `(SELECT json_array(${values}) FROM agingEntries WHERE batchId = grid.batch
+      AND takenAt BETWEEN start.value AND min(start.value + step - 1, stop) ${rest})`;
+  const first = select(`takenAt, ${fields.join()}`, 'ORDER BY takenAt, id LIMIT 1');
+  const last = select(fields.join(), 'ORDER BY takenAt DESC, id DESC LIMIT 1');
+  const totals = select(
+    `count(*), ${fields.map(f => `count(${f}), total(${f}), min(${f}), max(${f})`).join()}`,
   );
-  const edges = fields.map(
-    f => `${edge(f, 'at', 'ASC')} AS ${f}First, ${edge(f, 'lastAt', 'DESC')} AS ${f}Last`,
-  );
-  return `WITH given AS (SELECT ? AS batchId)
-    SELECT *, ${edges.join()} FROM (
-      SELECT min(takenAt) AS at, max(takenAt) AS lastAt, count(*) AS entries, ${totals.join()}
-      FROM json_each(?) AS start CROSS JOIN agingEntries
-      WHERE batchId = ? AND takenAt BETWEEN start.value AND min(start.value + ? - 1, ?)
-      GROUP BY start.rowid
-    ) ORDER BY at`;
+  return `SELECT '[' || ${first} || ',' || ${last} || ',' || ${totals} || ']' AS parts
+    FROM (SELECT ? AS batch, ? AS step, ? AS stop) AS grid, json_each(?) AS start
+    ORDER BY start.rowid`;
 }
 
-function columnsOf(rows: Row[], field: ChartField): EntryColumn[] {
-  const [count, sum, min, max, first, last] = ['Count', 'Sum', 'Min', 'Max', 'First', 'Last'].map(
-    part => field + part,
-  ) as [string, string, string, string, string, string];
-  if (!rows.some(row => row[count])) return [];
-  return rows.map(row => ({
-    at: row.at,
-    entries: row.entries,
-    count: row[count],
-    sum: row[sum],
-    min: row[min],
-    max: row[max],
-    first: row[first],
-    last: row[last],
-  })) as EntryColumn[];
+function columnsOf(rows: Parts[], field: ChartField): EntryColumn[] {
+  const index = CHART_FIELDS.indexOf(field);
+  const offset = 1 + 4 * index;
+  if (!rows.some(parts => parts[2][offset])) return [];
+  return rows.map(parts => {
+    const totals = parts[2];
+    return {
+      at: parts[0][0],
+      entries: totals[0],
+      count: totals[offset],
+      sum: totals[offset + 1],
+      min: totals[offset + 2],
+      max: totals[offset + 3],
+      first: parts[0][1 + index],
+      last: parts[1][index],
+    } as EntryColumn;
+  });
 }
 
 export async function readEntryColumns(
@@ -60,10 +58,12 @@ export async function readEntryColumns(
   );
   const starts = [];
   for (let start = from; start <= to; start += step) starts.push(start);
-  const rows = await sql.getAllAsync<Row>(
+  const found = await sql.getAllAsync<{parts: string | null}>(
     statementFor(weighed.length > 0 ? CHART_FIELDS : CLIMATE_FIELDS),
-    [batchId, JSON.stringify(starts), batchId, step, to],
+    [batchId, step, to, JSON.stringify(starts)],
   );
+  const texts = found.map(row => row.parts).filter(Boolean);
+  const rows = JSON.parse(`[${texts.join()}]`) as Parts[];
   return {
     tempC: columnsOf(rows, 'tempC'),
     humidityPct: columnsOf(rows, 'humidityPct'),
