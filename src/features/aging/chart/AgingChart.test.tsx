@@ -69,7 +69,7 @@ describe('a lone reading is visible', () => {
   });
 });
 
-test('the SVG has no more elements for 5,000 readings than for 50', async () => {
+test('the SVG has as many elements for 5,000 readings as for 50', async () => {
   const elementsFor = async count => {
     const agingEntries = Array.from({length: count}, (_, index) =>
       anEntry(batch, {
@@ -83,7 +83,7 @@ test('the SVG has no more elements for 5,000 readings than for 50', async () => 
     expect(screen.getByText('Weight, g')).toBeOnTheScreen();
     return screen.container.queryAll(({type}) => type.startsWith('RNSVG')).length;
   };
-  expect(await elementsFor(5000)).toBeLessThanOrEqual(await elementsFor(50));
+  expect(await elementsFor(5000)).toBe(await elementsFor(50));
 });
 
 test('sensor data is a line in its band, with typed readings as dots on top', async () => {

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {Path, Rect} from 'react-native-svg';
 
 import type {ChartColors} from './AgingChart';
@@ -34,18 +34,17 @@ export function PanelShapes({
   const crowded = (series.entrySummary?.count ?? 0) > 3 * series.entries.length;
   const dot = paths.dense ? 4.5 : 7;
 
-  const stroked = (name: string, d: string, width: number, stroke = color): ReactNode =>
-    d ? (
-      <Path
-        testID={`${series.field}-${name}`}
-        d={d}
-        fill="none"
-        stroke={stroke}
-        strokeWidth={width * scale}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    ) : null;
+  const stroked = (name: string, d: string, width: number, stroke = color): ReactElement => (
+    <Path
+      testID={`${series.field}-${name}`}
+      d={d}
+      fill="none"
+      stroke={stroke}
+      strokeWidth={width * scale}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 
   return (
     <>
@@ -61,20 +60,23 @@ export function PanelShapes({
         />
       )}
       {paths.sensorBand ? (
-        <Path
-          testID={`${series.field}-sensor-band`}
-          d={paths.sensorBand}
-          fill={color}
-          stroke={color}
-          strokeWidth={scale}
-          strokeLinejoin="round"
-          opacity={0.32}
-        />
-      ) : null}
-      {stroked('sensor-line', paths.sensorLine, 1.5)}
-      {stroked('sensor-dots', paths.sensorDots, 3.5)}
-      {stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)}
-      {paths.sensorBand ? stroked('halos', paths.dots, dot + 3, colors.background) : null}
+        <>
+          <Path
+            testID={`${series.field}-sensor-band`}
+            d={paths.sensorBand}
+            fill={color}
+            stroke={color}
+            strokeWidth={scale}
+            strokeLinejoin="round"
+            opacity={0.32}
+          />
+          {stroked('sensor-line', paths.sensorLine, 1.5)}
+          {stroked('sensor-dots', paths.sensorDots, 3.5)}
+          {stroked('halos', paths.dots, dot + 3, colors.background)}
+        </>
+      ) : (
+        stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)
+      )}
       {stroked('dots', paths.dots, dot)}
     </>
   );

@@ -1,4 +1,4 @@
-import {scaleLinear, scaleUtc} from 'd3-scale';
+import {scaleUtc} from 'd3-scale';
 
 import type {Series} from './chartData';
 import type {Measure} from './measures';
@@ -11,12 +11,13 @@ const dayLabel = wallFormat({day: 'numeric', month: 'short'});
 const monthLabel = wallFormat({month: 'short'});
 const yearLabel = wallFormat({year: 'numeric'});
 
-/** At most `room` round times on the maker's own clock and calendar. */
+/** Round times on the maker's own clock and calendar, on an axis with `room` for that many labels. */
 export function timeTicks({from, to}: Period, room: number): {at: Instant; label: string}[] {
   const scale = scaleUtc().domain([toWall(from), toWall(to)]);
   // d3 takes the count as a hint, and its steps are far apart: ask for plenty and skip some.
   const plenty = scale.ticks(room * 1.4);
-  const skip = Math.ceil(plenty.length / room);
+  const skip =
+    plenty.length > 1 ? Math.ceil((0.95 * (to - from)) / room / (+plenty[1]! - +plenty[0]!)) : 1;
   const walls = plenty.filter((_, index) => index % skip === 0);
   const monthly =
     walls.length > 1 && walls.every(wall => +wall % DAY === 0 && wall.getUTCDate() === 1);
@@ -35,7 +36,7 @@ function leastSpan({field}: Series, high: number): number {
   return field === 'tempC' ? 3 : 6;
 }
 
-/** Round values in the shown unit. The first and last are the axis's ends, and hold all data and the target. */
+/** Up to `room` (3 or more) round values in the shown unit. The first and last are the axis's ends, and hold all data and the target. */
 export function valueTicks(series: Series, measure: Measure, room: number): number[] {
   const {entrySummary, sensorSummary, target} = series;
   const shown = (...stored: (number | null | undefined)[]): number[] =>
@@ -52,10 +53,12 @@ export function valueTicks(series: Series, measure: Measure, room: number): numb
   const low = Math.max(floor, Math.min((min + max - span) / 2, ceiling - span, min));
   const high = Math.min(ceiling, Math.max(low + span, max));
 
-  for (let count = room - 1; ; count--) {
-    const ticks = scaleLinear().domain([low, high]).nice(count).ticks(count);
-    const holdsAll = ticks[0]! <= low && ticks.at(-1)! >= high;
-    if (holdsAll && ticks.length <= room && ticks.every(Number.isInteger)) return ticks;
-    if (count <= 2) return holdsAll ? ticks : [Math.floor(low), Math.ceil(high)];
+  // d3 takes a count as a hint only. The panel's height is a hard limit, so the finest step that fits wins.
+  for (let power = 1; ; power *= 10) {
+    for (const step of [power, 2 * power, 5 * power]) {
+      const first = Math.floor(low / step);
+      const length = Math.ceil(high / step) - first + 1;
+      if (length <= room) return Array.from({length}, (_, index) => (first + index) * step);
+    }
   }
 }

@@ -83,7 +83,7 @@ function plotOf(
   height: number,
   scale: number,
 ): Plot {
-  const room = Math.min(6, Math.max(3, Math.floor(height / (SIZES.textLine * 1.25 * scale)) + 1));
+  const room = Math.min(6, Math.max(3, Math.floor(height / (SIZES.textLine * 1.1 * scale)) + 1));
   const values = valueTicks(series, measure, room);
   const bottom = top + height;
   const shownY = scaleLinear([values[0]!, values.at(-1)!], [bottom, top]);
