@@ -36,7 +36,7 @@ export function ChartCard({batch}: {batch: Batch}): ReactElement {
         <EmptyState
           icon="chart-line"
           title="Add your first reading"
-          text="Temperature and humidity appear here as lines."
+          text="The cave’s temperature and humidity will be charted here."
         />
       );
     }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {datesToStartOn, describeOutside} from './rangeRules';
+import {describeOutside} from './rangeRules';
 import {useServices} from '../../../app/hooks';
 import {useConfirm} from '../../../components/ConfirmProvider';
 import {Notice} from '../../../components/Notice';
@@ -10,6 +10,7 @@ import type {OutsideEntries} from '../../../services/repository/chartQueries';
 import {formatDate} from '../../../utils/dateFormat';
 import {dateOf} from '../../../utils/dates';
 import {updateBatch} from '../../batches/batchWrites';
+import {datesMovedBack} from '../entryRules';
 
 /** Counts the entries that All leaves out, and offers to start it at the earliest. */
 export function OutsideNotice({
@@ -25,7 +26,9 @@ export function OutsideNotice({
 
   const move = useAction(`Could not move the ${start}`, async () => {
     const date = dateOf(outside.earliest!);
-    const changes = datesToStartOn(batch, date);
+    const changes: Partial<Batch> = datesMovedBack(batch, outside.earliest!) ?? {
+      agingStartDate: date,
+    };
     const also = changes.agingStartDate ? ' The make date moves with it.' : '';
     const agreed = await confirm({
       title: `Move the ${start} to ${formatDate(date)}?`,

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Path, Rect} from 'react-native-svg';
+import {G, Path, Rect} from 'react-native-svg';
 
 import type {ChartColors} from './AgingChart';
 import type {Series} from './chartData';
 import type {ChartLayout, Plot} from './chartLayout';
-import {panelPaths} from './chartPaths';
+import {UNITS_PER_POINT, panelPaths} from './chartPaths';
 
 interface Props {
   series: Series;
@@ -40,7 +40,7 @@ export function PanelShapes({
       d={d}
       fill="none"
       stroke={stroke}
-      strokeWidth={width * scale}
+      strokeWidth={width * scale * UNITS_PER_POINT}
       strokeLinecap="round"
       strokeLinejoin="round"
     />
@@ -59,25 +59,27 @@ export function PanelShapes({
           opacity={0.12}
         />
       )}
-      {paths.sensorBand ? (
-        <>
-          <Path
-            testID={`${series.field}-sensor-band`}
-            d={paths.sensorBand}
-            fill={color}
-            stroke={color}
-            strokeWidth={scale}
-            strokeLinejoin="round"
-            opacity={0.32}
-          />
-          {stroked('sensor-line', paths.sensorLine, 1.5)}
-          {stroked('sensor-dots', paths.sensorDots, 3.5)}
-          {stroked('halos', paths.dots, dot + 3, colors.background)}
-        </>
-      ) : (
-        stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)
-      )}
-      {stroked('dots', paths.dots, dot)}
+      <G transform={`scale(${1 / UNITS_PER_POINT})`}>
+        {paths.sensorBand ? (
+          <>
+            <Path
+              testID={`${series.field}-sensor-band`}
+              d={paths.sensorBand}
+              fill={color}
+              stroke={color}
+              strokeWidth={scale * UNITS_PER_POINT}
+              strokeLinejoin="round"
+              opacity={0.32}
+            />
+            {stroked('sensor-line', paths.sensorLine, 1.5)}
+            {stroked('sensor-dots', paths.sensorDots, 3.5)}
+            {stroked('halos', paths.dots, dot + 3, colors.background)}
+          </>
+        ) : (
+          stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)
+        )}
+        {stroked('dots', paths.dots, dot)}
+      </G>
     </>
   );
 }

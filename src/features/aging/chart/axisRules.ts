@@ -41,11 +41,17 @@ export function valueTicks(series: Series, measure: Measure, room: number): numb
   const {entrySummary, sensorSummary, target} = series;
   const shown = (...stored: (number | null | undefined)[]): number[] =>
     stored.flatMap(value => (typeof value === 'number' ? measure.shown(value) : []));
-  const values = [
-    ...shown(entrySummary?.min, entrySummary?.max, sensorSummary?.min, sensorSummary?.max),
-    // A target that filled the panel would not look like a band.
-    ...shown(target.min, target.max).flatMap(edge => [edge - 0.1, edge + 0.1]),
-  ];
+  const readings = shown(
+    entrySummary?.min,
+    entrySummary?.max,
+    sensorSummary?.min,
+    sensorSummary?.max,
+  );
+  const edges = shown(target.min, target.max);
+  // A target that filled the whole panel would not look like a band.
+  const fills =
+    edges.length < 2 || readings.every(value => value >= edges[0]! && value <= edges[1]!);
+  const values = [...readings, ...edges.flatMap(edge => (fills ? [edge - 0.1, edge + 0.1] : edge))];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const span = Math.max(max - min, leastSpan(series, max));
   const floor = series.field === 'tempC' ? -Infinity : 0;

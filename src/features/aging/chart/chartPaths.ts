@@ -21,12 +21,15 @@ export interface PanelPaths {
   dense: boolean;
 }
 
-/** The same scale, to a tenth of a point. Without a JIT, d3's layers of calls cost more than the rest of a path. */
-function quickly(scale: ScaleLinear<number, number>): (value: number) => number {
+/** Paths count in whole tenths of a point, because whole numbers turn into text much faster. */
+export const UNITS_PER_POINT = 10;
+
+/** The same scale in path units. Without a JIT, d3's layers of calls cost more than the rest of a path. */
+function inPathUnits(scale: ScaleLinear<number, number>): (value: number) => number {
   const [start = 0, end = 1] = scale.domain();
-  const origin = scale(start) * 10;
-  const slope = (scale(end) * 10 - origin) / (end - start);
-  return value => Math.round(origin + (value - start) * slope) / 10;
+  const origin = scale(start) * UNITS_PER_POINT;
+  const slope = (scale(end) * UNITS_PER_POINT - origin) / (end - start);
+  return value => Math.round(origin + (value - start) * slope);
 }
 
 export function panelPaths(
@@ -37,7 +40,7 @@ export function panelPaths(
   scale: number,
 ): PanelPaths {
   const {left, right} = layout;
-  const [x, y] = [quickly(layout.x), quickly(plot.y)];
+  const [x, y] = [inPathUnits(layout.x), inPathUnits(plot.y)];
   const through = line<Point>(
     point => x(point[0]),
     point => y(point[1]),
@@ -45,7 +48,7 @@ export function panelPaths(
   const lineOf = (runs: Point[][]): string =>
     runs.map(run => (run.length > 1 ? through(run) : '')).join('');
   const dotsOf = (points: Point[]): string =>
-    points.map(([at, value]) => `M${x(at)},${y(value)}h.01`).join('');
+    points.map(([at, value]) => `M${x(at)},${y(value)}h.1`).join('');
   // A stretch too short to show as a line.
   const isLone = (run: Point[]): boolean => run.at(-1)![0] - run[0]![0] < 2 * step;
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import {timeTicks, valueTicks} from './axisRules';
 import {measureOf} from './measures';
-import {CHART_RANGES, datesToStartOn, describeOutside, periodOf} from './rangeRules';
+import {CHART_RANGES, describeOutside, periodOf} from './rangeRules';
 import {NOW, aBatch} from '../../../testing/fixtures';
 import {ZONES, setZone} from '../../../testing/zones';
 import {dateOf, daysBetween, instantAt, plusDays, plusMonths, timeOf} from '../../../utils/dates';
@@ -82,16 +82,6 @@ test('a month back from the 31st is the last day of a shorter month', () => {
 test('All is one day when travel puts today before the aging start', () => {
   const {from, to} = periodOf(aBatch({agingStartDate: '2026-06-16'}), 'All', NOW);
   expect([dateOf(from), dateOf(to)]).toEqual(['2026-06-16', '2026-06-16']);
-});
-
-test('moving the start takes the make date along only when it must', () => {
-  const aging = aBatch({agingStartDate: '2026-06-10'});
-  expect(datesToStartOn(aging, '2026-06-01')).toEqual({agingStartDate: '2026-06-01'});
-  expect(datesToStartOn(aging, '2026-05-30')).toEqual({
-    agingStartDate: '2026-05-30',
-    makeDate: '2026-05-30',
-  });
-  expect(datesToStartOn(aBatch(), '2026-05-30')).toEqual({makeDate: '2026-05-30'});
 });
 
 test('entries outside All are counted on each side', () => {

@@ -52,11 +52,3 @@ export function describeOutside(batch: BatchDates, {before, after}: OutsideEntri
   const they = before + after === 1 ? 'It stays' : 'They stay';
   return `Not on the chart: ${places.filter(Boolean).join(' and ')}. ${they} in the list and the averages.`;
 }
-
-/** The changes that make All begin on `date`. The make date cannot stay after the aging start. */
-export function datesToStartOn(batch: BatchDates, date: LocalDate): Partial<BatchDates> {
-  return {
-    ...(batch.agingStartDate && {agingStartDate: date}),
-    ...(date < batch.makeDate && {makeDate: date}),
-  };
-}

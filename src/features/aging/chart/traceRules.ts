@@ -9,6 +9,11 @@ export type Point = [at: Instant, value: number];
  * value, so no spike is lost, and an entry without a value ends the stretch.
  */
 export function entryRuns(columns: EntryColumn[], step: number): Point[][] {
+  // A line to a distant column must meet the true first or last value. To the next one it cannot be seen.
+  const distant = (index: number, at: Instant): boolean => {
+    const other = columns[index];
+    return other !== undefined && Math.abs(other.at - at) > 2 * step;
+  };
   const runs: Point[][] = [];
   let run: Point[] | null = null;
   for (let index = 0; index < columns.length; index++) {
@@ -19,12 +24,12 @@ export function entryRuns(columns: EntryColumn[], step: number): Point[][] {
     if (min === max) {
       run.push([at, min]);
     } else {
-      const [near, far] = (first ?? min) <= (last ?? max) ? [min, max] : [max, min];
-      // A line to a distant column must meet the true first or last value. To the next one it cannot be seen.
-      const alone = (other?: EntryColumn): boolean => !!other && Math.abs(other.at - at) > 2 * step;
-      if (first !== null && first !== near && alone(columns[index - 1])) run.push([at, first]);
+      const rising = (first ?? min) <= (last ?? max);
+      const near = rising ? min : max;
+      const far = rising ? max : min;
+      if (first !== null && first !== near && distant(index - 1, at)) run.push([at, first]);
       run.push([at, near], [at, far]);
-      if (last !== null && last !== far && alone(columns[index + 1])) run.push([at, last]);
+      if (last !== null && last !== far && distant(index + 1, at)) run.push([at, last]);
     }
     if (last === null) run = null;
     else if (first !== null && count < entries) runs.push((run = [[at, last]]));
