@@ -11,8 +11,6 @@ import {Loaded} from '../../components/Loaded';
 import {Footer} from '../../components/Screen';
 import type {AgingEntry, Batch} from '../../model/entities';
 
-const keyOf = (entry: AgingEntry): string => entry.id;
-
 // The header grows as its parts load, which must not scroll it out of sight.
 const NO_ANCHOR = {disabled: true};
 
@@ -37,9 +35,9 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
       <View style={styles.list}>
         <Loaded query={entries}>
           {data => (
+            // Rows are keyed by place, or a browser would read a new entry out after the old ones.
             <FlashList
               data={data}
-              keyExtractor={keyOf}
               renderItem={renderItem}
               ListHeaderComponent={header}
               onEndReached={entries.loadMore}

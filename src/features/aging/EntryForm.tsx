@@ -22,7 +22,7 @@ import {countOf} from '../../utils/numbers';
 import {withUnit} from '../../utils/units';
 import {FormPhotoRow} from '../photos/FormPhotoRow';
 import {PhotoButtons} from '../photos/PhotoButtons';
-import {usePhotoForm} from '../photos/usePhotoForm';
+import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
 
 interface Props {
   batch: Batch;
@@ -45,7 +45,7 @@ export function EntryForm({batch, entry}: Props): ReactElement {
   const {leave, leaving} = useLeaveGuard(editor.edited || photos.edited);
   const offerToMoveDates = useMoveDatesOffer(batch);
 
-  const save = photos.whenReady(([photo]) =>
+  const save = useSaveWhenReady(photos, ([photo]) =>
     editor.submit(async values => {
       const fields = toFields(values, photo?.path ?? null);
       let copies = 0;

@@ -35,11 +35,8 @@ export const EntryRow = memo(function EntryRow({batch, entry, firstWeighing}: Pr
   const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
   const {id, takenAt, photoPath, memo} = entry;
-  const values = line(
-    formatTemperature(entry.tempC, unit),
-    withUnit(entry.humidityPct, '%'),
-    weightWords(entry, firstWeighing),
-  );
+  const climate = line(formatTemperature(entry.tempC, unit), withUnit(entry.humidityPct, '%'));
+  const weight = weightWords(entry, firstWeighing);
   return (
     <TouchableRipple
       role="button"
@@ -47,7 +44,10 @@ export const EntryRow = memo(function EntryRow({batch, entry, firstWeighing}: Pr
       <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
         <View style={styles.texts}>
           <Note>{line(dayLabel(batch, takenAt), formatDateTime(takenAt))}</Note>
-          {values ? <Text variant="titleMedium">{values}</Text> : null}
+          <View style={styles.values}>
+            {climate ? <Text variant="titleMedium">{climate}</Text> : null}
+            {weight ? <Text variant="bodyLarge">{weight}</Text> : null}
+          </View>
           {memo ? (
             <Text variant="bodyMedium" numberOfLines={2}>
               {memo.slice(0, MEMO_START)}
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   texts: {flex: 1},
+  values: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m},
   photo: {width: 56, height: 56, borderRadius: 8},
 });

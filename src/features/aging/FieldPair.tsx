@@ -7,10 +7,13 @@ import {SPACE} from '../../app/theme';
 const NARROWEST_FIELD = 156;
 
 /** Two fields side by side, or one under the other where their labels would be cut. */
-export function FieldPair({children}: PropsWithChildren): ReactElement {
+export function FieldPair({
+  onLayout,
+  children,
+}: PropsWithChildren<{onLayout?(): void}>): ReactElement {
   const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
   return (
-    <View style={styles.row}>
+    <View onLayout={onLayout} style={styles.row}>
       {Children.map(children, child => (
         <View style={[styles.half, {flexBasis}]}>{child}</View>
       ))}

@@ -12,6 +12,7 @@ import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/navigation/routes';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
+import {ValueRow} from '../../components/ValueRow';
 import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
 import {numberCodec, temperatureCodec} from '../../components/form/codecs';
@@ -62,9 +63,10 @@ function TargetsForm({batch}: {batch: Batch}): ReactElement {
       <Field editor={editor} name="targetHumidityMaxPct" label="Highest humidity" />
       {suggested && (
         <>
-          <Note>
-            A common starting point for {batch.cheeseType} is {describeTargets(suggested, unit)}.
-          </Note>
+          <ValueRow
+            label={`Suggested for ${batch.cheeseType}`}
+            value={describeTargets(suggested, unit)}
+          />
           <Button mode="outlined" onPress={() => fill(suggested)}>
             Use suggestion
           </Button>

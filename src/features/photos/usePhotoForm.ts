@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import type {Draft, FormPhoto} from './drafts';
 import {createPhotoSession, type PhotoState} from './photoSession';
@@ -23,11 +23,8 @@ export interface PhotoForm<Tag> extends PhotoState<Tag> {
   add(source: PhotoSource, tag: Tag, replaces?: string): Promise<void>;
   remove(path: string): void;
   retag(path: string, tag: Tag): void;
-  /**
-   * A press handler that waits for a resize, then calls `save` with the photos as they stand. If
-   * that resize fails nothing is saved, so that the maker sees why; the next press saves without it.
-   */
-  whenReady(save: (photos: FormPhoto<Tag>[]) => Promise<void>): () => Promise<void>;
+  /** The photos once a resize has ended. Null if it failed, or the form was left meanwhile. */
+  ready(): Promise<FormPhoto<Tag>[] | null>;
 }
 
 /**
@@ -77,8 +74,24 @@ export function usePhotoForm<Tag, Extra = undefined>({
     remove: path => session.change(photos => photos.filter(photo => photo.path !== path)),
     retag: (path, tag) =>
       session.change(photos => photos.map(photo => (photo.path === path ? {path, tag} : photo))),
-    whenReady: save => async () => {
-      if (await session.ready()) await save(session.current());
-    },
+    ready: async () => ((await session.ready()) ? session.current() : null),
+  };
+}
+
+/**
+ * A press handler that waits for a resize, then calls `save` with the form as it stands by then. If
+ * that resize fails nothing is saved, so that the maker sees why; the next press saves without it.
+ */
+export function useSaveWhenReady<Tag>(
+  form: PhotoForm<Tag>,
+  save: (photos: FormPhoto<Tag>[]) => Promise<void>,
+): () => Promise<void> {
+  const latest = useRef(save);
+  useEffect(() => {
+    latest.current = save;
+  });
+  return async () => {
+    const photos = await form.ready();
+    if (photos) await latest.current(photos);
   };
 }
