@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 
 import {readDraft, takeDraft} from './drafts';
 import {createPhotoSession} from './photoSession';
+import {launch} from '../../app/startup';
+import {createStore} from '../../app/store';
 import {aBatch, anEntry} from '../../testing/fixtures';
-import {launchStore} from '../../testing/launchStore';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
 import {deleteEntry, updateEntry} from '../aging/entryWrites';
 
@@ -15,6 +16,14 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const settle = () => jest.advanceTimersByTimeAsync(5000);
+
+/** Returns before the sweep, which `settle` lets run. */
+async function launchStore(services) {
+  const store = createStore(services);
+  await store.dispatch(launch());
+  await jest.advanceTimersByTimeAsync(0);
+  return store;
+}
 
 async function device() {
   const services = await testServices({batches: [batch], agingEntries: [entry]});
