@@ -30,5 +30,5 @@ module.exports = {
     ...preset.transformIgnorePatterns.slice(1),
   ],
   // A cold transform of React Native on a slow machine falls inside the first test.
-  testTimeout: 120_000,
+  testTimeout: 90_000,
 };

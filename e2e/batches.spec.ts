@@ -65,7 +65,7 @@ test('a type and a date can be picked, and a double tap saves once', async ({pag
   await button(page, 'Save').evaluate(save => [save.click(), save.click()]);
   await expect(text(page, 'Making · Gouda')).toBeVisible();
   await openApp(page);
-  await expect(button(page, /^Picked/)).toHaveText(/Gouda.*Day 12/);
+  await expect(button(page, /^Picked/)).toHaveText(/Day 12.*Gouda/);
 });
 
 test.describe('in a German region', () => {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 
+import {createDocuments} from '../services/documents/documents';
 import {createFileStore} from '../services/files/fileStore';
 import {createPhotoPicker} from '../services/photoPicker/photoPicker';
 import {createPreferences} from '../services/preferences/preferences';
@@ -15,6 +16,7 @@ export function deviceServices(): Services {
   return (services ??= {
     repository: createSqliteRepository(openDatabase),
     files: createFileStore(),
+    documents: createDocuments(),
     photoPicker: createPhotoPicker(),
     preferences: createPreferences(),
     reminders: createReminders(createPreferences()),

@@ -1,6 +1,8 @@
 import {queries} from './queries';
 import type {AppThunk} from './store';
 import {loadBatches} from '../features/batches/batchesSlice';
+import {loadTasks} from '../features/care/careSlice';
+import {loadRecipes} from '../features/recipes/recipesSlice';
 import {loadTimers} from '../features/timer/timerSlice';
 import type {TableName} from '../model/tables';
 
@@ -8,6 +10,8 @@ import type {TableName} from '../model/tables';
 const VIEWS: [load: () => AppThunk<Promise<void>>, tables: TableName[]][] = [
   [loadBatches, ['batches']],
   [loadTimers, ['timerStates']],
+  [loadTasks, ['careTasks']],
+  [loadRecipes, ['recipes']],
 ];
 
 export const reloadViews =

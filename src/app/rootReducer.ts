@@ -3,6 +3,8 @@ import {combineReducers} from '@reduxjs/toolkit';
 import {queries} from './queries';
 import {todayReducer} from './todaySlice';
 import {batchesReducer} from '../features/batches/batchesSlice';
+import {tasksReducer} from '../features/care/careSlice';
+import {recipesReducer} from '../features/recipes/recipesSlice';
 import {remindersReducer} from '../features/reminders/remindersSlice';
 import {settingsReducer} from '../features/settings/settingsSlice';
 import {timersReducer} from '../features/timer/timerSlice';
@@ -11,6 +13,8 @@ export const rootReducer = combineReducers({
   today: todayReducer,
   batches: batchesReducer,
   timers: timersReducer,
+  tasks: tasksReducer,
+  recipes: recipesReducer,
   reminders: remindersReducer,
   settings: settingsReducer,
   queries: queries.reducer,

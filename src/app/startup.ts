@@ -17,7 +17,9 @@ export const resume = (): AppThunk<Promise<void>> => async (dispatch, _getState,
 };
 
 /** Fails if the database cannot be opened, before anything is swept. */
-export const launch = (): AppThunk<Promise<void>> => async dispatch => {
+export const launch = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
   await Promise.all([dispatch(loadSettings()), dispatch(resume())]);
   await dispatch(recoverPhotos());
+  // What stays behind is in the cache, which the system also clears.
+  services.documents.clearLeftovers().catch(() => undefined);
 };

@@ -9,16 +9,23 @@ export interface Option<T> {
   label: string;
 }
 
+export function optionsOf<T extends string>(labels: Record<T, string>): Option<T>[] {
+  return (Object.keys(labels) as T[]).map(value => ({value, label: labels[value]}));
+}
+
 interface Props<T> {
   label: string;
   options: readonly Option<T>[];
   value: T | null;
   onChange(value: T): void;
+  /** Makes the choices equally wide, this many to a row. */
+  perRow?: number;
 }
 
 /** One of a few, side by side. Unlike Paper's segmented buttons, it wraps and tells a browser which is chosen. */
-export function Choices<T>({label, options, value, onChange}: Props<T>): ReactElement {
+export function Choices<T>({label, options, value, onChange, perRow}: Props<T>): ReactElement {
   const colors = useColors();
+  const flexBasis = perRow ? (`${85 / perRow}%` as const) : 'auto';
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => {
@@ -33,7 +40,7 @@ export function Choices<T>({label, options, value, onChange}: Props<T>): ReactEl
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.choice, {backgroundColor}]}>
+            style={[styles.choice, {backgroundColor, flexBasis}]}>
             <Text variant="labelLarge" style={{color}}>
               {option.label}
             </Text>

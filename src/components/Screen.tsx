@@ -59,10 +59,16 @@ export function BarAction({icon, label, onPress}: BarActionProps): ReactElement 
   );
 }
 
-/** A padded, scrolling column. */
-export function Scroll({children}: PropsWithChildren): ReactElement {
+/** A padded, scrolling column. With no control inside (`readOnly`), a keyboard can focus it to scroll. */
+export function Scroll({
+  readOnly,
+  children,
+}: PropsWithChildren<{readOnly?: boolean}>): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+    <ScrollView
+      tabIndex={readOnly ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scroll}>
       {children}
     </ScrollView>
   );

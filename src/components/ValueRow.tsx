@@ -15,10 +15,10 @@ export function ValueRow({label, value}: Props): ReactElement | null {
   if (!value) return null;
   return (
     <View accessible style={[styles.row, {borderColor: colors.outlineVariant}]}>
-      <Text variant="bodyLarge" style={{color: colors.onSurfaceVariant}}>
+      <Text variant="bodyLarge" style={[styles.text, {color: colors.onSurfaceVariant}]}>
         {label}
       </Text>
-      <Text variant="bodyLarge" style={styles.value}>
+      <Text variant="bodyLarge" style={styles.text}>
         {value}
       </Text>
     </View>
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.s,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  value: {flexShrink: 1},
+  text: {maxWidth: '100%'},
 });

@@ -1,3 +1,4 @@
+import type {Documents} from './documents/types';
 import type {FileStore} from './files/types';
 import type {PhotoPicker} from './photoPicker/types';
 import type {Preferences} from './preferences/types';
@@ -9,6 +10,7 @@ import type {Reminders} from './reminders/types';
 export interface Services {
   repository: Repository;
   files: FileStore;
+  documents: Documents;
   photoPicker: PhotoPicker;
   preferences: Preferences;
   reminders: Reminders;

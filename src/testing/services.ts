@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {NOW, insertRows} from './fixtures';
 import {openTestDatabase} from './sqlite';
+import {createFakeDocuments} from '../services/documents/fakeDocuments';
 import {createFakeFileStore} from '../services/files/fakeFileStore';
 import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
 import {createFakePreferences} from '../services/preferences/fakePreferences';
@@ -19,6 +20,7 @@ export async function testServices(rows = {}) {
     clock,
     repository: createSqliteRepository(async () => sql),
     files,
+    documents: createFakeDocuments(),
     photoPicker: createFakePhotoPicker(files),
     preferences: createFakePreferences(),
     reminders: createFakeReminders(now),

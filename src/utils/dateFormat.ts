@@ -11,10 +11,15 @@ export function wallFormat(options: Intl.DateTimeFormatOptions): (wall: number) 
 }
 
 const day = wallFormat({day: 'numeric', month: 'short', year: 'numeric'});
+const month = wallFormat({month: 'short', year: 'numeric'});
 const clock = wallFormat({hour: 'numeric', minute: '2-digit'});
 
 export function formatDate(date: LocalDate): string {
   return day(Date.parse(`${date}T00:00:00Z`));
+}
+
+export function formatMonth(date: LocalDate): string {
+  return month(Date.parse(`${date}T00:00:00Z`));
 }
 
 export function formatTime(instant: Instant): string {

@@ -7,10 +7,12 @@ import {AgingSection} from '../../features/aging/AgingSection';
 import {BatchGone} from '../../features/batches/BatchGone';
 import {BatchHeader} from '../../features/batches/BatchHeader';
 import {useBatch} from '../../features/batches/batchesSlice';
+import {TasksSection} from '../../features/care/TasksSection';
 import {MakeSection} from '../../features/makeLog/MakeSection';
+import {TastingSection} from '../../features/tasting/TastingSection';
 import {TimerStrip} from '../../features/timer/TimerStrip';
 
-const FIRST_SECTION = {making: 'Make', aging: 'Aging', complete: 'Aging'};
+const FIRST_SECTION = {making: 'Make', aging: 'Aging', complete: 'Tasting'};
 
 /** Puts the features' sections together under the batch's header. */
 export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'>): ReactElement {
@@ -20,6 +22,8 @@ export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'
   const tabs = {
     Make: <MakeSection batch={batch} />,
     Aging: <AgingSection batch={batch} />,
+    Tasks: <TasksSection batch={batch} />,
+    Tasting: <TastingSection batch={batch} />,
   };
   return (
     <Screen

@@ -5,8 +5,10 @@ import type {ScreenProps} from './routes';
 import {BarAction, Screen} from '../../components/Screen';
 import {BatchesTab} from '../../features/batches/BatchesTab';
 import {useDraftRecovery} from '../../features/photos/useDraftRecovery';
+import {RecipesTab} from '../../features/recipes/RecipesTab';
+import {StatsTab} from '../../features/stats/StatsTab';
 
-const TABS = {Batches: <BatchesTab />};
+const TABS = {Batches: <BatchesTab />, Recipes: <RecipesTab />, Stats: <StatsTab />};
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   useDraftRecovery();

@@ -14,8 +14,12 @@ import type {Routes} from './routes';
 import {useNotificationTaps} from './useNotificationTaps';
 import {agingScreens} from '../../features/aging/agingScreens';
 import {BatchFormScreen} from '../../features/batches/BatchFormScreen';
+import {TaskFormScreen} from '../../features/care/TaskFormScreen';
 import {MakeLogScreen} from '../../features/makeLog/MakeLogScreen';
+import {RecipeDetailScreen} from '../../features/recipes/RecipeDetailScreen';
+import {RecipeFormScreen} from '../../features/recipes/RecipeFormScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
+import {TastingFormScreen} from '../../features/tasting/TastingFormScreen';
 import {TimerScreen} from '../../features/timer/TimerScreen';
 
 // Each screen draws its own bar, through `Screen`.
@@ -57,6 +61,10 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
         <Stack.Screen name="MakeLog" component={MakeLogScreen} />
         <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="TastingForm" component={TastingFormScreen} />
+        <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
+        <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
         {agingScreens}
       </Stack.Navigator>
     </NavigationContainer>

@@ -42,7 +42,12 @@ export function TopTabs({tabs, initial, noSwipe}: Props): ReactElement {
     tabBarStyle: [styles.bar, {borderBottomColor: colors.outlineVariant}],
   });
   return (
-    <Tab.Navigator initialRouteName={initial} backBehavior="none" screenOptions={options}>
+    <Tab.Navigator
+      // By default, tabs beneath a form take its focus away when they are laid out.
+      keyboardDismissMode="on-drag"
+      initialRouteName={initial}
+      backBehavior="none"
+      screenOptions={options}>
       {Object.entries(tabs).map(([name, content]) => (
         <Tab.Screen key={name} name={name}>
           {() => <Page>{content}</Page>}

@@ -16,6 +16,10 @@ export type Routes = AgingRoutes & {
   BatchDetail: {batchId: string; screen?: BatchSection};
   MakeLog: {batchId: string};
   Timer: {batchId: string};
+  TaskForm: {batchId: string; taskId?: string};
+  TastingForm: {batchId: string};
+  RecipeForm: {recipeId?: string};
+  RecipeDetail: {recipeId: string};
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

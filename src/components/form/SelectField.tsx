@@ -11,6 +11,8 @@ import type {Option} from '../Choices';
 
 interface Props<Values> extends FieldProps<Values> {
   options: readonly Option<string>[];
+  /** Called just before the field takes the value. */
+  onPick?(value: string): void;
 }
 
 /** One choice from a dropdown. */
@@ -20,6 +22,7 @@ export function SelectField<Values>({
   label,
   hint,
   options,
+  onPick,
 }: Props<Values>): ReactElement {
   const colors = useColors();
   const [open, setOpen] = useState(false);
@@ -53,7 +56,10 @@ export function SelectField<Values>({
           label={label}
           options={options}
           value={value}
-          onPick={onChange}
+          onPick={picked => {
+            onPick?.(picked);
+            onChange(picked);
+          }}
           onClose={() => setOpen(false)}
         />
       )}

@@ -4,7 +4,7 @@ import {parseDate, parseTime} from '../../utils/dateInput';
 import type {LocalDate, LocalTime} from '../../utils/dates';
 import {formatDuration, parseDuration} from '../../utils/duration';
 import {InputError} from '../../utils/errors';
-import {formatNumber, parseNumber, type Range} from '../../utils/numbers';
+import {formatNumber, parseNumber, rangeMessage, type Range} from '../../utils/numbers';
 import {degreeSign, fromCelsius, toCelsius, type TemperatureUnit} from '../../utils/units';
 
 /** Turns a field's value into text and back. `read` throws an `InputError` for text it refuses. */
@@ -46,6 +46,18 @@ export function numberCodec(range: Range, unit?: string): Codec<number | null> {
     read: typed => parseNumber(typed, range, unit),
     unit,
     keypad: range.min < 0 ? 'signed' : unsigned,
+  };
+}
+
+export function requiredNumberCodec(range: Range, unit?: string): Codec<number> {
+  const codec = numberCodec(range, unit);
+  return {
+    ...codec,
+    read(typed) {
+      const value = codec.read(typed);
+      if (value === null) throw new InputError(rangeMessage(range, unit));
+      return value;
+    },
   };
 }
 

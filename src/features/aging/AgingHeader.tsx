@@ -19,8 +19,8 @@ export function AgingHeader({batch, hasEntries}: Props): ReactElement {
   return (
     <View>
       <LatestReading batch={batch} />
-      <TargetsRow batch={batch} />
       <ChartCard batch={batch} />
+      <TargetsRow batch={batch} />
       <PhotoStrip batch={batch} />
       {hasEntries && <Heading style={styles.heading}>Entries</Heading>}
     </View>

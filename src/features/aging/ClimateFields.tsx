@@ -1,6 +1,5 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Platform} from 'react-native';
 
 import {FieldPair} from './FieldPair';
 import type {Latest} from './agingSlice';
@@ -52,20 +51,15 @@ interface Props {
 export function ClimateFields({editor, autoFocus, latest}: Props): ReactElement {
   const unit = useAppSelector(selectUnit);
   const {setFocus} = editor.form;
-  const [laidOut, setLaidOut] = useState(false);
-  // In a browser, the tabs beneath this screen would blur a field that was focused sooner.
-  useEffect(() => {
-    if (autoFocus && laidOut) setFocus('tempC');
-  }, [autoFocus, laidOut, setFocus]);
   return (
     <>
-      <FieldPair onLayout={() => setLaidOut(true)}>
+      <FieldPair>
         <Field
           editor={editor}
           name="tempC"
           label="Temperature"
           hint={lastHint(formatTemperature(latest?.tempC ?? null, unit))}
-          autoFocus={autoFocus && Platform.OS !== 'web'}
+          autoFocus={autoFocus}
           autoCorrect={false}
           returnKeyType="next"
           {...KEEP_KEYBOARD}

@@ -7,13 +7,10 @@ import {SPACE} from '../../app/theme';
 const NARROWEST_FIELD = 156;
 
 /** Two fields side by side, or one under the other where their labels would be cut. */
-export function FieldPair({
-  onLayout,
-  children,
-}: PropsWithChildren<{onLayout?(): void}>): ReactElement {
+export function FieldPair({children}: PropsWithChildren): ReactElement {
   const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
   return (
-    <View onLayout={onLayout} style={styles.row}>
+    <View style={styles.row}>
       {Children.map(children, child => (
         <View style={[styles.half, {flexBasis}]}>{child}</View>
       ))}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {DeleteBatchButton} from './DeleteBatchButton';
+import {RecipeLinkFields} from './RecipeLinkFields';
 import {createBatch, updateBatch, type NewBatch} from './batchWrites';
 import {useBatch} from './batchesSlice';
 import {useAppSelector, useServices} from '../../app/hooks';
@@ -32,6 +33,7 @@ export function BatchFormScreen({navigation, route}: ScreenProps<'BatchForm'>): 
   const today = useAppSelector(selectToday);
   // Held from the opening, so that deleting the batch does not turn this into a new one.
   const [batch] = useState(useBatch(route.params.batchId));
+  const [prefill, setPrefill] = useState(true);
   const editor = useEditor<Values>({
     codecs: {
       name: textCodec(LENGTHS.name),
@@ -51,13 +53,17 @@ export function BatchFormScreen({navigation, route}: ScreenProps<'BatchForm'>): 
       await updateBatch(services, batch.id, changes);
       return leave();
     }
-    const {id} = await createBatch(services, values);
+    const {id} = await createBatch(services, values, prefill);
     leave(() => navigation.replace('BatchDetail', {batchId: id}));
   });
 
   return (
     <FormScreen title={batch ? 'Edit batch' : 'New batch'} onSave={save} disabled={leaving}>
       <Field editor={editor} name="name" label="Name" autoFocus={!batch} />
+      <RecipeLinkFields
+        editor={editor}
+        prefill={batch ? undefined : {checked: prefill, onChange: setPrefill}}
+      />
       <CheeseTypeField editor={editor} />
       <DateField editor={editor} name="makeDate" label="Make date" />
       {batch && batch.status !== 'making' && (

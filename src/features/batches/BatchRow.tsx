@@ -1,39 +1,35 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {cheeseTypeLabel, dayCount} from './batchRules';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE} from '../../app/theme';
 import {selectToday} from '../../app/todaySlice';
+import {ListRow} from '../../components/ListRow';
 import {Note} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
+import {DueLine} from '../care/DueLine';
 import {TimerStrip} from '../timer/TimerStrip';
 
 export const BatchRow = memo(function BatchRow({batch}: {batch: Batch}): ReactElement {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   return (
-    <View style={[styles.item, {borderColor: useColors().outlineVariant}]}>
-      <TouchableRipple
-        role="button"
-        onPress={() => navigation.navigate('BatchDetail', {batchId: batch.id})}>
-        <View style={styles.row}>
-          <View style={styles.names}>
-            <Text variant="titleMedium">{batch.name}</Text>
-            <Note>{cheeseTypeLabel(batch.cheeseType)}</Note>
-          </View>
-          <Text variant="titleMedium">Day {dayCount(batch, today)}</Text>
-        </View>
-      </TouchableRipple>
-      <TimerStrip batch={batch} />
-    </View>
+    <ListRow
+      onPress={() => navigation.navigate('BatchDetail', {batchId: batch.id})}
+      below={<TimerStrip batch={batch} />}>
+      <View style={styles.top}>
+        <Text variant="titleMedium" style={styles.name}>
+          {batch.name}
+        </Text>
+        <Text variant="titleMedium">Day {dayCount(batch, today)}</Text>
+      </View>
+      <Note>{cheeseTypeLabel(batch.cheeseType)}</Note>
+      <DueLine batch={batch} />
+    </ListRow>
   );
 });
 
-const styles = StyleSheet.create({
-  item: {borderBottomWidth: StyleSheet.hairlineWidth},
-  row: {flexDirection: 'row', gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m},
-  names: {flex: 1},
-});
+const styles = StyleSheet.create({top: {flexDirection: 'row', gap: SPACE.m}, name: {flex: 1}});

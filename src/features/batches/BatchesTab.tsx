@@ -11,6 +11,7 @@ import {useAppNavigation} from '../../app/navigation/routes';
 import {SPACE, useColors} from '../../app/theme';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {NO_ANCHOR} from '../../components/ListRow';
 import {Footer} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
@@ -38,9 +39,6 @@ const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id
 const typeOf = (item: Item): string => typeof item;
 const renderItem = ({item}: ListRenderItemInfo<Item>): ReactElement =>
   typeof item === 'string' ? <GroupTitle title={item} /> : <BatchRow batch={item} />;
-
-// A new batch lands at the top, and should be seen there.
-const NO_ANCHOR = {disabled: true};
 
 export function BatchesTab(): ReactElement {
   const navigation = useAppNavigation();

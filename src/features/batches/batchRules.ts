@@ -15,6 +15,11 @@ export function dayCount(batch: Batch, today: LocalDate): number {
   return Math.max(0, daysBetween(batch.makeDate, batch.completedDate ?? today));
 }
 
+export function newestFirst(a: Batch, b: Batch): number {
+  if (a.makeDate === b.makeDate) return b.createdAt - a.createdAt;
+  return a.makeDate < b.makeDate ? 1 : -1;
+}
+
 export function cheeseTypeLabel(cheeseType: string): string {
   return cheeseType.trim() || 'Unspecified';
 }

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {newestFirst} from './batchRules';
 import {useAppSelector} from '../../app/hooks';
 import {keepUnchanged} from '../../app/keepUnchanged';
 import type {RootState} from '../../app/rootReducer';
@@ -19,11 +20,6 @@ export const selectBatches = (state: RootState): Batch[] => state.batches;
 
 export function useBatch(id: string | undefined): Batch | undefined {
   return useAppSelector(state => selectBatches(state).find(batch => batch.id === id));
-}
-
-function newestFirst(a: Batch, b: Batch): number {
-  if (a.makeDate === b.makeDate) return b.createdAt - a.createdAt;
-  return a.makeDate < b.makeDate ? 1 : -1;
 }
 
 export const loadBatches = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {

@@ -12,6 +12,7 @@ import type {Batch} from '../../model/entities';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
 import {BeginAgingDialog} from '../batches/BeginAgingDialog';
+import {useRecipe} from '../recipes/recipesSlice';
 import {useTimer} from '../timer/timerSlice';
 
 export function MakeSection({batch}: {batch: Batch}): ReactElement {
@@ -20,6 +21,7 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
   const query = useMakeLogQuery(batchId);
   const [beginning, setBeginning] = useState(false);
   const timer = useTimer(batchId);
+  const recipe = useRecipe(batch.recipeId);
   const making = batch.status === 'making';
   return (
     <>
@@ -30,6 +32,7 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
             label="Aging since"
             value={batch.agingStartDate && formatDate(batch.agingStartDate)}
           />
+          <ValueRow label="Recipe" value={recipe?.name} />
           <ValueRow label="Milk" value={withUnit(batch.milkLitres, 'L', 3)} />
           <Loaded query={query}>{log => <MakeRows make={log} />}</Loaded>
         </View>

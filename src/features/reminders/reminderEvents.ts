@@ -3,6 +3,7 @@ import type {ReminderEvent, Subject} from '../../services/reminders/types';
 import type {Services} from '../../services/types';
 import {describeError} from '../../utils/errors';
 import {SECOND, refreshZone} from '../../utils/zone';
+import {completeTask} from '../care/careWrites';
 import {snoozeTimer} from '../timer/timerWrites';
 
 type Opener = (subject: Subject) => void;
@@ -22,6 +23,8 @@ export async function handleReminderEvent(
   }
   refreshZone(services.now());
   if (action === 'extend' && subject.kind === 'timer') await snoozeTimer(services, subject);
+  if (action === 'done' && subject.kind === 'task')
+    await completeTask(services, subject.taskId, subject.due);
   await rebuildReminders(services);
 }
 

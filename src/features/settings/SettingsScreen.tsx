@@ -1,14 +1,26 @@
 import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
 
+import {NotificationSettings} from './NotificationSettings';
 import {chooseUnit, selectUnit} from './settingsSlice';
+import {version} from '../../../package.json';
 import {useAppDispatch, useAppSelector} from '../../app/hooks';
-import {Choices} from '../../components/Choices';
+import {Choices, optionsOf} from '../../components/Choices';
 import {Screen, Scroll} from '../../components/Screen';
-import {Heading} from '../../components/Typography';
+import {Section} from '../../components/Section';
+import {Note} from '../../components/Typography';
+import {ValueRow} from '../../components/ValueRow';
 import {reportFailure} from '../../components/messages';
-import {degreeSign} from '../../utils/units';
+import {BackupSection} from '../backup/BackupSection';
 
-const UNITS = (['C', 'F'] as const).map(unit => ({value: unit, label: degreeSign(unit)}));
+const UNITS = optionsOf({C: '°C', F: '°F'});
+
+const WHERE_IT_LIVES = Platform.select({
+  ios: 'Your iPhone’s own backup, to iCloud or a computer, includes the app’s data.',
+  android: 'Android’s cloud backup is off for this app, so export a backup now and then.',
+  default:
+    'Clearing this site’s data in the browser deletes your log, so export a backup now and then.',
+});
 
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -16,13 +28,25 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <Scroll>
-        <Heading>Temperature unit</Heading>
-        <Choices
-          label="Temperature unit"
-          options={UNITS}
-          value={unit}
-          onChange={chosen => dispatch(chooseUnit(chosen)).catch(reportFailure('Not saved'))}
-        />
+        <Section title="Temperature unit">
+          <Choices
+            label="Temperature unit"
+            options={UNITS}
+            value={unit}
+            onChange={chosen => dispatch(chooseUnit(chosen)).catch(reportFailure('Not saved'))}
+          />
+        </Section>
+        <BackupSection />
+        <NotificationSettings />
+        <Section title="Privacy">
+          <Note>
+            Your records and photos stay on this device. There is no account and no tracking, and
+            photos are saved without their location. The network is used only to buy or restore Pro
+            through the store.
+          </Note>
+          <Note>{WHERE_IT_LIVES}</Note>
+        </Section>
+        <ValueRow label="Version" value={version} />
       </Scroll>
     </Screen>
   );

@@ -41,6 +41,13 @@ describe.each([
     });
   });
 
+  test('lists the latest completions of one batch', async () => {
+    const later = [3, 2].map(doneAt => ({id: `c${doneAt}`, taskId: task.id, doneAt}));
+    await insertRows(repository, {taskCompletions: later});
+    expect(await repository.read(db => db.latestCompletions(batch.id, 2))).toEqual(later);
+    expect(await repository.read(db => db.latestCompletions('other', 2))).toEqual([]);
+  });
+
   test('keeps the children of an updated row', async () => {
     await repository.transact(db => db.batches.put({...batch, name: 'Renamed'}));
     expect(await all('careTasks')).toEqual([task]);

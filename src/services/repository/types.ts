@@ -1,3 +1,4 @@
+import type {CareQueries} from './careQueries';
 import type {ChartQueries} from './chartQueries';
 import type {EntryQueries} from './entryQueries';
 import type {AnyRow, Row, TableName} from '../../model/tables';
@@ -18,7 +19,7 @@ export interface Table<T = AnyRow> {
 
 export type Tables = {[Name in TableName]: Table<Row<Name>>};
 
-export interface Queries extends EntryQueries, ChartQueries {
+export interface Queries extends EntryQueries, ChartQueries, CareQueries {
   /** The files that rows own, for one batch or for all. */
   photoPaths(batchId?: string): Promise<string[]>;
 }

@@ -4,6 +4,7 @@ import type {RowsOf} from './rows';
 import {TABLE_NAMES, TABLES, childrenOf, type AnyRow, type TableName} from '../../../model/tables';
 import {createRepository, type Storage} from '../createRepository';
 import type {Repository} from '../types';
+import {memoryCareQueries} from './careQueries';
 
 function compareKeys(table: TableName, a: AnyRow, b: AnyRow): number {
   const column = TABLES[table].key.find(key => a[key] !== b[key]);
@@ -69,6 +70,7 @@ function memoryStorage(): Storage {
         }),
       ...memoryEntryQueries(rowsOf),
       ...memoryChartQueries(rowsOf),
+      ...memoryCareQueries(rowsOf),
     },
   };
 }

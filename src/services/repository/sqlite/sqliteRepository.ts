@@ -5,6 +5,7 @@ import {migrate} from './migrations';
 import {TABLE_NAMES, TABLES, columnsOf, type AnyRow, type TableName} from '../../../model/tables';
 import {createRepository, type Storage} from '../createRepository';
 import type {Repository} from '../types';
+import {sqlCareQueries} from './careQueries';
 
 // Table and column names in these statements come from `TABLES`; every value is bound.
 const ROWS_PER_INSERT = 200;
@@ -86,6 +87,7 @@ function sqlStorage(sql: SqlConnection): Storage {
       photoPaths: batchId => photoPaths(sql, batchId),
       ...sqlEntryQueries(sql),
       ...sqlChartQueries(sql),
+      ...sqlCareQueries(sql),
     },
   };
 }

@@ -1,0 +1,72 @@
+import {button, choose, dialog, expect, fill, openBatch, tab, test, text} from './support/app';
+import {expectAccessible} from './support/axe';
+import {clickLastNotification, watchNotifications} from './support/notifications';
+import {openAppWith} from './support/seed';
+import {aBatch, aTask} from '../src/testing/fixtures';
+
+const batch = aBatch({status: 'aging', agingStartDate: '2026-06-02'});
+const RED = 'rgb(179, 38, 30)';
+
+test('acceptance 4, task reminder: Done moves a 2-day flip to today + 2 and lists it', async ({
+  page,
+}) => {
+  const notified = await watchNotifications(page);
+  await openAppWith(page, {batches: [batch]});
+  await openBatch(page, 'Tomme 1', 'Tasks');
+  await button(page, 'Add task').click();
+  await fill(page, {Interval: '366'});
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number between 1 and 365 days.');
+  await expectAccessible(page);
+  await fill(page, {Interval: '2'});
+  await button(page, 'Save').click();
+  await expect(text(page, 'Flip due today')).toBeVisible();
+
+  await button(page, 'Done').dblclick();
+  await expect(text(page, 'Every 2 days · Next due 17 Jun 2026')).toBeVisible();
+  await expect(
+    text(page.getByRole('group', {name: 'Completions'}), /^15 Jun 2026, 12:/),
+  ).toHaveCount(1);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Tomme 1/)).toContainText('Flip due in 2 days');
+
+  await page.clock.fastForward('44:55:00');
+  expect(notified).toEqual([]);
+  await page.clock.fastForward('05:00');
+  await expect.poll(() => notified).toEqual(['Flip: Tomme 1']);
+  await clickLastNotification(page);
+  await expect(tab(page, 'Tasks')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('an overdue task is red and counts its days, but not while paused', async ({page}) => {
+  await openAppWith(page, {
+    batches: [batch],
+    careTasks: [aTask(batch, {type: 'wash', nextDue: '2026-06-12'})],
+  });
+  await expect(text(page, 'Wash 3 days overdue')).toHaveCSS('color', RED);
+  await openBatch(page, 'Tomme 1', 'Tasks');
+  await button(page, 'Pause').click();
+  await expect(text(page, 'Wash (paused)')).not.toHaveCSS('color', RED);
+  await page.clock.fastForward('24:00:00');
+  await button(page, 'Resume').click();
+  await expect(text(page, 'Wash 4 days overdue')).toHaveCSS('color', RED);
+});
+
+test('a task can become a custom one with its history kept, and be deleted', async ({page}) => {
+  await openAppWith(page, {batches: [batch], careTasks: [aTask(batch)]});
+  await openBatch(page, 'Tomme 1', 'Tasks');
+  await button(page, 'Done').click();
+  await button(page, 'Edit').click();
+  await choose(page, 'Type', 'Custom');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a label for this task.');
+  await fill(page, {Label: 'Brush', Interval: '7', 'Next due date': '22 June 2026'});
+  await button(page, 'Save').click();
+  await expect(text(page, 'Brush due in 7 days')).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Completions'})).toContainText('Brush');
+  await button(page, 'Edit').click();
+  await button(page, 'Delete task').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(text(page, 'No care tasks yet')).toBeVisible();
+});

@@ -1,0 +1,78 @@
+import {useState, type ReactElement} from 'react';
+
+import {TASK_TYPES, taskName} from './careRules';
+import {useTasks} from './careSlice';
+import {addTask, deleteTask, updateTask, type TaskFields} from './careWrites';
+import {useAppDispatch, useAppSelector, useServices} from '../../app/hooks';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {selectToday} from '../../app/todaySlice';
+import {optionsOf} from '../../components/Choices';
+import {useConfirm} from '../../components/ConfirmProvider';
+import {DeleteButton} from '../../components/DeleteButton';
+import {DateField} from '../../components/form/DateField';
+import {Field} from '../../components/form/Field';
+import {FormScreen} from '../../components/form/FormScreen';
+import {SelectField} from '../../components/form/SelectField';
+import {
+  choiceCodec,
+  dateCodec,
+  optionalTextCodec,
+  requiredNumberCodec,
+} from '../../components/form/codecs';
+import {useEditor} from '../../components/form/useEditor';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import {usePickedField} from '../../components/form/usePickedField';
+import {reportFailure} from '../../components/messages';
+import {LENGTHS, RANGES} from '../../model/ranges';
+import {askForNotifications} from '../reminders/remindersSlice';
+
+const TYPE_OPTIONS = optionsOf(TASK_TYPES);
+
+export function TaskFormScreen({route}: ScreenProps<'TaskForm'>): ReactElement {
+  const {batchId, taskId} = route.params;
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const today = useAppSelector(selectToday);
+  const [task] = useState(useTasks(batchId).find(({id}) => id === taskId));
+  const editor = useEditor<Omit<TaskFields, 'paused'>>({
+    codecs: {
+      type: choiceCodec(),
+      label: optionalTextCodec(LENGTHS.name),
+      intervalDays: requiredNumberCodec(RANGES.intervalDays, 'days'),
+      nextDue: dateCodec(today),
+    },
+    initial: task ?? {type: 'flip', label: null, intervalDays: 1, nextDue: today},
+  });
+  const {leave, leaving} = useLeaveGuard(editor.edited);
+  const custom = usePickedField(editor, 'type').value === 'custom';
+
+  const save = editor.submit(async (values, changes) => {
+    await (task
+      ? updateTask(services, task.id, changes)
+      : addTask(services, batchId, {...values, paused: false}));
+    leave();
+    dispatch(askForNotifications()).catch(reportFailure('Could not ask for notifications'));
+  });
+
+  async function confirmAndDelete(): Promise<void> {
+    if (!task) return;
+    const text = 'Its completions are deleted too. Pausing it would keep them.';
+    if (
+      await confirm({title: `Delete ${taskName(task)}?`, text, yes: 'Delete', destructive: true})
+    ) {
+      await deleteTask(services, task.id);
+      leave();
+    }
+  }
+
+  return (
+    <FormScreen title={task ? 'Edit task' : 'Add task'} onSave={save} disabled={leaving}>
+      <SelectField editor={editor} name="type" label="Type" options={TYPE_OPTIONS} />
+      {custom && <Field editor={editor} name="label" label="Label" />}
+      <Field editor={editor} name="intervalDays" label="Interval" />
+      <DateField editor={editor} name="nextDue" label={task ? 'Next due date' : 'First due date'} />
+      {task && <DeleteButton label="Delete task" onDelete={confirmAndDelete} />}
+    </FormScreen>
+  );
+}

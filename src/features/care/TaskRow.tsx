@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {dueText, isActive, isOverdue, scheduleText, taskName} from './careRules';
+import {completeTask, updateTask} from './careWrites';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {SPACE, useColors} from '../../app/theme';
+import {selectToday} from '../../app/todaySlice';
+import {Button} from '../../components/Button';
+import {Note} from '../../components/Typography';
+import {successFeedback} from '../../components/haptics';
+import {useAction} from '../../components/useAction';
+import type {Batch, CareTask} from '../../model/entities';
+
+export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactElement {
+  const colors = useColors();
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const done = useAction('Not saved', async () => {
+    if (await completeTask(services, task.id, task.nextDue)) successFeedback();
+  });
+  const togglePause = useAction('Not saved', () =>
+    updateTask(services, task.id, {paused: !task.paused}),
+  );
+  const silence = task.paused ? 'paused' : 'silent';
+  const color = isOverdue(task, batch, today) ? colors.error : colors.onSurface;
+  return (
+    <View
+      role="group"
+      aria-label={taskName(task)}
+      style={[styles.row, {borderColor: colors.outlineVariant}]}>
+      <Text variant="titleMedium" style={{color}}>
+        {taskName(task)} {isActive(task, batch) ? dueText(task, today) : `(${silence})`}
+      </Text>
+      <Note>{scheduleText(task)}</Note>
+      <View style={styles.buttons}>
+        <Button mode="contained-tonal" icon="check" onPress={() => done()} style={styles.done}>
+          Done
+        </Button>
+        <Button onPress={() => togglePause()}>{task.paused ? 'Resume' : 'Pause'}</Button>
+        <Button
+          onPress={() => navigation.navigate('TaskForm', {batchId: batch.id, taskId: task.id})}>
+          Edit
+        </Button>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingBottom: SPACE.m, borderBottomWidth: StyleSheet.hairlineWidth},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.s},
+  done: {flexGrow: 1},
+});

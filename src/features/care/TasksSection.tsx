@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+
+import {ReminderBanner} from './ReminderBanner';
+import {TaskHistory} from './TaskHistory';
+import {TaskRow} from './TaskRow';
+import {taskName} from './careRules';
+import {useTasks} from './careSlice';
+import {useAppNavigation} from '../../app/navigation/routes';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Footer, Scroll} from '../../components/Screen';
+import {Note} from '../../components/Typography';
+import type {Batch, CareTask} from '../../model/entities';
+
+// Not by due date: Done would then move another task under the finger.
+const byName = (a: CareTask, b: CareTask): number =>
+  taskName(a) + a.id < taskName(b) + b.id ? -1 : 1;
+
+export function TasksSection({batch}: {batch: Batch}): ReactElement {
+  const navigation = useAppNavigation();
+  const tasks = useTasks(batch.id);
+  return (
+    <>
+      {tasks.length === 0 ? (
+        <EmptyState
+          icon="calendar-check-outline"
+          title="No care tasks yet"
+          text="Add a flip, wash or wax, and get a reminder at 09:00 when it is due."
+        />
+      ) : (
+        <Scroll>
+          {batch.status === 'complete' ? (
+            <Note>This batch is complete, so its tasks send no reminders.</Note>
+          ) : (
+            <ReminderBanner tasks={tasks} />
+          )}
+          {[...tasks].sort(byName).map(task => (
+            <TaskRow key={task.id} task={task} batch={batch} />
+          ))}
+          <TaskHistory batchId={batch.id} tasks={tasks} />
+        </Scroll>
+      )}
+      <Footer>
+        <Button
+          mode="contained"
+          icon="plus"
+          onPress={() => navigation.navigate('TaskForm', {batchId: batch.id})}>
+          Add task
+        </Button>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type {Batch, CareTask} from '../../model/entities';
+import {formatDate} from '../../utils/dateFormat';
+import {daysBetween, type LocalDate} from '../../utils/dates';
+import {countOf} from '../../utils/numbers';
+
+export const TASK_TYPES: Record<CareTask['type'], string> = {
+  flip: 'Flip',
+  wash: 'Wash',
+  wax: 'Wax',
+  custom: 'Custom',
+};
+
+export function taskName({type, label}: CareTask): string {
+  return (type === 'custom' && label) || TASK_TYPES[type];
+}
+
+/** A paused task, or one of a complete batch, is silent and never overdue. */
+export function isActive(task: CareTask, batch: Batch): boolean {
+  return !task.paused && batch.status !== 'complete';
+}
+
+export function isOverdue(task: CareTask, batch: Batch, today: LocalDate): boolean {
+  return isActive(task, batch) && task.nextDue < today;
+}
+
+export function soonestFirst(a: CareTask, b: CareTask): number {
+  return Number(a.nextDue > b.nextDue) - Number(a.nextDue < b.nextDue);
+}
+
+/** "due today", "3 days overdue". */
+export function dueText({nextDue}: CareTask, today: LocalDate): string {
+  const days = daysBetween(today, nextDue);
+  if (days < 0) return `${countOf(-days, 'day')} overdue`;
+  return `due ${['today', 'tomorrow'][days] ?? `in ${days} days`}`;
+}
+
+export function scheduleText({intervalDays, nextDue}: CareTask): string {
+  const every = intervalDays === 1 ? 'Every day' : `Every ${intervalDays} days`;
+  return `${every} · Next due ${formatDate(nextDue)}`;
+}

@@ -1,0 +1,50 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+
+import {isActive, soonestFirst} from './careRules';
+import {useAppSelector} from '../../app/hooks';
+import {keepUnchanged} from '../../app/keepUnchanged';
+import {liveQuery, queries} from '../../app/queries';
+import type {RootState} from '../../app/rootReducer';
+import type {AppThunk} from '../../app/store';
+import type {Batch, CareTask} from '../../model/entities';
+
+const careSlice = createSlice({
+  name: 'tasks',
+  initialState: [] as CareTask[],
+  reducers: {tasksLoaded: (_tasks, {payload}: PayloadAction<CareTask[]>) => payload},
+});
+
+export const tasksReducer = careSlice.reducer;
+
+/** Soonest first. */
+const selectTasks = (state: RootState): CareTask[] => state.tasks;
+
+export function useTasks(batchId: string): CareTask[] {
+  return useAppSelector(
+    state => selectTasks(state).filter(task => task.batchId === batchId),
+    shallowEqual,
+  );
+}
+
+export function useNextTask(batch: Batch): CareTask | undefined {
+  return useAppSelector(state =>
+    selectTasks(state).find(task => task.batchId === batch.id && isActive(task, batch)),
+  );
+}
+
+export const loadTasks = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  const stored = await services.repository.read(db => db.careTasks.find());
+  const tasks = keepUnchanged(selectTasks(getState()), stored, task => task.id);
+  dispatch(careSlice.actions.tasksLoaded(tasks.sort(soonestFirst)));
+};
+
+export const {useCompletionsQuery} = queries.injectEndpoints({
+  endpoints: build => ({
+    completions: build.query(
+      liveQuery(['taskCompletions'], (db, {batchId, limit}: {batchId: string; limit: number}) =>
+        db.latestCompletions(batchId, limit),
+      ),
+    ),
+  }),
+});

@@ -1,0 +1,69 @@
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ComparisonRow} from './ComparisonRow';
+import {useComparisonQuery, useRecipe, type ComparedBatch} from './recipesSlice';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {SPACE} from '../../app/theme';
+import {Loaded} from '../../components/Loaded';
+import {BarAction, Screen} from '../../components/Screen';
+import {Heading, Note} from '../../components/Typography';
+import {ValueRow} from '../../components/ValueRow';
+import type {Recipe} from '../../model/entities';
+import {countOf} from '../../utils/numbers';
+import {cheeseTypeLabel} from '../batches/batchRules';
+import {MakeRows} from '../makeLog/MakeRows';
+
+function RecipeFacts({recipe, batchCount}: {recipe: Recipe; batchCount: number}): ReactElement {
+  return (
+    <View style={styles.facts}>
+      <ValueRow label="Cheese type" value={cheeseTypeLabel(recipe.cheeseType)} />
+      <MakeRows make={recipe.defaults} />
+      <ValueRow label="Notes" value={recipe.notes} />
+      <Heading style={styles.heading}>{countOf(batchCount, 'batch', 'batches')}</Heading>
+      {batchCount === 0 && (
+        <Note>Choose this recipe for a new batch, and its results appear here.</Note>
+      )}
+    </View>
+  );
+}
+
+const keyOf = ({batch}: ComparedBatch): string => batch.id;
+const renderItem = ({item}: ListRenderItemInfo<ComparedBatch>): ReactElement => (
+  <ComparisonRow {...item} />
+);
+
+export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetail'>): ReactElement {
+  const {recipeId} = route.params;
+  const recipe = useRecipe(recipeId);
+  const query = useComparisonQuery(recipeId);
+  if (!recipe) return <Screen title="Recipe" />;
+  return (
+    <Screen
+      title={recipe.name}
+      actions={
+        <BarAction
+          icon="pencil-outline"
+          label="Edit recipe"
+          onPress={() => navigation.navigate('RecipeForm', {recipeId})}
+        />
+      }>
+      <Loaded query={query}>
+        {rows => (
+          <FlashList
+            data={rows}
+            keyExtractor={keyOf}
+            renderItem={renderItem}
+            ListHeaderComponent={<RecipeFacts recipe={recipe} batchCount={rows.length} />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {paddingHorizontal: SPACE.l},
+  heading: {marginTop: SPACE.xl},
+});

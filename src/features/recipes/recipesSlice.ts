@@ -1,0 +1,55 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import {useAppSelector} from '../../app/hooks';
+import {liveQuery, queries} from '../../app/queries';
+import type {RootState} from '../../app/rootReducer';
+import type {AppThunk} from '../../app/store';
+import type {Batch, Recipe, Tasting} from '../../model/entities';
+import type {Database} from '../../services/repository/types';
+import {newestFirst} from '../batches/batchRules';
+
+const recipesSlice = createSlice({
+  name: 'recipes',
+  initialState: [] as Recipe[],
+  reducers: {recipesLoaded: (_recipes, {payload}: PayloadAction<Recipe[]>) => payload},
+});
+
+export const recipesReducer = recipesSlice.reducer;
+
+/** By name. */
+export const selectRecipes = (state: RootState): Recipe[] => state.recipes;
+
+export function useRecipe(id: string | null | undefined): Recipe | undefined {
+  return useAppSelector(state => selectRecipes(state).find(recipe => recipe.id === id));
+}
+
+export const loadRecipes = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  const recipes = await services.repository.read(db => db.recipes.find());
+  const {compare} = new Intl.Collator();
+  dispatch(recipesSlice.actions.recipesLoaded(recipes.sort((a, b) => compare(a.name, b.name))));
+};
+
+export interface ComparedBatch {
+  batch: Batch;
+  tasting: Tasting | undefined;
+  averageTempC: number | null;
+}
+
+/** Three queries, however many batches there are. */
+export async function readComparison(db: Database, recipeId: string): Promise<ComparedBatch[]> {
+  const batches = await db.batches.find({recipeId});
+  const tastings = new Map((await db.tastings.find()).map(tasting => [tasting.batchId, tasting]));
+  const averages = await db.entryAverages(batches.map(batch => batch.id));
+  const temperatures = new Map(averages.map(({batchId, tempC}) => [batchId, tempC]));
+  return batches.sort(newestFirst).map(batch => ({
+    batch,
+    tasting: tastings.get(batch.id),
+    averageTempC: temperatures.get(batch.id) ?? null,
+  }));
+}
+
+export const {useComparisonQuery} = queries.injectEndpoints({
+  endpoints: build => ({
+    comparison: build.query(liveQuery(['batches', 'tastings', 'agingEntries'], readComparison)),
+  }),
+});

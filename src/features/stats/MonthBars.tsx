@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import type {Tally} from './statsRules';
+import {SPACE, useColors} from '../../app/theme';
+import {formatMonth} from '../../utils/dateFormat';
+
+export function MonthBars({months}: {months: Tally[]}): ReactElement {
+  const colors = useColors();
+  const most = Math.max(1, ...months.map(month => month.count));
+  return (
+    <View>
+      {months.map(({name, count}) => (
+        <View key={name} accessible style={styles.row}>
+          <Text style={[styles.month, {color: colors.onSurfaceVariant}]}>{formatMonth(name)}</Text>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                {width: `${(80 * count) / most}%`, backgroundColor: colors.primary},
+              ]}
+            />
+            <Text>{count}</Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingVertical: 2},
+  month: {width: '30%'},
+  track: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s},
+  bar: {height: 14, borderRadius: 2},
+});
