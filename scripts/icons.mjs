@@ -19,6 +19,7 @@ const ICONS = {
   favicon: [96, onBlue(20)],
   'adaptive-icon': [1024, coloured(0.58)],
   splash: [1024, coloured(0.7)],
+  wheel: [1024, coloured(1.2)],
   // Android draws only this one's opacity.
   'notification-icon': [96, wheel('#FFF', '#FFFFFFB0', '#FFFFFF60', 1.15)],
 };

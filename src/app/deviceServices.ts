@@ -1,5 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 
+import {createBilling} from '../services/billing/billing';
 import {createDocuments} from '../services/documents/documents';
 import {createFileStore} from '../services/files/fileStore';
 import {createPhotoPicker} from '../services/photoPicker/photoPicker';
@@ -20,6 +21,7 @@ export function deviceServices(): Services {
     photoPicker: createPhotoPicker(),
     preferences: createPreferences(),
     reminders: createReminders(createPreferences()),
+    billing: createBilling(),
     now: () => Date.now(),
     newId: randomUUID,
   });

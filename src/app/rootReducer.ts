@@ -4,6 +4,7 @@ import {queries} from './queries';
 import {todayReducer} from './todaySlice';
 import {batchesReducer} from '../features/batches/batchesSlice';
 import {tasksReducer} from '../features/care/careSlice';
+import {proReducer} from '../features/pro/proSlice';
 import {recipesReducer} from '../features/recipes/recipesSlice';
 import {remindersReducer} from '../features/reminders/remindersSlice';
 import {settingsReducer} from '../features/settings/settingsSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineReducers({
   tasks: tasksReducer,
   recipes: recipesReducer,
   reminders: remindersReducer,
+  pro: proReducer,
   settings: settingsReducer,
   queries: queries.reducer,
 });

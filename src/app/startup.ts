@@ -2,6 +2,7 @@ import {reloadViews} from './reloadViews';
 import type {AppThunk} from './store';
 import {refreshToday} from './todaySlice';
 import {recoverPhotos} from '../features/photos/recoverPhotos';
+import {refreshPro, storeAnswered} from '../features/pro/proSlice';
 import {refreshReminders} from '../features/reminders/remindersSlice';
 import {loadSettings} from '../features/settings/settingsSlice';
 import {TABLE_NAMES} from '../model/tables';
@@ -11,13 +12,14 @@ import {refreshZone} from '../utils/zone';
 export const resume = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
   refreshZone(services.now());
   dispatch(refreshToday());
-  await dispatch(reloadViews(TABLE_NAMES));
+  await Promise.all([dispatch(reloadViews(TABLE_NAMES)), dispatch(refreshPro())]);
   // The first screen does not wait for the notification system.
   dispatch(refreshReminders());
 };
 
 /** Fails if the database cannot be opened, before anything is swept. */
 export const launch = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  services.billing.onOwned(() => dispatch(storeAnswered('owned')));
   await Promise.all([dispatch(loadSettings()), dispatch(resume())]);
   await dispatch(recoverPhotos());
   // What stays behind is in the cache, which the system also clears.

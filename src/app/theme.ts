@@ -99,6 +99,16 @@ const darkColors: typeof lightColors = {
 export const lightTheme = {...MD3LightTheme, roundness: 3, fonts, colors: lightColors};
 export const darkTheme = {...MD3DarkTheme, roundness: 3, fonts, colors: darkColors};
 
+/** A share card looks the same in light and dark. */
+export const CARD_COLORS = {
+  paper: '#FFF6E0',
+  ink: '#14263A',
+  quiet: '#5A5645',
+  accent: lightColors.primary,
+  cheese: '#FFD873',
+  watermark: '#0B3158',
+};
+
 export type AppColors = typeof lightColors;
 
 export function useColors(): AppColors {

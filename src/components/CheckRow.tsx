@@ -17,7 +17,11 @@ interface Props {
 export function CheckRow({label, detail, checked, onChange}: Props): ReactElement {
   const colors = useColors();
   return (
-    <TouchableRipple role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)}>
+    <TouchableRipple
+      role="checkbox"
+      aria-label={detail ? `${label}: ${detail}` : label}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}>
       <View style={styles.row}>
         <Icon
           source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}

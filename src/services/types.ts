@@ -1,3 +1,4 @@
+import type {Billing} from './billing/types';
 import type {Documents} from './documents/types';
 import type {FileStore} from './files/types';
 import type {PhotoPicker} from './photoPicker/types';
@@ -14,6 +15,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   preferences: Preferences;
   reminders: Reminders;
+  billing: Billing;
   now(): Instant;
   newId(): string;
 }

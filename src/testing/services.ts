@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {NOW, insertRows} from './fixtures';
 import {openTestDatabase} from './sqlite';
+import {createFakeBilling} from '../services/billing/fakeBilling';
 import {createFakeDocuments} from '../services/documents/fakeDocuments';
 import {createFakeFileStore} from '../services/files/fakeFileStore';
 import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
@@ -24,6 +25,7 @@ export async function testServices(rows = {}) {
     photoPicker: createFakePhotoPicker(files),
     preferences: createFakePreferences(),
     reminders: createFakeReminders(now),
+    billing: createFakeBilling(now),
     now,
     newId: randomUUID,
   };

@@ -29,11 +29,18 @@ export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'
     <Screen
       title={batch.name}
       actions={
-        <BarAction
-          icon="pencil-outline"
-          label="Edit batch"
-          onPress={() => navigation.navigate('BatchForm', {batchId})}
-        />
+        <>
+          <BarAction
+            icon="share-variant-outline"
+            label="Share"
+            onPress={() => navigation.navigate('Card', {batchId})}
+          />
+          <BarAction
+            icon="pencil-outline"
+            label="Edit batch"
+            onPress={() => navigation.navigate('BatchForm', {batchId})}
+          />
+        </>
       }>
       <BatchHeader batch={batch} />
       <TimerStrip batch={batch} />

@@ -14,8 +14,10 @@ import type {Routes} from './routes';
 import {useNotificationTaps} from './useNotificationTaps';
 import {agingScreens} from '../../features/aging/agingScreens';
 import {BatchFormScreen} from '../../features/batches/BatchFormScreen';
+import {CardScreen} from '../../features/cards/CardScreen';
 import {TaskFormScreen} from '../../features/care/TaskFormScreen';
 import {MakeLogScreen} from '../../features/makeLog/MakeLogScreen';
+import {ProScreen} from '../../features/pro/ProScreen';
 import {RecipeDetailScreen} from '../../features/recipes/RecipeDetailScreen';
 import {RecipeFormScreen} from '../../features/recipes/RecipeFormScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
@@ -65,6 +67,8 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="TastingForm" component={TastingFormScreen} />
         <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
         <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
+        <Stack.Screen name="Pro" component={ProScreen} />
         {agingScreens}
       </Stack.Navigator>
     </NavigationContainer>

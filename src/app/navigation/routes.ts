@@ -11,6 +11,8 @@ export type BatchSection = 'Make' | 'Aging' | 'Tasks' | 'Tasting';
 export type Routes = AgingRoutes & {
   Home: undefined;
   Settings: undefined;
+  Pro: undefined;
+  Card: {batchId: string};
   BatchForm: {batchId?: string};
   /** `screen` chooses the section. */
   BatchDetail: {batchId: string; screen?: BatchSection};

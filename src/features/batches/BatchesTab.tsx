@@ -15,6 +15,7 @@ import {NO_ANCHOR} from '../../components/ListRow';
 import {Footer} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
+import {selectMayAddBatch} from '../pro/proSlice';
 
 /** A group's title, or a batch. */
 type Item = string | Batch;
@@ -42,6 +43,7 @@ const renderItem = ({item}: ListRenderItemInfo<Item>): ReactElement =>
 
 export function BatchesTab(): ReactElement {
   const navigation = useAppNavigation();
+  const mayAdd = useAppSelector(selectMayAddBatch);
   const items = useAppSelector(selectItems);
   return (
     <>
@@ -61,7 +63,12 @@ export function BatchesTab(): ReactElement {
         />
       )}
       <Footer>
-        <Button mode="contained" icon="plus" onPress={() => navigation.navigate('BatchForm', {})}>
+        <Button
+          mode="contained"
+          icon="plus"
+          onPress={() =>
+            mayAdd ? navigation.navigate('BatchForm', {}) : navigation.navigate('Pro')
+          }>
           New batch
         </Button>
       </Footer>

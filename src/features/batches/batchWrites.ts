@@ -7,6 +7,7 @@ import type {Database} from '../../services/repository/types';
 import type {Services} from '../../services/types';
 import {dateOf, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
+import {FREE_BATCHES, mayAddBatch} from '../pro/proRules';
 
 export type NewBatch = Pick<Batch, 'name' | 'cheeseType' | 'makeDate' | 'milkLitres' | 'recipeId'>;
 
@@ -17,10 +18,20 @@ export async function existingBatch(db: Database, id: string): Promise<Batch> {
 }
 
 /** With `prefill`, the linked recipe's defaults are copied into the make log, once. */
-export function createBatch(services: Services, fields: NewBatch, prefill = false): Promise<Batch> {
+export async function createBatch(
+  services: Services,
+  fields: NewBatch,
+  prefill = false,
+): Promise<Batch> {
   const now = services.now();
   const family = familyOf(fields.cheeseType);
+  const {proOwned} = await services.billing.cachedEntitlement();
   return services.repository.transact(async db => {
+    if (!mayAddBatch(await db.batches.count(), proOwned)) {
+      throw new InputError(
+        `The free app holds ${FREE_BATCHES} batches. Delete one, or unlock Pro.`,
+      );
+    }
     const batch = checkRow('batches', {
       ...fields,
       id: services.newId(),

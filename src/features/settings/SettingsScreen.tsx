@@ -12,6 +12,7 @@ import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
 import {reportFailure} from '../../components/messages';
 import {BackupSection} from '../backup/BackupSection';
+import {ProControls} from '../pro/ProControls';
 
 const UNITS = optionsOf({C: '°C', F: '°F'});
 
@@ -38,6 +39,9 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <BackupSection />
         <NotificationSettings />
+        <Section title="Pro">
+          <ProControls />
+        </Section>
         <Section title="Privacy">
           <Note>
             Your records and photos stay on this device. There is no account and no tracking, and

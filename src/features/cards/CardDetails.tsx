@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {CardText} from './CardText';
+import {lettering, units} from './cardStyle';
+import type {Detail} from './detailRules';
+import {CARD_COLORS} from '../../app/theme';
+import {LENGTHS} from '../../model/ranges';
+
+function shortened(value: string): string {
+  const chars = [...value];
+  return chars.length > LENGTHS.name ? `${chars.slice(0, LENGTHS.name - 1).join('')}…` : value;
+}
+
+interface Props {
+  details: Detail[];
+  columns: number;
+  /** Scales the type, for a card with room to spare. */
+  boost: number;
+}
+
+/** A detail with no value is left out. */
+export function CardDetails({details, columns, boost}: Props): ReactElement | null {
+  const shown = details.flatMap(({label, value}) =>
+    value ? {label, value: shortened(value)} : [],
+  );
+  if (shown.length === 0) return null;
+  const perRow = shown.length === 4 ? 2 : columns;
+  return (
+    <View style={styles.grid}>
+      {shown.map(({label, value}) => (
+        <View key={label} style={[styles.cell, {width: `${99.9 / perRow}%`}]}>
+          <CardText style={lettering(8 * boost, CARD_COLORS.quiet, 'regular')}>{label}</CardText>
+          <CardText style={lettering((value.length > 24 ? 8 : 13) * boost, CARD_COLORS.ink)}>
+            {value}
+          </CardText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: units(6)},
+  cell: {paddingRight: units(6)},
+});

@@ -1,0 +1,89 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+
+import {useAppSelector} from '../../app/hooks';
+import {lightTheme} from '../../app/theme';
+import type {Batch} from '../../model/entities';
+import {AgingChart} from '../aging/chart/AgingChart';
+import {hasValues} from '../aging/chart/chartData';
+import {useChart} from '../aging/chart/chartSlice';
+import {usePhotoUri} from '../photos/usePhotoUri';
+import {selectUnit} from '../settings/settingsSlice';
+
+/** Each picture fills its parent, and calls `onReady` once it can be captured. */
+interface Ready {
+  onReady?(): void;
+}
+
+// React Native's own image is used throughout: in a browser, expo-image's is captured stretched.
+
+export function WheelPicture({onReady}: Ready): ReactElement {
+  return (
+    <Image
+      source={require('../../../assets/wheel.png')}
+      resizeMode="contain"
+      fadeDuration={0}
+      onLoadEnd={onReady}
+      style={styles.wheel}
+    />
+  );
+}
+
+/** The wheel stands in for a photo whose file is missing or unreadable. */
+export function PhotoPicture({path, onReady}: Ready & {path: string}): ReactElement | null {
+  const uri = usePhotoUri(path);
+  const [broken, setBroken] = useState(false);
+  if (uri === undefined) return null;
+  if (uri === null || broken) return <WheelPicture onReady={onReady} />;
+  return (
+    <Image
+      source={{uri}}
+      fadeDuration={0}
+      onLoad={onReady}
+      onError={() => setBroken(true)}
+      style={styles.photo}
+    />
+  );
+}
+
+interface ChartProps extends Ready {
+  batch: Batch;
+  width: number;
+  height: number;
+  scale: number;
+}
+
+/** The aging log's chart of temperature and humidity. The wheel stands in where there are no readings. */
+export function ChartPicture({batch, onReady, ...frame}: ChartProps): ReactElement | null {
+  const unit = useAppSelector(selectUnit);
+  const {data, error} = useChart(batch, 'All', frame.width, frame.scale);
+  const series = data?.series.filter(one => one.field !== 'weightG' && hasValues(one)) ?? [];
+  const drawn = series.length > 0;
+  useEffect(() => {
+    if (drawn) onReady?.();
+  }, [drawn, onReady]);
+  if (!data) return error ? <WheelPicture onReady={onReady} /> : null;
+  if (!drawn) return <WheelPicture onReady={onReady} />;
+  return (
+    <View style={styles.paper}>
+      <AgingChart
+        {...frame}
+        data={{...data, series, photos: []}}
+        unit={unit}
+        colors={lightTheme.colors}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: {width: '72%', height: '72%'},
+  photo: {width: '100%', height: '100%'},
+  paper: {
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: lightTheme.colors.background,
+  },
+});

@@ -1,0 +1,124 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {CardPreview} from './CardPreview';
+import {KIND_LABELS, SIZE_LABELS, availableKinds, firstKind, type CardFacts} from './cardRules';
+import {useCardFactsQuery, useCardPrefsQuery} from './cardsSlice';
+import {detailsOf, toggleDetail} from './detailRules';
+import {useCardPrefs} from './useCardPrefs';
+import {useCardSharing} from './useCardSharing';
+import {useAppSelector} from '../../app/hooks';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {selectToday} from '../../app/todaySlice';
+import {Button} from '../../components/Button';
+import {CheckRow} from '../../components/CheckRow';
+import {Choices, optionsOf} from '../../components/Choices';
+import {Loaded} from '../../components/Loaded';
+import {Footer, Screen, Scroll} from '../../components/Screen';
+import {Heading} from '../../components/Typography';
+import {reportFailure} from '../../components/messages';
+import type {Batch, CardPrefs} from '../../model/entities';
+import {MAX_CARD_DETAILS} from '../../model/ranges';
+import {NO_VALUE} from '../../utils/numbers';
+import {BatchGone} from '../batches/BatchGone';
+import {dayCount} from '../batches/batchRules';
+import {useBatch} from '../batches/batchesSlice';
+import {selectProOwned} from '../pro/proSlice';
+import {selectUnit} from '../settings/settingsSlice';
+
+const SIZES = optionsOf(SIZE_LABELS);
+
+function Composer({
+  batch,
+  facts,
+  stored,
+}: {
+  batch: Batch;
+  facts: CardFacts;
+  stored: CardPrefs[];
+}): ReactElement {
+  const today = useAppSelector(selectToday);
+  const watermark = !useAppSelector(selectProOwned);
+  const details = detailsOf(batch, facts, useAppSelector(selectUnit), today);
+  const [kind, setKind] = useState(firstKind(batch, facts));
+  const [{size, details: keys}, change] = useCardPrefs(stored, kind);
+  const {share, busy, offstage} = useCardSharing();
+
+  const kinds = availableKinds(batch, facts).map(value => ({value, label: KIND_LABELS[value]}));
+  const chosen = details.filter(({key}) => keys.includes(key));
+  const content = {
+    batch,
+    facts,
+    kind,
+    size,
+    day: dayCount(batch, today),
+    details: chosen,
+    watermark,
+  };
+
+  function toggle(key: string): void {
+    try {
+      change({details: toggleDetail(details, keys, key)});
+    } catch (error) {
+      reportFailure('Not added')(error);
+    }
+  }
+
+  return (
+    <>
+      <CardPreview content={content} />
+      <Scroll>
+        <Choices label="Card kind" options={kinds} value={kind} onChange={setKind} />
+        <Choices
+          label="Size"
+          options={SIZES}
+          value={size}
+          onChange={next => change({size: next})}
+        />
+        <View>
+          <Heading>
+            Details ({chosen.length} of {MAX_CARD_DETAILS})
+          </Heading>
+          {details.map(({key, label, value}) => (
+            <CheckRow
+              key={key}
+              label={label}
+              detail={value ?? NO_VALUE}
+              checked={keys.includes(key)}
+              onChange={() => toggle(key)}
+            />
+          ))}
+        </View>
+      </Scroll>
+      <Footer>
+        <Button
+          mode="contained"
+          icon="share-variant-outline"
+          disabled={busy}
+          onPress={() => share(content)}>
+          Share
+        </Button>
+      </Footer>
+      {offstage}
+    </>
+  );
+}
+
+export function CardScreen({route}: ScreenProps<'Card'>): ReactElement {
+  const {batchId} = route.params;
+  const batch = useBatch(batchId);
+  const factsQuery = useCardFactsQuery({id: batchId, recipeId: batch?.recipeId ?? null});
+  const prefsQuery = useCardPrefsQuery();
+  if (!batch) return <BatchGone />;
+  return (
+    <Screen title="Share card">
+      <Loaded query={factsQuery}>
+        {facts => (
+          <Loaded query={prefsQuery}>
+            {stored => <Composer batch={batch} facts={facts} stored={stored} />}
+          </Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {PixelRatio, Platform} from 'react-native';
+import {captureRef} from 'react-native-view-shot';
+
+import {NOW, aBatch, aTasting, anEntry} from '../../testing/fixtures';
+import {press, renderApp} from '../../testing/renderApp';
+import {testServices} from '../../testing/services';
+import {DAY} from '../../utils/zone';
+
+jest.mock('react-native-view-shot', () => ({captureRef: jest.fn(async () => btoa('\x89PNG'))}));
+jest.mock('./CardPicture', () => ({
+  ...jest.requireActual('./CardPicture'),
+  // No image loads in this renderer.
+  WheelPicture: ({onReady}) => require('react').useEffect(() => onReady?.(), [onReady]),
+}));
+
+const WATERMARK = 'Made with Cheese Making Log';
+const kinds = () =>
+  ['New batch', 'Aging', 'Completed'].filter(name => screen.queryByRole('radio', {name}));
+
+async function openComposer(rows, proOwned = false) {
+  const services = await testServices(rows);
+  services.billing.entitlement = {proOwned, lastVerified: NOW};
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  await press('Share');
+  await screen.findByRole('radio', {name: 'Story'});
+  return services;
+}
+
+test.each([
+  ['android', 2.625, {width: 1080, height: 1920}],
+  ['ios', 3, {width: 360, height: 640}],
+])(
+  'on %s at density %d the story is asked for at 1080 × 1920 pixels',
+  async (os, density, size) => {
+    const {documents} = await openComposer({batches: [aBatch()]});
+    expect([kinds(), screen.getAllByText(WATERMARK).length]).toEqual([['New batch'], 1]);
+    await press('Story', 'radio');
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(density);
+    const sharing = press('Share');
+    await waitFor(() =>
+      expect(documents.shared).toEqual([
+        {name: 'Tomme 1.png', bytes: Uint8Array.of(0x89, 80, 78, 71)},
+      ]),
+    );
+    await act(() => sharing);
+    platform.restore();
+    expect(captureRef).toHaveBeenLastCalledWith(expect.anything(), expect.objectContaining(size));
+  },
+);
+
+test('with Pro there is no watermark, and a completed card stops at its completion date', async () => {
+  const batch = aBatch({
+    status: 'complete',
+    agingStartDate: '2026-06-03',
+    completedDate: '2026-06-11',
+  });
+  await openComposer({batches: [batch], tastings: [aTasting(batch)]}, true);
+  expect(screen.queryByText(WATERMARK)).toBeNull();
+  expect(kinds()).toHaveLength(3);
+  expect(screen.getByText('Completed · Day 10')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', {name: /^Days aged/})).toHaveTextContent(/8 days$/);
+});
+
+test('averages skip blanks, and a detail with no value is a dash in the list and absent from the card', async () => {
+  const batch = aBatch({status: 'aging', cheeseType: ''});
+  const agingEntries = [
+    [20, 12, 85, 1000],
+    [10, null, 86, null],
+    [2, 13, null, 920],
+  ].map(([days, tempC, humidityPct, weightG]) =>
+    anEntry(batch, {takenAt: NOW - days * DAY, tempC, humidityPct, weightG}),
+  );
+  await openComposer({batches: [batch], agingEntries});
+  expect([screen.getAllByText('12.5 °C').length, screen.getAllByText('85.5 %').length]).toEqual([
+    2, 2,
+  ]);
+  expect(screen.getByRole('checkbox', {name: /^Weight lost/})).toHaveTextContent(/8 %$/);
+  expect(screen.getByRole('checkbox', {name: /^Cheese type/, checked: true})).toHaveTextContent(
+    /—$/,
+  );
+  expect(screen.getAllByText('Cheese type')).toHaveLength(1);
+});

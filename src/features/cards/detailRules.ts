@@ -1,0 +1,72 @@
+import type {CardFacts, CardKind} from './cardRules';
+import type {Batch, CardPrefs} from '../../model/entities';
+import {MAX_CARD_DETAILS} from '../../model/ranges';
+import {formatDate} from '../../utils/dateFormat';
+import {daysBetween, type LocalDate} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import {countOf} from '../../utils/numbers';
+import {formatTemperature, withUnit, type TemperatureUnit} from '../../utils/units';
+import {weightChange} from '../aging/entryRules';
+import {summarizeMake} from '../makeLog/makeSummary';
+import {SCORES, outOf} from '../tasting/scores';
+
+export interface Detail {
+  /** Stored in the card preferences, so it never changes. */
+  key: string;
+  label: string;
+  value: string | null;
+}
+
+/** Every detail that can be chosen, in the order that a card shows them. */
+export function detailsOf(
+  batch: Batch,
+  facts: CardFacts,
+  unit: TemperatureUnit,
+  today: LocalDate,
+): Detail[] {
+  const {averages, weights, tasting} = facts;
+  const make = summarizeMake(facts.log, unit);
+  const aged = daysBetween(batch.agingStartDate ?? batch.makeDate, batch.completedDate ?? today);
+  const rows: [key: string, label: string, value: string | null][] = [
+    ['cheeseType', 'Cheese type', batch.cheeseType.trim() || null],
+    ['makeDate', 'Make date', formatDate(batch.makeDate)],
+    ['milk', 'Milk', withUnit(batch.milkLitres, 'L', 2)],
+    ['culture', 'Culture', make.culture],
+    ['rennet', 'Rennet', make.rennet],
+    ['coagTemp', 'Coagulation temperature', make.coagTemp],
+    ['coagTime', 'Coagulation time', make.coagTime],
+    ['press', 'Press', make.press],
+    ['daysAged', 'Days aged', batch.status === 'making' ? null : countOf(Math.max(0, aged), 'day')],
+    ['avgTemp', 'Average temperature', formatTemperature(averages?.tempC ?? null, unit)],
+    ['avgHumidity', 'Average humidity', withUnit(averages?.humidityPct ?? null, '%')],
+    ['weightLost', 'Weight lost', weights && weightChange(...weights).replace(/ lost$/, '')],
+    ...SCORES.map(({key, label, max}): [string, string, string | null] => [
+      key,
+      label,
+      tasting && outOf(tasting[key], max),
+    ]),
+    ['recipe', 'Recipe', facts.recipeName],
+  ];
+  return rows.map(([key, label, value]) => ({key, label, value}));
+}
+
+const FIRST_DETAILS: Record<CardKind, string[]> = {
+  new: ['cheeseType', 'makeDate', 'milk', 'culture'],
+  aging: ['cheeseType', 'avgTemp', 'avgHumidity'],
+  complete: ['cheeseType', 'daysAged', 'flavor', 'texture'],
+};
+
+export function defaultPrefs(kind: CardKind): CardPrefs {
+  return {kind, size: 'square', details: FIRST_DETAILS[kind]};
+}
+
+/** The keys that are chosen after a tick. One that we do not know, as from a backup, takes no place. */
+export function toggleDetail(details: Detail[], chosen: string[], toggled: string): string[] {
+  const keys = details
+    .map(({key}) => key)
+    .filter(key => chosen.includes(key) !== (key === toggled));
+  if (keys.length > MAX_CARD_DETAILS) {
+    throw new InputError(`A card holds ${MAX_CARD_DETAILS} details. Untick one first.`);
+  }
+  return keys;
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {Text} from 'react-native-paper';
+
+import {ProControls} from './ProControls';
+import {FREE_BATCHES} from './proRules';
+import {selectProOwned} from './proSlice';
+import {useAppSelector} from '../../app/hooks';
+import type {ScreenProps} from '../../app/navigation/routes';
+import {Button} from '../../components/Button';
+import {Screen, Scroll} from '../../components/Screen';
+import {Heading} from '../../components/Typography';
+
+/** Where "New batch" leads at the free limit. */
+export function ProScreen({navigation}: ScreenProps<'Pro'>): ReactElement {
+  const owned = useAppSelector(selectProOwned);
+  return (
+    <Screen title="Pro">
+      <Scroll>
+        <Heading>Unlimited batches, and cards without a watermark</Heading>
+        {!owned && (
+          <Text variant="bodyLarge">
+            The free app holds {FREE_BATCHES} batches. Pro is one purchase, with no subscription.
+            Deleting a batch also frees a slot.
+          </Text>
+        )}
+        <ProControls />
+        {owned && (
+          <Button mode="contained" icon="plus" onPress={() => navigation.replace('BatchForm', {})}>
+            New batch
+          </Button>
+        )}
+      </Scroll>
+    </Screen>
+  );
+}
