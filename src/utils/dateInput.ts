@@ -32,7 +32,8 @@ export function dateFromParts(year: number, month: number, day: number): LocalDa
   return calendarDate(new Date(fullYear, month - 1, day, 12));
 }
 
-function readingsOf(text: string): (LocalDate | null)[] {
+/** The ways to read a date in lower case: one, or day first and then month first. Null is no real day. */
+export function readingsOf(text: string): (LocalDate | null)[] {
   const digits = /^\d{8}$/.test(text)
     ? [text.slice(0, 4), text.slice(4, 6), text.slice(6)]
     : (text.match(/\d+/g) ?? []);

@@ -8,6 +8,7 @@ import {ChartCard} from './chart/ChartCard';
 import {SPACE} from '../../app/theme';
 import {Heading} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
+import {ReadingFilesRow} from '../sensor/ReadingFilesRow';
 
 interface Props {
   batch: Batch;
@@ -21,6 +22,7 @@ export function AgingHeader({batch, hasEntries}: Props): ReactElement {
       <LatestReading batch={batch} />
       <ChartCard batch={batch} />
       <TargetsRow batch={batch} />
+      <ReadingFilesRow batch={batch} hasEntries={hasEntries} />
       <PhotoStrip batch={batch} />
       {hasEntries && <Heading style={styles.heading}>Entries</Heading>}
     </View>

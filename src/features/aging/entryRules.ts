@@ -8,7 +8,7 @@ import {MINUTE} from '../../utils/zone';
 
 export type EntryFields = Omit<AgingEntry, 'id' | 'batchId'>;
 
-const CLOCK_GRACE = 5 * MINUTE;
+export const CLOCK_GRACE = 5 * MINUTE;
 const WARMEST_CAVE_C = 30;
 
 export function checkNotEmpty({tempC, humidityPct, weightG, photoPath, memo}: EntryFields): void {

@@ -1,0 +1,139 @@
+import {readFileSync} from 'node:fs';
+
+import {START, button, dialog, expect, openBatch, test, text} from './support/app';
+import {expectAccessible} from './support/axe';
+import {openAppWith} from './support/seed';
+import {aBatch, anEntry} from '../src/testing/fixtures';
+import {HOUR, MINUTE} from '../src/utils/zone';
+
+const batch = aBatch({status: 'aging', targetTempMinC: 10, targetTempMaxC: 13});
+
+const chart = page => page.getByRole('img', {name: /^Aging chart/});
+const radio = (page, name: string) => page.getByRole('radio', {name, exact: true});
+
+async function openImport(page, rows = {}) {
+  await openAppWith(page, {batches: [batch], ...rows});
+  await openBatch(page, 'Tomme 1', 'Aging');
+  await button(page, 'Import readings').click();
+}
+
+async function chooseFile(page, content: string | Buffer, name = 'cave.csv') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose (another )?file$/).click();
+  await (await chooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
+}
+
+const CAVE = `Time,Temperature (°C),Dew point (°C),Humidity (%)
+2026-05-31 23:50,20,9,60
+2026-06-10 08:00,11,9,84
+2026-06-10 08:30,12,9,86
+2026-06-10 09:00,16,9,88
+2026-06-10 09:30,-40,9,0
+2026-06-15 18:00,12,9,85
+`;
+
+test('a file is previewed, charted for two wheels, and removed from one', async ({page}) => {
+  await openImport(page, {batches: [batch, aBatch({name: 'Brie'})]});
+  await expectAccessible(page);
+  await chooseFile(page, CAVE);
+  const preview = page.getByRole('group', {name: 'To import'});
+  await expect(preview).toContainText('Rows3First10 Jun 2026, 8:00Last10 Jun 2026, 9:00');
+  await expect(preview).toContainText('11 / 13 / 16 °C');
+  await expect(preview).toContainText('84 / 86 / 88 %');
+  await expect(text(page, '1 row from before the make date, 1 Jun 2026.')).toBeVisible();
+  await expect(
+    text(page, /^1 row with a temperature outside −10 °C to 60 °C. Row 6/),
+  ).toBeVisible();
+  await expect(text(page, /^1 row in the future/)).toBeVisible();
+  await button(page, /^Also log for…/).click();
+  await page.getByRole('checkbox', {name: 'Brie'}).click();
+  await expectAccessible(page);
+
+  await button(page, 'Import').click();
+  await expect(text(page, '3 rows imported, also for 1 other wheel')).toBeVisible();
+  await expect(chart(page)).toHaveAccessibleName(/minimum 11 °C.*maximum 16 °C.*50 %/);
+
+  await button(page, 'Import readings').click();
+  await expect(text(page, '3 rows, 10 Jun 2026')).toBeVisible();
+  await button(page, 'Remove cave.csv').click();
+  await button(dialog(page), 'Remove').click();
+  await expect(text(page, 'Imported files')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(text(page, 'Add your first reading')).toBeVisible();
+  await button(page, 'Back').click();
+  await openBatch(page, 'Brie', 'Aging');
+  await expect(chart(page)).toHaveAccessibleName(/maximum 16 °C/);
+});
+
+test('the preview asks for an order and a unit that the file does not settle', async ({page}) => {
+  await openImport(page);
+  await chooseFile(page, 'Time,Temp\n06/05/2026 10:00,53.6\n');
+  await expect(button(page, 'Import')).toBeDisabled();
+  await expectAccessible(page);
+  await radio(page, '°F').click();
+  await expect(radio(page, '°F')).toBeChecked();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await radio(page, 'Day first: 6 May 2026').click();
+  await expect(text(page, /^This file is from 6 May 2026, so no row falls within/)).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await radio(page, 'Month first: 5 Jun 2026').click();
+  await button(page, 'Import').click();
+  await expect(chart(page)).toHaveAccessibleName(/by sensor: 12 °C/);
+});
+
+test('a file that is not UTF-8 text is refused with the cause and the fix', async ({page}) => {
+  await openImport(page);
+  await chooseFile(page, Buffer.from(`\uFEFF${CAVE}`, 'utf16le'));
+  await expect(text(page, /not UTF-8 text.*save it as “CSV UTF-8”/)).toBeVisible();
+  await chooseFile(page, CAVE);
+  await expect(button(page, 'Import')).toBeEnabled();
+});
+
+test('a long file shows progress, can be cancelled, and imports', async ({page}) => {
+  const lines = Array.from({length: 610_000}, (_, index) => {
+    return `${new Date(START - index * MINUTE).toISOString()},12.${index % 10},85`;
+  });
+  const content = `Time,Temperature (°C),Humidity (%)\n${lines.join('\n')}`;
+  await openImport(page, {batches: [{...batch, makeDate: '2025-01-01'}]});
+  // A slow disk keeps the reading going until the test lets go.
+  await page.evaluate(() => {
+    const {arrayBuffer} = Blob.prototype;
+    Blob.prototype.arrayBuffer = async function () {
+      if (!window.letGo) await new Promise(resolve => setTimeout(resolve, 100));
+      return arrayBuffer.call(this);
+    };
+  });
+  await chooseFile(page, content);
+  await expect(page.getByRole('progressbar', {name: 'Reading the file'})).toBeVisible();
+  await button(dialog(page), 'Cancel').click();
+  await expect(button(page, 'Choose file')).toBeEnabled();
+
+  await page.evaluate(() => (window.letGo = true));
+  await chooseFile(page, content);
+  await button(page, 'Import').click({timeout: 40_000});
+  await expect(text(page, '610000 rows imported')).toBeVisible({timeout: 40_000});
+  await expect(chart(page)).toHaveAccessibleName(/minimum 12 °C.*maximum 12.9 °C/);
+});
+
+test('exported readings download as a CSV file that imports again', async ({page}) => {
+  const agingEntries = [
+    anEntry(batch, {takenAt: START - HOUR, tempC: -1.5, humidityPct: null, memo: '=1+1'}),
+    anEntry(batch, {takenAt: START - 2 * HOUR, weightG: 1420}),
+  ];
+  await openAppWith(page, {batches: [batch], agingEntries});
+  await openBatch(page, 'Tomme 1', 'Aging');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export readings').click();
+  const download = await downloading;
+  const bytes = readFileSync(await download.path());
+  expect(download.suggestedFilename()).toBe('Tomme 1 readings.csv');
+  expect(bytes.toString().split('\r\n')).toEqual([
+    '\uFEFFTime,Temperature (°C),Humidity (%),Weight (g),Memo',
+    `2026-06-15 11:00:00,-1.5,,,"'=1+1"`,
+    '2026-06-15 10:00:00,12,85,1420,',
+    '',
+  ]);
+  await button(page, 'Import readings').click();
+  await chooseFile(page, bytes);
+  await expect(text(page, '−1.5 / 5.25 / 12 °C')).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+
+import type {IncomingFile} from '../../../services/documents/types';
+import {InputError} from '../../../utils/errors';
+
+const PIECE_BYTES = 64 * 1024;
+const LONGEST_ROW = 4 * PIECE_BYTES;
+
+export type Cells = string[];
+
+/** Each call gives the file's next piece of text, with every kind of line end as `\n`. */
+export function textOf(file: IncomingFile): () => Promise<{text: string; share: number}> {
+  const decoder = new TextDecoder();
+  let offset = 0;
+  let endedInReturn = false;
+  return async () => {
+    const bytes = await file.read(offset, PIECE_BYTES);
+    offset += PIECE_BYTES;
+    const raw = decoder.decode(bytes, {stream: offset < file.size});
+    const text = endedInReturn && raw.startsWith('\n') ? raw.slice(1) : raw;
+    endedInReturn = raw.endsWith('\r');
+    return {text: text.replace(/\r\n?/g, '\n'), share: Math.min(1, offset / (file.size || 1))};
+  };
+}
+
+/** With `more` to come, the last row is left for later. Papa's own streams all need Node or a browser. */
+export function parseRows(text: string, delimiter: string, more: boolean): Papa.ParseResult<Cells> {
+  return new Papa.Parser({delimiter, newline: '\n'}).parse(text, 0, more);
+}
+
+/**
+ * Hands over the file's rows a piece at a time, with the count of rows that came before and the
+ * share that is done. `take` resolves to whether it wants more.
+ */
+export async function eachPiece(
+  file: IncomingFile,
+  delimiter: string,
+  take: (rows: Cells[], before: number, share: number) => Promise<boolean>,
+): Promise<void> {
+  const next = textOf(file);
+  let rest = '';
+  let before = 0;
+  for (let more = true; more;) {
+    const {text, share} = await next();
+    const whole = rest + text;
+    const {data, errors, meta} = parseRows(whole, delimiter, share < 1);
+    rest = whole.slice(meta.cursor);
+    // A stray quotation mark would swallow the rows after it without a trace.
+    const broken = errors.find(({row = 0}) => row < data.length);
+    if (broken || rest.length > LONGEST_ROW) {
+      throw new InputError(
+        `Row ${before + (broken?.row ?? data.length) + 1} does not end properly. Look for a stray quotation mark there, or export the file again.`,
+      );
+    }
+    more = (await take(data, before, share)) && share < 1;
+    before += data.length;
+  }
+}
+
+export const isBlank = (cells: Cells): boolean => cells.join('').trim() === '';
+
+/** A cell as plain text: `℃` becomes `°C`, and wide digits and spaces become ordinary ones. */
+export const tidy = (cell = ''): string => cell.normalize('NFKC').replace(/"/g, '').trim();
+
+/** The file's own words, short enough for a message. */
+export function quoted(text: string): string {
+  const letters = [...text.trim().slice(0, 200)];
+  return `“${letters.slice(0, 60).join('')}${letters.length > 60 ? '…' : ''}”`;
+}

@@ -1,0 +1,79 @@
+import {tidy} from './csvRows';
+import {readingsOf} from '../../../utils/dateInput';
+import type {LocalDate} from '../../../utils/dates';
+import {DAY, HOUR, MINUTE, SECOND} from '../../../utils/zone';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The day that a date means in each order, where it means one. */
+export type DateMeanings = Partial<Record<DateOrder, LocalDate | null>>;
+
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
+
+export function meaningsOf(date: string): DateMeanings {
+  const text = tidy(date).toLowerCase().replace(WEEKDAY, '');
+  const [dayFirst, ...others] = readingsOf(text);
+  if (others.length === 0) return {dayFirst, monthFirst: dayFirst, yearFirst: dayFirst};
+  const yearFirst = /^\d\d-\d\d-\d\d$/.test(text) ? readingsOf(`20${text}`)[0] : null;
+  return {dayFirst, monthFirst: others[0], yearFirst};
+}
+
+/** Splits what stands before a time's first colon. */
+export function dateAndHour(head: string): {date: string; hour: number} | null {
+  const [, date, hour] = /^(.{6,40}?)(?:\sat\s|[\st,_-]+)(\d\d?)$/i.exec(tidy(head)) ?? [];
+  return date ? {date, hour: Number(hour)} : null;
+}
+
+/** How far ahead of UTC a text such as `Z`, `+02:00` or `GMT-5` is. Null if it is no such text. */
+export function parseOffset(text: string): number | null {
+  const match = /^(?:z|utc|gmt|(?:utc|gmt)?\s?([-+])([01]?\d)(?::?([0-5]\d))?)$/i.exec(text);
+  if (!match) return null;
+  const [, sign, hours = 0, minutes = 0] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
+}
+
+export interface PastTheHour {
+  elapsed: number;
+  /** Null on a 24-hour clock. */
+  afternoon: boolean | null;
+  offset: number | null;
+}
+
+const PAST_THE_HOUR = /^:([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(.*)$/i;
+
+/** Reads from a time's first colon on, to the whole second. */
+export function pastTheHour(tail: string): PastTheHour | null {
+  const [, minutes, seconds = 0, half, zone] = PAST_THE_HOUR.exec(tidy(tail)) ?? [];
+  const offset = zone ? parseOffset(zone) : null;
+  if (!minutes || (zone && offset === null)) return null;
+  return {
+    elapsed: Number(minutes) * MINUTE + Number(seconds) * SECOND,
+    afternoon: half ? half.toLowerCase() === 'p' : null,
+    offset,
+  };
+}
+
+/** The spreadsheet's number for 1 January 1970. */
+const SERIAL_1970 = 25_569;
+
+/** Respells a time that has no colon: Unix time, a spreadsheet's day number, `14.30`, or a bare date. */
+export function withColon(cell: string): string {
+  const text = tidy(cell);
+  const number = Number(text.replace(',', '.'));
+  if (/^1\d{9}([.,]\d+)?$/.test(text)) return new Date(number * SECOND).toISOString();
+  if (/^1\d{12}$/.test(text)) return new Date(number).toISOString();
+  if (/^[3-6]\d{4}([.,]\d+)?$/.test(text)) {
+    const seconds = Math.round(((number - SERIAL_1970) * DAY) / SECOND);
+    return new Date(seconds * SECOND).toISOString().slice(0, -1);
+  }
+  const clock = /( \d\d?)[.h](\d\d)(?:\.(\d\d))?$/.exec(text);
+  if (!clock) return `${text} 0:00`;
+  return `${text.slice(0, clock.index)}${clock[1]}:${clock[2]}:${clock[3] ?? '00'}`;
+}
+
+/** The part of a date and time that names the day. */
+export function datePart(cell: string): string {
+  const text = cell.includes(':') ? cell : withColon(cell);
+  return dateAndHour(text.slice(0, text.indexOf(':')))?.date ?? '';
+}
