@@ -10,7 +10,11 @@ import {sqlCareQueries} from './careQueries';
 // Table and column names in these statements come from `TABLES`; every value is bound.
 const ROWS_PER_INSERT = 200;
 
+/** UTF-8 cannot hold half an emoji. It may read back as three characters, past a length limit. */
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 function toSql(value: unknown): SqlValue {
+  if (typeof value === 'string') return value.replace(LONE_SURROGATE, '\ufffd');
   if (typeof value === 'boolean') return value ? 1 : 0;
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
 }

@@ -1,0 +1,134 @@
+import type {Page} from '@playwright/test';
+import {strFromU8, unzipSync} from 'fflate';
+import {readFileSync} from 'node:fs';
+
+import {START, button, dialog, expect, openApp, openBatch, test, text} from './support/app';
+import {expectAccessible} from './support/axe';
+import {makeJpeg, storedPhotos} from './support/images';
+import {openAppWith} from './support/seed';
+import {aBatch, aMakeLog, aRecipe, aTask, aTasting, anEntry} from '../src/testing/fixtures';
+
+async function exportFile(page: Page) {
+  const download = page.waitForEvent('download');
+  await button(page, 'Export backup').click();
+  const file = await download;
+  expect(file.suggestedFilename()).toBe('cheese-log-backup-2026-06-15.zip');
+  await expect(text(page, 'Backup file created')).toBeVisible();
+  return readFileSync(await file.path());
+}
+
+async function importFile(
+  page: Page,
+  buffer: Buffer,
+  name = 'backup.zip',
+  mimeType = 'application/zip',
+) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Import backup').click();
+  const chooser = await choosing;
+  expect(await chooser.element().getAttribute('accept')).toBe('*/*');
+  await chooser.setFiles({name, mimeType, buffer});
+}
+
+/** A backup's records, with each photo's bytes in place of its name. */
+function recordsOf(zip: Buffer) {
+  const files = unzipSync(zip);
+  return JSON.parse(strFromU8(files['data.json']), (key, value) => {
+    if (key === 'exportedAt') return undefined;
+    return /path$/i.test(key) && value ? Buffer.from(files[value]).toString('base64') : value;
+  });
+}
+
+test('acceptance 11, backup round trip: all records and photos return in another profile', async ({
+  page,
+  browser,
+}) => {
+  const recipe = aRecipe();
+  const tomme = aBatch({status: 'aging', agingStartDate: '2026-06-02', recipeId: recipe.id});
+  const brie = aBatch({name: 'Brie "№ 2" 🧀', status: 'complete', completedDate: '2026-06-10'});
+  const task = aTask(tomme);
+  const photos = {
+    'photos/rind.jpg': await makeJpeg(page, {width: 1600, height: 1200}),
+    'photos/cut.jpg': await makeJpeg(page, {width: 600, height: 800}),
+  };
+  const rows = {
+    recipes: [recipe],
+    batches: [tomme, brie],
+    makeLogs: [aMakeLog(tomme, {culture: 'MA 4001'})],
+    agingEntries: [anEntry(tomme, {photoPath: 'photos/rind.jpg', memo: 'First bloom'})],
+    careTasks: [task],
+    taskCompletions: [{id: 'done', taskId: task.id, doneAt: START}],
+    tastings: [aTasting(brie)],
+    tastingPhotos: [{id: 'cut', batchId: brie.id, path: 'photos/cut.jpg', kind: 'crossSection'}],
+    cardPrefs: [{kind: 'aging', size: 'story', details: ['milk']}],
+  };
+  await openAppWith(page, rows, photos);
+  await button(page, 'Settings').click();
+  const backup = await exportFile(page);
+
+  const profile = await browser.newContext();
+  const other = await profile.newPage();
+  await other.clock.install({time: START});
+  await openApp(other);
+  await button(other, 'Settings').click();
+  await importFile(other, backup, 'backup (1)', 'application/octet-stream');
+  await expect(dialog(other)).toContainText(/2026.*2 batches, 1 recipe, 1 aging entry, 2 photos/);
+  await expect(dialog(other)).toContainText('On this device: 0 batches');
+  await expectAccessible(other);
+  await button(other, 'Replace all').click();
+  await expect(text(other, 'Backup restored')).toBeVisible();
+  await button(other, 'Back').click();
+  await openBatch(other, brie.name, 'Tasting');
+  await expect(text(other, '8 / 10')).toBeVisible();
+  await expect(button(other, 'Cross-section photo').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    600,
+  );
+
+  await openApp(other);
+  const restored = Object.values(await storedPhotos(other));
+  expect(restored.sort(Buffer.compare)).toEqual(Object.values(photos).sort(Buffer.compare));
+  await button(other, 'Settings').click();
+  const records = recordsOf(await exportFile(other));
+  expect(records).toEqual(recordsOf(backup));
+  for (const [table, list] of Object.entries(rows))
+    expect(records[table]).toHaveLength(list.length);
+  await profile.close();
+});
+
+test('a renamed JPEG is refused, and Cancel at the prompt keeps the log', async ({page}) => {
+  const batch = aBatch({name: 'Mine'});
+  const agingEntries = [anEntry(batch, {photoPath: 'photos/gone.jpg'})];
+  await openAppWith(page, {batches: [batch], agingEntries});
+  await button(page, 'Settings').click();
+  await importFile(page, await makeJpeg(page));
+  await expect(page.getByRole('alert')).toContainText('it is not a ZIP file');
+
+  await importFile(page, readFileSync('src/features/backup/fixtures/version1.zip'));
+  await expect(dialog(page)).toContainText('Replace your log?');
+  await button(dialog(page), 'Cancel').click();
+  const data = JSON.parse(strFromU8(unzipSync(await exportFile(page))['data.json']));
+  expect(data).toMatchObject({batches: [{name: 'Mine'}], missingPhotos: ['photos/gone.jpg']});
+  await expect(text(page, /^1 photo could not be read/)).toBeVisible();
+  await expectAccessible(page);
+  expect(await storedPhotos(page)).toEqual({});
+});
+
+test('a long export shows its progress, and Cancel ends it without a file', async ({page}) => {
+  const batch = aBatch();
+  const photo = Buffer.alloc(2_000_000, 'rind');
+  const paths = Array.from({length: 150}, (_, index) => `photos/${index}.jpg`);
+  await openAppWith(
+    page,
+    {batches: [batch], agingEntries: paths.map(photoPath => anEntry(batch, {photoPath}))},
+    Object.fromEntries(paths.map(path => [path, photo])),
+  );
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await button(page, 'Settings').click();
+  await button(page, 'Export backup').click();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d/);
+  await button(dialog(page), 'Cancel').click();
+  await expect(button(page, 'Export backup')).toBeEnabled();
+  expect(downloads).toEqual([]);
+});

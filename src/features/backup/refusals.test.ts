@@ -1,0 +1,182 @@
+import * as fc from 'fast-check';
+import {strToU8, unzipSync, zipSync} from 'fflate';
+
+import {LIMITS} from './backupRules';
+import version1 from './fixtures/version1.json';
+import {
+  deviceWith,
+  edited,
+  exportFrom,
+  fixture,
+  importInto,
+  logOf,
+  onceRestored,
+  photoFor,
+} from '../../testing/backups';
+import {aBatch, anEntry} from '../../testing/fixtures';
+import {InputError} from '../../utils/errors';
+
+const ZIP = fixture('version1.zip');
+const FILES = unzipSync(ZIP);
+const mine = aBatch({name: 'Mine'});
+const MINE = {batches: [mine], agingEntries: [anEntry(mine, {photoPath: 'photos/rind.jpg'})]};
+
+const change = edit => edited(ZIP, edit);
+const withData = text => zipSync({...FILES, 'data.json': Uint8Array.from(text)});
+
+/** Overwrites a field of an entry's record in the central directory. */
+function patched(name, offset, value, length = 4, zip = ZIP) {
+  const copy = Buffer.from(zip);
+  copy.writeUIntLE(value, copy.lastIndexOf(name) - 46 + offset, length);
+  return copy;
+}
+
+const replaced = (zip, from, to) =>
+  Buffer.from(Buffer.from(zip).toString('latin1').replaceAll(from, to), 'latin1');
+
+test.each([
+  ['an empty file', new Uint8Array(), 'not a ZIP file'],
+  ['a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, ...Array(99).fill(7)), 'not a ZIP file'],
+  ['half a download', ZIP.subarray(0, ZIP.length - 40), 'its end is missing'],
+  ['another ZIP', zipSync({'holiday.jpg': photoFor('')}), 'holds no data.json'],
+  ['two backups in one', zipSync({a: FILES, b: FILES}), 'more than one data.json'],
+  [
+    'one name twice',
+    replaced(zipSync({...FILES, 'data.jsoX': photoFor('')}), '.jsoX', '.json'),
+    'data.json twice',
+  ],
+  ['a changed digit', replaced(ZIP, '1420', '1421'), 'data.json does not match its checksum'],
+  [
+    'a changed photo',
+    replaced(ZIP, '\xd8photos/cut', '\xd8photos/cat'),
+    'cut.jpg does not match its checksum',
+  ],
+  ['a password', patched('data.json', 8, 1, 2), 'has a password'],
+  ['LZMA', patched('data.json', 10, 14, 2), 'Zip it again with Deflate'],
+  [
+    'a size that is a lie',
+    patched('data.json', 24, 9000, 4, withData(new Uint8Array(3e6))),
+    'cannot be unpacked',
+  ],
+  ['too many records', patched('data.json', 24, LIMITS.data + 1), 'at most 128 MB of records'],
+  [
+    'a huge photo',
+    patched('photos/cut.jpg', 24, LIMITS.photo + 1, 4, zipSync(FILES)),
+    'at most 32 MB in one photo',
+  ],
+  [
+    'too much in all',
+    patched(
+      'photos/cut.jpg',
+      24,
+      LIMITS.photo,
+      4,
+      change(({tastingPhotos}) => {
+        for (let id = 0; id < 125; id++) tastingPhotos.push({...tastingPhotos[0], id: `${id}`});
+      }),
+    ),
+    'at most 4 GB',
+  ],
+  ['bad JSON', withData(strToU8('{"schemaVersion":1,')), 'not JSON'],
+  ['Windows-1252', withData(Buffer.from('{"name":"Käse"}', 'latin1')), 'not JSON in UTF-8'],
+  ['another app’s data', withData(strToU8('[1]')), 'no known schemaVersion'],
+  ['a newer version', withData(strToU8('{"schemaVersion":2}')), 'Update the app'],
+  ['a lost table', change(data => delete data.agingEntries), 'no list of agingEntries'],
+  ['a null record', change(data => data.tastings.push(null)), 'tastings record 2: Not a record'],
+  [
+    'a duplicate id',
+    change(data => (data.batches[1].id = 'b1')),
+    'batches record 2, id: An earlier',
+  ],
+  [
+    'a duplicate hour',
+    change(data => data.sensorHours.push(data.sensorHours[0])),
+    'sensorHours record 2',
+  ],
+  [
+    'a dangling batch',
+    change(data => (data.careTasks[1].batchId = 'x')),
+    'batchId: Not among the batches',
+  ],
+  ['a dangling recipe', change(data => data.recipes.pop()), 'recipeId: Not among the recipes'],
+  ['120% humidity', change(data => (data.agingEntries[1].humidityPct = 120)), 'between 0 and 100'],
+  ['30 February', change(data => (data.batches[0].makeDate = '2026-02-30')), 'makeDate'],
+  [
+    'a time without a zone',
+    change(data => (data.tastings[0].tastedAt = '2026-05-30T17:00:00')),
+    'with a zone',
+  ],
+  ...['../x.jpg', 'photos/../data.json', 'photos\\..\\x', '/photos/cut.jpg', 'photos/', 7].map(
+    path => [
+      `the photo path ${path}`,
+      change(data => (data.tastingPhotos[0].path = path)),
+      'Not a path inside photos/',
+    ],
+  ),
+])('%s is refused with its cause, before any write', async (_, zip, cause) => {
+  const services = await deviceWith(MINE);
+  services.sql.onStatement = jest.fn();
+  await expect(importInto(services, zip)).rejects.toThrow(cause);
+  expect(services.sql.onStatement).not.toHaveBeenCalled();
+  expect([services.files.writes, services.files.deletes]).toEqual([[], []]);
+});
+
+test.each([
+  ['as exported', ZIP],
+  ['deflated', zipSync(FILES)],
+  ['with ZIP64 fields', fixture('zip64.zip')],
+])(
+  'truncations and bit flips of a backup %s are refused, or restore the same data',
+  async (_, zip) => {
+    const anywhere = fc.noBias(fc.nat(zip.length - 1));
+    // Half of the flips aim at the directory, which no checksum covers.
+    const place = fc.oneof(
+      anywhere,
+      fc.noBias(fc.integer({min: zip.length - 400, max: zip.length - 1})),
+    );
+    const flipped = fc
+      .tuple(place, fc.nat(7))
+      .map(([at, bit]) =>
+        Uint8Array.from(zip, (byte, index) => (index === at ? byte ^ (1 << bit) : byte)),
+      );
+    const whole = onceRestored(await logOf(await deviceWith(version1)));
+    const untouched = await logOf(await deviceWith(MINE));
+    await fc.assert(
+      fc.asyncProperty(
+        fc.oneof(
+          flipped,
+          flipped,
+          anywhere.map(at => zip.subarray(0, at)),
+        ),
+        async bytes => {
+          const services = await deviceWith(MINE);
+          const refusal = await importInto(services, bytes).catch(error => error);
+          if (refusal) expect(refusal).toBeInstanceOf(InputError);
+          expect(await logOf(services)).toEqual(refusal ? untouched : whole);
+        },
+      ),
+      {numRuns: 300},
+    );
+  },
+);
+
+test.each([
+  [126, LIMITS.photo, 'at most 4 GB'],
+  [1, LIMITS.photo + 1, '32 MB in one photo'],
+  [65_535, 1, 'at most 65,535 files'],
+])('export refuses %d photos of %d bytes before it makes a file', async (count, size, limit) => {
+  const services = await deviceWith({batches: [mine]});
+  services.sql.database.exec(`
+    WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})
+    INSERT INTO tastingPhotos SELECT i, '${mine.id}', 'photos/' || i || '.jpg', 'appearance', 0 FROM n`);
+  services.files.size = async () => size;
+  const create = jest.spyOn(services.documents, 'create');
+  await expect(exportFrom(services)).rejects.toThrow(limit);
+  expect(create).not.toHaveBeenCalled();
+});
+
+test('export names a record that import would refuse', async () => {
+  const services = await deviceWith(MINE);
+  services.sql.database.exec(`UPDATE batches SET makeDate = 'spring'`);
+  await expect(exportFrom(services)).rejects.toThrow('Edit makeDate of “Mine” in batches');
+});
