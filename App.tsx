@@ -13,6 +13,7 @@ import {ServicesContext} from './src/app/hooks';
 import {Navigation} from './src/app/navigation/Navigation';
 import {createStore} from './src/app/store';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
+import {UnderModals} from './src/components/ModalLayer';
 import {Toasts} from './src/components/Toasts';
 import type {Services} from './src/services/types';
 
@@ -25,11 +26,13 @@ export default function App({services = deviceServices()}: {services?: Services}
           <SafeAreaProvider>
             <GestureHandlerRootView style={styles.root}>
               <ThemeProvider>
-                <ConfirmProvider>
-                  <LaunchGate>
-                    <Navigation />
-                  </LaunchGate>
-                </ConfirmProvider>
+                <UnderModals>
+                  <ConfirmProvider>
+                    <LaunchGate>
+                      <Navigation />
+                    </LaunchGate>
+                  </ConfirmProvider>
+                </UnderModals>
                 <Toasts />
               </ThemeProvider>
             </GestureHandlerRootView>

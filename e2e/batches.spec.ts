@@ -43,6 +43,9 @@ test('bad input gets a message beside its field and loses nothing', async ({page
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('The make date cannot be in the future.');
 
+  const warning = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => location.reload()));
+  await (await warning).dismiss();
   await button(page, 'Back').click();
   await button(dialog(page), 'Keep editing').click();
   await expect(field(page, 'Milk volume')).toHaveValue('7,5');

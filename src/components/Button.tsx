@@ -10,6 +10,8 @@ export function Button({contentStyle, ...props}: ButtonProps): ReactElement {
   return (
     <PaperButton
       accessibilityLabel={name}
+      // Paper cuts a label that outgrows its one line.
+      maxFontSizeMultiplier={1.4}
       {...props}
       contentStyle={[styles.content, contentStyle]}
     />

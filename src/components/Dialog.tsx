@@ -1,7 +1,8 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Surface} from 'react-native-paper';
 
+import {ModalLayer} from './ModalLayer';
 import {Heading} from './Typography';
 import {SPACE, useColors} from '../app/theme';
 
@@ -11,10 +12,7 @@ interface Props {
   onDismiss(): void;
 }
 
-/**
- * Open while mounted. Paper's own dialog neither avoids the keyboard nor holds a screen reader's
- * focus, so this one stands on the platform's modal.
- */
+/** Open while mounted. Unlike Paper's own dialog, it stays clear of the keyboard. */
 export function Dialog({
   title,
   actions,
@@ -23,12 +21,7 @@ export function Dialog({
 }: PropsWithChildren<Props>): ReactElement {
   const backgroundColor = useColors().backdrop;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
+    <ModalLayer label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, {backgroundColor}]}>
         <Surface elevation={3} style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -38,7 +31,7 @@ export function Dialog({
           </ScrollView>
         </Surface>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

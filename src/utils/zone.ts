@@ -21,10 +21,12 @@ function offsetFromIntl(): (instant: number) => number {
     hour12: false,
   });
   return instant => {
-    const fields = format.format(instant).match(/\d+/g) ?? [];
+    const text = format.format(instant);
+    const fields = text.match(/\d+/g) ?? [];
     const [month = 1, day, year = 0, hour = 0, minute] = fields.map(Number);
-    // Some engines call the hour after midnight 24.
-    const wall = Date.UTC(year, month - 1, day, hour % 24, minute);
+    // Some engines call the hour after midnight 24, and an iPhone can insist on its own AM and PM.
+    const hour24 = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+    const wall = Date.UTC(year, month - 1, day, hour24, minute);
     return wall - Math.floor(instant / MINUTE) * MINUTE;
   };
 }
@@ -36,7 +38,8 @@ function offsetFromIntl(): (instant: number) => number {
 export function refreshZone(now: number): void {
   const fromIntl = offsetFromIntl();
   const agree = [now, now + 182 * DAY].every(at => fromIntl(at) === offsetFromDate(at));
-  offsetAt = agree ? offsetFromDate : fromIntl;
+  const plausible = Math.abs(fromIntl(now)) <= 14 * HOUR;
+  offsetAt = plausible && !agree ? fromIntl : offsetFromDate;
 }
 
 export function toWall(instant: number): number {

@@ -24,8 +24,12 @@ import {SettingsScreen} from '../../features/settings/SettingsScreen';
 import {TastingFormScreen} from '../../features/tasting/TastingFormScreen';
 import {TimerScreen} from '../../features/timer/TimerScreen';
 
-// Each screen draws its own bar, through `Screen`.
-const SCREEN_OPTIONS = {headerShown: false};
+const SCREEN_OPTIONS = {
+  // Each screen draws its own bar, through `Screen`.
+  headerShown: false,
+  // On iOS, a drag across a chart or a photo must not be taken for the swipe back.
+  fullScreenGestureEnabled: false,
+};
 const DOCUMENT_TITLE = {enabled: false};
 
 export function Navigation(): ReactElement {

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import {useConfirm} from '../ConfirmProvider';
+import {useUnloadWarning} from './useUnloadWarning';
 
 const QUESTION = {
   title: 'Discard your changes?',
@@ -24,6 +25,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const confirm = useConfirm();
   const [exit, setExit] = useState<{navigate(): void} | null>(null);
 
+  useUnloadWarning(unsaved && !exit);
   usePreventRemove(unsaved && !exit, async ({data}) => {
     if (await confirm(QUESTION)) navigation.dispatch(data.action);
   });

@@ -13,11 +13,13 @@ import {useTimerActive} from '../timer/timerSlice';
 
 interface Props {
   batchId: string;
+  /** For a form beneath that has unsaved edits. */
+  saveFirst?(): Promise<void>;
   onBegun(): void;
   onClose(): void;
 }
 
-export function BeginAgingDialog({batchId, onBegun, onClose}: Props): ReactElement {
+export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props): ReactElement {
   const services = useServices();
   const today = useAppSelector(selectToday);
   const timing = useTimerActive(batchId);
@@ -26,6 +28,7 @@ export function BeginAgingDialog({batchId, onBegun, onClose}: Props): ReactEleme
     initial: {agingStartDate: today},
   });
   const begin = editor.submit(async ({agingStartDate}) => {
+    await saveFirst?.();
     await beginAging(services, batchId, agingStartDate);
     onClose();
     onBegun();

@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {aBatch, aMakeLog, anEntry} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {rowsOf, testServices} from '../../testing/services';
+import {saveMakeLog} from '../makeLog/makeLogWrites';
 
 test('a failed write changes nothing, says so, and keeps what was typed', async () => {
   const services = await testServices();
@@ -41,6 +42,29 @@ test('in °F, saving leaves an untouched temperature exact and states the range 
   await press('Save');
   expect(await screen.findByText('MA 4001')).toBeOnTheScreen();
   expect(await rowsOf(services, 'makeLogs')).toMatchObject([{coagTempC: 31.23456}]);
+});
+
+test('Begin aging in the make log saves its edits, and only those', async () => {
+  const batch = aBatch();
+  const services = await testServices({batches: [batch]});
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  await press('Edit make log');
+  await act(() => saveMakeLog(services, batch.id, {flocSeconds: 840}));
+  await type({Culture: 'MA 4001'});
+  await press('Begin aging');
+  await type({'Aging start': '2026-05-31'});
+  await press('Begin aging');
+  await screen.findByText(/cannot be before the make date/);
+  await type({'Aging start': '2026-06-02'});
+  await press('Begin aging');
+  await screen.findByRole('button', {name: 'Add entry'});
+  expect(await rowsOf(services, 'makeLogs')).toMatchObject([
+    {culture: 'MA 4001', flocSeconds: 840},
+  ]);
+  expect(await rowsOf(services, 'batches')).toMatchObject([
+    {status: 'aging', agingStartDate: '2026-06-02'},
+  ]);
 });
 
 test('deleting a batch removes its rows and files, and no others', async () => {

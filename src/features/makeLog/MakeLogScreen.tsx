@@ -23,7 +23,8 @@ function MakeLogForm({log}: {log: MakeLog}): ReactElement {
   const services = useServices();
   const navigation = useAppNavigation();
   const making = useBatch(batchId)?.status === 'making';
-  const [beginning, setBeginning] = useState(false);
+  // The edits that wait for the answer to Begin aging.
+  const [waiting, setWaiting] = useState<Partial<MakeLog> | null>(null);
   const editor = useEditor<Omit<MakeLog, 'batchId'>>({
     codecs: {
       ...makeCodecs(useAppSelector(selectUnit)),
@@ -33,35 +34,37 @@ function MakeLogForm({log}: {log: MakeLog}): ReactElement {
   });
   const {leave, leaving} = useLeaveGuard(editor.edited);
 
-  // This form can stay open after a save, so it stores all of its values rather than the changes.
-  const saveThen = (next: () => void): (() => Promise<void>) =>
-    editor.submit(async values => {
-      await saveMakeLog(services, batchId, values);
-      next();
+  const saveAndLeave = (navigate?: () => void): (() => Promise<void>) =>
+    editor.submit(async (_values, changes) => {
+      await saveMakeLog(services, batchId, changes);
+      leave(navigate);
     });
 
   return (
-    <FormScreen title="Make log" onSave={saveThen(leave)} disabled={leaving}>
+    <FormScreen title="Make log" onSave={saveAndLeave()} disabled={leaving}>
       <MakeFieldset editor={editor}>
         {making && (
           <Button
             mode="contained-tonal"
             icon="timer-outline"
-            onPress={saveThen(() => leave(() => navigation.replace('Timer', {batchId})))}>
+            onPress={saveAndLeave(() => navigation.replace('Timer', {batchId}))}>
             Start timer
           </Button>
         )}
         <Field editor={editor} name="flocSeconds" label="Flocculation time" />
       </MakeFieldset>
       {making && (
-        <Button mode="outlined" onPress={saveThen(() => setBeginning(true))}>
+        <Button
+          mode="outlined"
+          onPress={editor.submit(async (_values, changes) => setWaiting(changes))}>
           Begin aging
         </Button>
       )}
-      {beginning && (
+      {waiting && (
         <BeginAgingDialog
           batchId={batchId}
-          onClose={() => setBeginning(false)}
+          saveFirst={() => saveMakeLog(services, batchId, waiting)}
+          onClose={() => setWaiting(null)}
           onBegun={() => leave(() => navigation.popTo('BatchDetail', {batchId, screen: 'Aging'}))}
         />
       )}

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, AppState} from 'react-native';
 
 import {nextTimer, secondsLeft} from './timerRules';
@@ -173,7 +173,7 @@ test('new minutes in the make log leave a running timer alone, and Begin aging s
   expect(services.reminders.scheduled.get(alertId).fireAt).toBe(NOW + 45 * MINUTE);
   await press('Begin aging');
   await shows('This stops the running timer and cancels its alert.');
-  await fireEvent.press(screen.getAllByRole('button', {name: 'Begin aging'}).at(-1));
+  await press('Begin aging');
   await shows('Aging · Tomme');
   expect([services.reminders.scheduled.size, await rowsOf(services, 'timerStates')]).toEqual([
     0,
