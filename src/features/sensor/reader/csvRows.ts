@@ -60,7 +60,10 @@ export async function eachPiece(
 export const isBlank = (cells: Cells): boolean => cells.join('').trim() === '';
 
 /** A cell as plain text: `℃` becomes `°C`, and wide digits and spaces become ordinary ones. */
-export const tidy = (cell = ''): string => cell.normalize('NFKC').replace(/"/g, '').trim();
+export function tidy(cell = ''): string {
+  // Hermes leaves normalizing to the platform, which is slow for the sake of plain ASCII.
+  return (/[^ -~]/.test(cell) ? cell.normalize('NFKC') : cell).replace(/"/g, '').trim();
+}
 
 /** The file's own words, short enough for a message. */
 export function quoted(text: string): string {

@@ -18,12 +18,15 @@ const PATTERNS = {
   yearFirst: /yy\W+mm?\W+d/i,
 };
 
-/** Reads on until a date rules out all orders but one. Failing that, a pattern in the header decides. */
+/**
+ * Reads on until a date rules out all orders but one. Failing that, a pattern in the header decides.
+ * Null if the dates need no order.
+ */
 export async function findDateOrder(
   file: IncomingFile,
   layout: Layout,
   pace: Pace,
-): Promise<DateOrder | DateDoubt> {
+): Promise<DateOrder | DateDoubt | null> {
   let orders: DateOrder[] = [...DATE_ORDERS];
   let doubt: Omit<DateDoubt, 'orders'> | undefined;
   let plain = false;
@@ -51,7 +54,8 @@ export async function findDateOrder(
     return orders.length > 1 && (!plain || doubt !== undefined);
   });
 
-  if (!doubt || orders.length === 1) return orders[0]!;
+  if (orders.length === 1) return orders[0]!;
+  if (!doubt) return null;
   const title = layout.header[layout.time]!;
   return orders.find(order => PATTERNS[order].test(title)) ?? {...doubt, orders};
 }

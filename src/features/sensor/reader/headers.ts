@@ -11,7 +11,7 @@ const KINDS = {
     isNot: /dew|\bdpt?\b|taupunkt|dauw|ros[eé]e|roc[ií]o|index|feel|apparent|wet|chill|humidex/,
   },
   humidity: {
-    is: /umid|humed|feucht|vocht|hygro|\b(rh|hum)\b/,
+    is: /umid|humed|feucht|vocht|hygrom[eé]trie|\b(rh|hum)\b/,
     isNot: /abs|g\/(m|kg)|specific|ratio\b|humidex|humidifier|index/,
   },
 };
@@ -40,9 +40,9 @@ export function columnsNamed(header: Cells, kind: keyof typeof KINDS): number[] 
 
 /** The one unit that a header or a cell names. Whatever stands for the degree sign does not matter. */
 export function unitIn(text: string): TemperatureUnit | null {
-  const words = wordsOf(text).split(/[^a-z]+/);
-  const celsius = words.some(word => /^(celsius|centigrade|(temp|deg|o)?c)$/.test(word));
-  const fahrenheit = words.some(word => /^(fahrenheit|(temp|deg|o)?f)$/.test(word));
+  const words = wordsOf(tidy(text).replace(/\bo(?=[CF]\b)/, '°')).split(/[^a-z]+/);
+  const celsius = words.some(word => /^(celsius|centigrade|(temp|deg)?c)$/.test(word));
+  const fahrenheit = words.some(word => /^(fahrenheit|(temp|deg)?f)$/.test(word));
   if (celsius === fahrenheit) return null;
   return celsius ? 'C' : 'F';
 }

@@ -8,6 +8,7 @@ import type {TemperatureUnit} from '../../../utils/units';
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** How far down the header may stand. */
 const TOP_ROWS = 100;
+const MIDNIGHT = /[ T](0?0:00(:00)?|12:00(:00)? AM)\s*$/i;
 const CLOCK = /^\d\d?[:.h]\d\d(?!\.\d+\.|\.\d{4})/;
 
 /** Where a file keeps what. Columns are counted from 0. */
@@ -27,8 +28,10 @@ export interface Layout {
 }
 
 export function timeCell(row: Cells, {time, clock}: Layout): string {
-  // The colon keeps a row without its time of day from passing as midnight.
-  return clock === undefined ? (row[time] ?? '') : `${row[time] ?? ''} ${row[clock] || ':'}`;
+  const cell = row[time] ?? '';
+  if (clock === undefined) return cell;
+  // The lone colon keeps a row without its time of day from passing as midnight.
+  return `${cell.includes(':') ? datePart(cell) : cell} ${row[clock] || ':'}`;
 }
 
 const holdsDate = (cell = ''): boolean => Object.values(meaningsOf(datePart(cell))).some(Boolean);
@@ -48,7 +51,8 @@ function layoutAt(rows: Cells[], index: number, delimiter: string): [Layout, num
   const distance = below.findIndex(row => times.some(column => holdsDate(row[column])));
   const sample = below[distance] ?? [];
   const dated = times.filter(column => holdsDate(sample[column]));
-  const full = dated.find(column => sample[column]!.includes(':'));
+  // Spreadsheets add midnight to a bare date.
+  const full = dated.find(column => /:/.test(sample[column]!) && !MIDNIGHT.test(sample[column]!));
   const time = full ?? dated[0] ?? times[0]!;
   const clocks = times.filter(
     column => !dated.includes(column) && CLOCK.test(tidy(sample[column])),

@@ -35,7 +35,7 @@ export interface Readings {
 }
 
 interface Settings {
-  order: DateOrder;
+  order: DateOrder | null;
   unit: TemperatureUnit;
   /** Rows after this are in the future. */
   latest: Instant;

@@ -42,11 +42,12 @@ export async function readSensorFile(
   }
   const layout = await findLayout(file);
   const found = await findDateOrder(file, layout, pace);
-  const [order, dateDoubt] = typeof found === 'string' ? [found, null] : [answers.order, found];
+  const [order, dateDoubt] =
+    found && typeof found === 'object' ? [answers.order, found] : [found, null];
   const asksUnit = layout.temperature !== undefined && layout.unit === null;
   const unit = (asksUnit ? answers.unit : layout.unit) ?? null;
   const known = {name: file.name, layout, unit, asksUnit, dateDoubt};
-  if (!order || (asksUnit && !unit)) return {...known, readings: null};
+  if (order === undefined || (asksUnit && !unit)) return {...known, readings: null};
 
   const settings = {order, unit: unit ?? 'C', latest: now + CLOCK_GRACE};
   const readings = await readRows(file, layout, settings, pace);

@@ -40,17 +40,19 @@ function createZoneReader(): (wall: number) => Instant {
  * The date and the hour are parsed only when they change.
  */
 export function createTimeReader(
-  order: DateOrder,
+  order: DateOrder | null,
   fileOffset: number | null,
 ): (cell: string) => Instant {
   const inZone = createZoneReader();
   const readTail = memoize(pastTheHour);
   const readDate = memoize(date => {
     const meanings = meaningsOf(date);
-    if (meanings[order]) return Date.parse(`${meanings[order]}T00:00:00Z`);
-    if (!Object.values(meanings).some(Boolean)) return NaN;
+    const days = [...new Set(Object.values(meanings).filter(Boolean))];
+    if (days.length === 0) return NaN;
+    const day = order ? meanings[order] : days.length === 1 && days[0];
+    if (day) return Date.parse(`${day}T00:00:00Z`);
     throw new InputError(
-      `The date ${quoted(date)} has its day and month in another order than the dates before it. Write all dates one way, such as 2026-01-31.`,
+      `The date ${quoted(date)} is written another way than the dates before it, so day and month are in doubt. Write all dates alike, such as 2026-01-31.`,
     );
   });
   let [head, midnight, hour] = ['', NaN, 0];
