@@ -5,6 +5,7 @@ import {ProgressBar} from 'react-native-paper';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {KeepAwake} from './KeepAwake';
+import {useColors} from '../app/theme';
 
 const BAR_HEIGHT = 8;
 
@@ -18,6 +19,7 @@ interface Props {
 
 /** Covers the app and keeps the screen on for as long as it is mounted. */
 export function ProgressDialog({title, share, onCancel}: Props): ReactElement {
+  const backgroundColor = useColors().outlineVariant;
   return (
     <Dialog
       title={title}
@@ -37,7 +39,11 @@ export function ProgressDialog({title, share, onCancel}: Props): ReactElement {
         aria-valuemax={100}
         aria-valuenow={share === null ? undefined : Math.round(share * 100)}>
         <View aria-hidden style={styles.track}>
-          <ProgressBar progress={share ?? 0} indeterminate={share === null} style={styles.bar} />
+          <ProgressBar
+            progress={share ?? 0}
+            indeterminate={share === null}
+            style={[styles.bar, {backgroundColor}]}
+          />
         </View>
       </View>
     </Dialog>

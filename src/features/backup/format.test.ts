@@ -220,7 +220,7 @@ test('a backup written from the bare data model restores', async () => {
       },
     ],
     makeLogs: [{batchId: 'b', rennetUnit: 'g', memo: null}],
-    agingEntries: [{id: 'e', batchId: 'b', takenAt: at, photoPath: path}],
+    agingEntries: [{id: 'e', batchId: 'b', takenAt: '2026-03-01 05:00:00-0500', photoPath: path}],
     tastingPhotos: [...'12345'].map(id => ({id, batchId: 'b', path, kind: 'appearance'})),
     entitlement: {proOwned: true},
   };
@@ -233,7 +233,7 @@ test('a backup written from the bare data model restores', async () => {
     recipes: [{defaults: {coagMinutes: 90, rennetUnit: 'ml', culture: null}, notes: null}],
     batches: [{createdAt: Date.UTC(2026, 2, 1, 10), updatedAt: Date.UTC(2026, 2, 1, 10) + 123}],
     makeLogs: [{rennetUnit: 'g', flocSeconds: null}],
-    agingEntries: [{photoPath: photo, weightG: null}],
+    agingEntries: [{takenAt: Date.UTC(2026, 2, 1, 10), photoPath: photo, weightG: null}],
     tastingPhotos: Array(5).fill({path: photo}),
     strays: [],
   });

@@ -52,8 +52,12 @@ function listsOf(data: AnyRow): Rows {
   return lists;
 }
 
-const instantOf = (value: unknown): Instant | null =>
-  dateTime.safeParse(value).success ? Date.parse(value as string) : null;
+/** Other programs may put a space for the T, and no colon in the offset. */
+function instantOf(value: unknown): Instant | null {
+  if (typeof value !== 'string') return null;
+  const text = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return dateTime.safeParse(text).success ? Date.parse(text) : null;
+}
 
 function isInsidePhotos(path: unknown): path is string {
   const [folder, ...rest] = typeof path === 'string' ? path.split(/[/\\]/) : [];
