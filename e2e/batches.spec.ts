@@ -112,6 +112,14 @@ test('a batch can be edited, and deleting it confirms with counts', async ({page
   await expect(text(page, 'Create your first batch')).toBeVisible();
 });
 
+test('a long list draws only what fits, also while another screen covers it', async ({page}) => {
+  await openAppWith(page, {batches: Array.from({length: 200}, () => aBatch())});
+  await button(page, 'Settings').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'New batch')).toBeVisible();
+  expect(await page.getByText('Tomme 1').count()).toBeLessThan(40);
+});
+
 test('a second tab says that the log is open elsewhere, and opens it once it is free', async ({
   page,
   context,

@@ -23,7 +23,7 @@ async function startVat(page: Page, name: string, minutes: string, more = {}) {
   await button(page, 'Start timer').click();
   await fill(page, {'Coagulation minutes': minutes});
   await button(page, 'Start').click();
-  await expect(button(page, 'Pause')).toBeVisible();
+  await expect(text(page, /^(Alert set for|No alert will sound)/)).toBeVisible();
 }
 
 async function backToBatches(page: Page) {
@@ -63,7 +63,7 @@ test('pause, resume, reset and undo, with a reload in mid-run', async ({page}) =
   await expectAccessible(page);
   await page.clock.fastForward('10:00');
   await button(page, 'Pause').click();
-  await expect(button(page, 'Resume')).toBeVisible();
+  await expect(text(page, 'No alert while paused')).toBeVisible();
   const paused = await digits(page).textContent();
   await page.clock.fastForward('50:00');
   await expect(digits(page)).toHaveText(paused);

@@ -4,7 +4,7 @@ import {TouchableRipple} from 'react-native-paper';
 
 import {SPACE, useColors} from '../app/theme';
 
-/** For a list's `maintainVisibleContentPosition`: a row added at the top should be seen there. */
+/** For a list's `maintainVisibleContentPosition`: what is added at the top should be seen there. */
 export const NO_ANCHOR = {disabled: true};
 
 interface Props {

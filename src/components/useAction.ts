@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 
 import {reportFailure} from './messages';
+import {Cancelled} from '../utils/pacing';
 
 /** A press handler for async work. It ignores presses while the work runs, and shows a failure. */
 export function useAction<Args extends unknown[] = []>(
@@ -14,7 +15,7 @@ export function useAction<Args extends unknown[] = []>(
     try {
       await work(...args);
     } catch (error) {
-      reportFailure(failureTitle)(error);
+      if (!(error instanceof Cancelled)) reportFailure(failureTitle)(error);
     } finally {
       busy.current = false;
     }

@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
+import {Platform} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {BatchDetailScreen} from './BatchDetailScreen';
@@ -29,7 +30,9 @@ const SCREEN_OPTIONS = {
   headerShown: false,
   // On iOS, a drag across a chart or a photo must not be taken for the swipe back.
   fullScreenGestureEnabled: false,
-};
+  // A browser would shrink the screens beneath to nothing, and their lists would then draw every row.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 const DOCUMENT_TITLE = {enabled: false};
 
 export function Navigation(): ReactElement {

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 
+import {Page} from './Page';
 import {useAppNavigation} from './routes';
 import {Failure} from '../../components/Failure';
 
@@ -19,5 +20,9 @@ function ScreenCrash({error, resetErrorBoundary}: FallbackProps): ReactElement {
 
 /** Keeps a crash inside its own screen. */
 export function ScreenBoundary({children}: PropsWithChildren): ReactElement {
-  return <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>;
+  return (
+    <Page>
+      <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>
+    </Page>
+  );
 }

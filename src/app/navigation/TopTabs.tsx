@@ -2,21 +2,13 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabNavigationOptions,
 } from '@react-navigation/material-top-tabs';
-import {useIsFocused} from '@react-navigation/native';
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {Platform, StyleSheet, View, useWindowDimensions, type ViewStyle} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {Platform, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {FONTS, useColors} from '../theme';
+import {Page} from './Page';
 
 const Tab = createMaterialTopTabNavigator();
-
-// A browser would otherwise let the keyboard reach the controls of a tab that is out of sight.
-const OUT_OF_SIGHT = Platform.select({web: {visibility: 'hidden'} as ViewStyle});
-
-function Page({children}: PropsWithChildren): ReactElement {
-  const focused = useIsFocused();
-  return <View style={[styles.page, !focused && OUT_OF_SIGHT]}>{children}</View>;
-}
 
 interface Props {
   tabs: Record<string, ReactNode>;
@@ -58,7 +50,6 @@ export function TopTabs({tabs, initial, noSwipe}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: {flex: 1},
   bar: {elevation: 0, boxShadow: 'none', borderBottomWidth: 1},
   item: {paddingHorizontal: 0},
   wideItem: {width: 'auto'},

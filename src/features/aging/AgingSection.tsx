@@ -7,12 +7,10 @@ import {EntryRow} from './EntryRow';
 import {useEntries, useLatestQuery} from './agingSlice';
 import {useAppNavigation} from '../../app/navigation/routes';
 import {Button} from '../../components/Button';
+import {NO_ANCHOR} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Footer} from '../../components/Screen';
 import type {AgingEntry, Batch} from '../../model/entities';
-
-// The header grows as its parts load, which must not scroll it out of sight.
-const NO_ANCHOR = {disabled: true};
 
 export function AgingSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;

@@ -8,18 +8,14 @@ import {Stack} from '../../app/navigation/Stack';
 import {PhotoViewerScreen} from '../photos/PhotoViewer';
 import {ImportScreen} from '../sensor/ImportScreen';
 
-// A drag across a photo must not be taken for the swipe back.
-const OWN_SWIPES = {fullScreenGestureEnabled: false};
-
 export const agingScreens: ReactNode = (
   <>
     <Stack.Screen name="EntryForm" component={EntryFormScreen} />
     <Stack.Screen name="Targets" component={TargetsScreen} />
     <Stack.Screen name="ImportReadings" component={ImportScreen} />
-    <Stack.Group screenOptions={OWN_SWIPES}>
-      <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
-      <Stack.Screen name="ComparePhotos" component={CompareScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-    </Stack.Group>
+
+    <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
+    <Stack.Screen name="ComparePhotos" component={CompareScreen} />
+    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
   </>
 );

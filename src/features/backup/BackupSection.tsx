@@ -3,7 +3,6 @@ import {useState, type ReactElement} from 'react';
 import {describeMissing, describeReplacement} from './backupWords';
 import {restoreBackup} from './backupWrites';
 import {exportBackup} from './exportBackup';
-import {useProgress} from './useProgress';
 import {verifyBackup} from './verifyBackup';
 import {useServices} from '../../app/hooks';
 import {Button} from '../../components/Button';
@@ -14,12 +13,13 @@ import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';
 import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
+import {useLongWork} from '../../components/useLongWork';
 import type {IncomingFile} from '../../services/documents/types';
 
 export function BackupSection(): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
-  const [progress, run] = useProgress();
+  const {progress, run} = useLongWork();
   const [missingCount, setMissingCount] = useState(0);
   const [busy, setBusy] = useState(false);
 
@@ -32,7 +32,6 @@ export function BackupSection(): ReactElement {
 
   async function exportFile(): Promise<void> {
     const exported = await run('Creating the backup', watch => exportBackup(services, watch));
-    if (!exported) return;
     try {
       await exported.file.share();
     } catch (error) {
@@ -45,14 +44,11 @@ export function BackupSection(): ReactElement {
 
   async function restoreFrom(file: IncomingFile): Promise<void> {
     const backup = await run('Checking the backup', watch => verifyBackup(services, file, watch));
-    if (!backup) return;
     const text = await describeReplacement(services, backup);
     const question = {title: 'Replace your log?', text, yes: 'Replace all', destructive: true};
     if (!(await confirm(question))) return;
-    await run('Restoring the backup', async watch => {
-      await restoreBackup(services, backup, watch);
-      showStatus('Backup restored');
-    });
+    await run('Restoring the backup', watch => restoreBackup(services, backup, watch));
+    showStatus('Backup restored');
   }
 
   async function importFile(): Promise<void> {

@@ -10,7 +10,7 @@ export const TASK_TYPES: Record<CareTask['type'], string> = {
   custom: 'Custom',
 };
 
-export function taskName({type, label}: CareTask): string {
+export function taskName({type, label}: Pick<CareTask, 'type' | 'label'>): string {
   return (type === 'custom' && label) || TASK_TYPES[type];
 }
 

@@ -3,6 +3,7 @@ import type {TableName} from '../../model/tables';
 import {MAX_PENDING} from '../../services/reminders/types';
 import type {Database} from '../../services/repository/types';
 import type {Instant} from '../../utils/dates';
+import {existingBatch} from '../batches/batchWrites';
 import {planTasks} from '../care/taskReminders';
 import {planTimer} from '../timer/timerReminders';
 
@@ -15,15 +16,11 @@ export async function planReminders(
   pending: PendingReminder[],
   clock: () => Instant,
 ): Promise<Required<ReminderPlan>> {
-  const batches = new Map((await db.batches.find()).map(batch => [batch.id, batch]));
-  const timers = await db.timerStates.find({running: true});
-  const tasks = await db.careTasks.find({paused: false});
-  const now = clock();
-  const timerPlans = timers.flatMap(timer => {
-    const batch = batches.get(timer.batchId);
-    return batch ? planTimer(batch, timer, pending, now) : [];
-  });
-  const plans = [...timerPlans, planTasks(tasks, batches, MAX_PENDING - timers.length, now)];
+  const plans: ReminderPlan[] = [];
+  for (const timer of await db.timerStates.find({running: true})) {
+    plans.push(planTimer(await existingBatch(db, timer.batchId), timer, pending, clock()));
+  }
+  plans.push(planTasks(await db.soonestTasks(Math.max(0, MAX_PENDING - plans.length)), clock()));
   return {
     alerts: plans.flatMap(plan => plan.alerts ?? []),
     countdowns: plans.flatMap(plan => plan.countdowns ?? []),

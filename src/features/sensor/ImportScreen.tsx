@@ -6,7 +6,6 @@ import {FileQuestions} from './FileQuestions';
 import {ImportedFiles} from './ImportedFiles';
 import {portionFor} from './sensorRules';
 import {importReadings} from './sensorWrites';
-import {useLongWork} from './useLongWork';
 import {useSensorFile} from './useSensorFile';
 import {useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/navigation/routes';
@@ -18,9 +17,10 @@ import {Footer, Screen, Scroll} from '../../components/Screen';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
+import {useLongWork} from '../../components/useLongWork';
 import type {Batch} from '../../model/entities';
 import {countOf} from '../../utils/numbers';
-import {Cancelled} from '../../utils/pacing';
+import {createPace} from '../../utils/pacing';
 import {AlsoLogFor} from '../aging/AlsoLogFor';
 import {useAlsoLogFor} from '../aging/useAlsoLogFor';
 import {BatchGone} from '../batches/BatchGone';
@@ -42,17 +42,13 @@ function ImportForm({batch}: {batch: Batch}): ReactElement {
   const save = useAction('Not imported', async () => {
     if (!file || !readings) return;
     const batchIds = [batch.id, ...alsoLogFor.ticked];
-    try {
-      const served = await run('Importing', pace =>
-        importReadings(services, batchIds, file.name, readings.quarters, pace),
-      );
-      await alsoLogFor.remember();
-      const also = batchIds.length > 1 ? `, also for ${countOf(served - 1, 'other wheel')}` : '';
-      showStatus(`${countOf(rowCount, 'row')} imported${also}`);
-      leave();
-    } catch (error) {
-      if (!(error instanceof Cancelled)) throw error;
-    }
+    const served = await run('Importing', watch =>
+      importReadings(services, batchIds, file.name, readings.quarters, createPace(watch)),
+    );
+    await alsoLogFor.remember();
+    const also = batchIds.length > 1 ? `, also for ${countOf(served - 1, 'other wheel')}` : '';
+    showStatus(`${countOf(rowCount, 'row')} imported${also}`);
+    leave();
   });
 
   return (

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 
 import {readSensorFile, type Answers, type SensorFile} from './reader/readSensorFile';
-import type {LongWork} from './useLongWork';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
+import type {LongWork} from '../../components/useLongWork';
 import type {IncomingFile} from '../../services/documents/types';
 import {describeError} from '../../utils/errors';
-import {Cancelled} from '../../utils/pacing';
+import {Cancelled, createPace} from '../../utils/pacing';
 
 interface Outcome {
   file: SensorFile | null;
@@ -37,8 +37,8 @@ export function useSensorFile(run: LongWork['run']): ChosenFile {
 
   async function read(from: IncomingFile, answers: Answers): Promise<void> {
     try {
-      const file = await run('Reading the file', pace =>
-        readSensorFile(from, answers, now(), pace),
+      const file = await run('Reading the file', watch =>
+        readSensorFile(from, answers, now(), createPace(watch)),
       );
       setOutcome({file, answers, problem: null});
     } catch (error) {

@@ -48,7 +48,7 @@ export function ActiveTimer({timer, phase, log, controls}: Props): ReactElement 
         {phase === 'due' ? (
           <DueOffer timer={timer} />
         ) : (
-          <AlertStatus batchId={timer.batchId} endsAt={timer.endsAt} />
+          <AlertStatus batchId={timer.batchId} timer={timer} />
         )}
         <ButtonRow>
           {EXTRA_MINUTES.map(minutes => (

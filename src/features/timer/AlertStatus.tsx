@@ -4,22 +4,22 @@ import {Icon, Text} from 'react-native-paper';
 
 import {alertProblem} from './alertRules';
 import {timerAlertId} from './timerReminders';
+import type {Timer} from './timerRules';
 import {useAppSelector} from '../../app/hooks';
 import {SPACE, useColors} from '../../app/theme';
 import {Notice} from '../../components/Notice';
 import {formatTime} from '../../utils/dateFormat';
-import type {Instant} from '../../utils/dates';
 import {selectReminderReport} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';
 
 interface Props {
   batchId: string;
-  /** Null unless the timer is counting down. */
-  endsAt: Instant | null;
+  /** Null while idle. */
+  timer: Timer | null;
 }
 
 /** Says that the alert is set only once the system has taken it, and otherwise says why not. */
-export function AlertStatus({batchId, endsAt}: Props): ReactElement | null {
+export function AlertStatus({batchId, timer}: Props): ReactElement | null {
   const color = useColors().good;
   const report = useAppSelector(selectReminderReport);
   const fix = useReminderFix();
@@ -28,13 +28,16 @@ export function AlertStatus({batchId, endsAt}: Props): ReactElement | null {
   if (problem) {
     return <Notice text={problem.text} action={problem.button} onAction={() => fix(problem.fix)} />;
   }
-  if (endsAt === null) return null;
-  const isSet = report.outcomes[id]?.fireAt === endsAt;
+  if (!timer) return null;
+  const {endsAt} = timer;
+  const setFor = report.outcomes[id]?.fireAt ?? null;
+  const isSet = endsAt !== null && setFor === endsAt;
+  const otherwise = setFor === endsAt ? 'No alert while paused' : 'Changing the alert…';
   return (
     <View style={styles.row}>
       {isSet && <Icon source="bell-ring-outline" size={22} color={color} />}
       <Text role="status" variant="titleMedium" style={[styles.text, isSet && {color}]}>
-        {isSet ? `Alert set for ${formatTime(endsAt)}` : 'Setting the alert…'}
+        {isSet ? `Alert set for ${formatTime(endsAt)}` : otherwise}
       </Text>
     </View>
   );

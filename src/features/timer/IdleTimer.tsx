@@ -69,7 +69,7 @@ export function IdleTimer({log, controls}: Props): ReactElement {
           Start
         </VatButton>
       </ButtonRow>
-      <AlertStatus batchId={log.batchId} endsAt={null} />
+      <AlertStatus batchId={log.batchId} timer={null} />
       <AlertAdvice />
     </Scroll>
   );

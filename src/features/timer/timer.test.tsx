@@ -41,6 +41,7 @@ async function start(services) {
   await press(/^Tomme 1/);
   await press('Start timer');
   await press('Start');
+  if (services.reminders.blockedBy.includes('exactAlarms')) await press('Not now');
   await shows('Running');
 }
 
@@ -130,7 +131,6 @@ test.each([
     const services = await device();
     Object.assign(services.reminders, state);
     await start(services);
-    if (page === 'exactAlarms') await press('Not now');
     await shows(cause);
     expect(screen.queryByText(/^Alert set/)).toBeNull();
     await press(button);

@@ -48,6 +48,17 @@ describe.each([
     expect(await repository.read(db => db.latestCompletions('other', 2))).toEqual([]);
   });
 
+  test('lists the soonest tasks that are neither paused nor of a complete batch', async () => {
+    const complete = aBatch({status: 'complete'});
+    const due = [22, 20, 21].map(day => aTask(batch, {id: `t${day}`, nextDue: `2026-06-${day}`}));
+    await insertRows(repository, {batches: [complete], careTasks: [...due, aTask(complete)]});
+    const {intervalDays, paused, ...first} = due[1];
+    expect(await repository.read(db => db.soonestTasks(2))).toEqual([
+      {...first, batchName: batch.name},
+      expect.objectContaining({id: 't21'}),
+    ]);
+  });
+
   test('keeps the children of an updated row', async () => {
     await repository.transact(db => db.batches.put({...batch, name: 'Renamed'}));
     expect(await all('careTasks')).toEqual([task]);

@@ -3,6 +3,13 @@ import type {CareQueries} from '../careQueries';
 
 export function sqlCareQueries(sql: SqlConnection): CareQueries {
   return {
+    soonestTasks: limit =>
+      sql.getAllAsync(
+        `SELECT task.id, batchId, type, label, nextDue, notificationId, name AS batchName
+         FROM careTasks task JOIN batches ON batches.id = batchId
+         WHERE NOT paused AND status <> 'complete' ORDER BY nextDue, task.id LIMIT ?`,
+        [limit],
+      ),
     latestCompletions: (batchId, limit) =>
       sql.getAllAsync(
         `SELECT id, taskId, doneAt FROM taskCompletions

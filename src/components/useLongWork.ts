@@ -1,13 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState, type ComponentProps} from 'react';
 
-import {createPace, type Pace} from '../../utils/pacing';
+import type {ProgressDialog} from './ProgressDialog';
+import type {Watch} from '../utils/pacing';
 
 export interface LongWork {
   busy: boolean;
-  /** For a `ProgressDialog`. Null until the work has lasted long enough to need one. */
-  progress: {title: string; share: number; onCancel(): void} | null;
+  /** Null until the work has lasted long enough to need a dialog. */
+  progress: ComponentProps<typeof ProgressDialog> | null;
   /** Cancels the work before it. Rejects with `Cancelled` on Cancel, or when the screen is left. */
-  run<T>(title: string, work: (pace: Pace) => Promise<T>): Promise<T>;
+  run<T>(title: string, work: (watch: Watch) => Promise<T>): Promise<T>;
 }
 
 export function useLongWork(): LongWork {
@@ -15,17 +16,18 @@ export function useLongWork(): LongWork {
   const [state, setState] = useState<Omit<LongWork, 'run'>>({busy: false, progress: null});
   useEffect(() => () => running.current?.abort(), []);
 
-  async function run<T>(title: string, work: (pace: Pace) => Promise<T>): Promise<T> {
+  async function run<T>(title: string, work: (watch: Watch) => Promise<T>): Promise<T> {
     running.current?.abort();
     const controller = (running.current = new AbortController());
     const show = (busy: boolean, progress: LongWork['progress'] = null): void => {
       if (running.current === controller) setState({busy, progress});
     };
-    const onCancel = (): void => controller.abort();
-    const onProgress = (share: number): void => show(true, {title, share, onCancel});
+    // Work reports a full share once it is too late to cancel.
+    const onProgress = (share: number): void =>
+      show(true, {title, share, onCancel: share < 1 ? () => controller.abort() : undefined});
     show(true);
     try {
-      return await work(createPace({signal: controller.signal, onProgress}));
+      return await work({signal: controller.signal, onProgress});
     } finally {
       show(false);
     }
