@@ -4,21 +4,23 @@ import {loadBatches} from '../features/batches/batchesSlice';
 import {loadTasks} from '../features/care/careSlice';
 import {loadRecipes} from '../features/recipes/recipesSlice';
 import {loadTimers} from '../features/timer/timerSlice';
-import type {TableName} from '../model/tables';
+import {TABLE_NAMES, type TableName} from '../model/tables';
+import type {Changes} from '../services/repository/types';
 
-/** What is held whole in the store, and the tables whose changes outdate it. */
-const VIEWS: [load: () => AppThunk<Promise<void>>, tables: TableName[]][] = [
-  [loadBatches, ['batches']],
-  [loadTimers, ['timerStates']],
-  [loadTasks, ['careTasks']],
-  [loadRecipes, ['recipes']],
-];
+/** The tables that the store holds whole. */
+const HELD: Partial<Record<TableName, (changes?: Changes) => AppThunk<Promise<void>>>> = {
+  batches: loadBatches,
+  timerStates: loadTimers,
+  careTasks: loadTasks,
+  recipes: loadRecipes,
+};
 
+/** Brings up to date what those changes touch, or with none given everything. */
 export const reloadViews =
-  (changed: TableName[]): AppThunk<Promise<void>> =>
+  (changes?: Changes): AppThunk<Promise<void>> =>
   async dispatch => {
-    const outdated = VIEWS.filter(([, tables]) => tables.some(table => changed.includes(table)));
-    const loads = outdated.map(([load]) => dispatch(load()));
-    dispatch(queries.util.invalidateTags(changed));
+    const tables = changes ? [...changes.keys()] : TABLE_NAMES;
+    const loads = tables.flatMap(table => HELD[table] ?? []).map(load => dispatch(load(changes)));
+    dispatch(queries.util.invalidateTags(tables));
     await Promise.all([...loads, ...dispatch(queries.util.getRunningQueriesThunk())]);
   };

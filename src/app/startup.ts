@@ -5,14 +5,13 @@ import {recoverPhotos} from '../features/photos/recoverPhotos';
 import {refreshPro, storeAnswered} from '../features/pro/proSlice';
 import {refreshReminders} from '../features/reminders/remindersSlice';
 import {loadSettings} from '../features/settings/settingsSlice';
-import {TABLE_NAMES} from '../model/tables';
 import {refreshZone} from '../utils/zone';
 
 /** Catches up with whatever happened while the app was away. */
 export const resume = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
   refreshZone(services.now());
   dispatch(refreshToday());
-  await Promise.all([dispatch(reloadViews(TABLE_NAMES)), dispatch(refreshPro())]);
+  await Promise.all([dispatch(reloadViews()), dispatch(refreshPro())]);
   // The first screen does not wait for the notification system.
   dispatch(refreshReminders());
 };

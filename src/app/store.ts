@@ -30,11 +30,11 @@ export function createStore(services: Services): AppStore {
         serializableCheck: false,
       }).concat(queries.middleware),
   });
-  services.repository.onCommit(changed =>
-    store.dispatch(reloadViews([...changed])).catch(reportFailure('Could not refresh')),
+  services.repository.onCommit(changes =>
+    store.dispatch(reloadViews(changes)).catch(reportFailure('Could not refresh')),
   );
-  services.repository.onCommit(async changed => {
-    if (REMINDER_TABLES.some(table => changed.has(table))) await store.dispatch(refreshReminders());
+  services.repository.onCommit(async changes => {
+    if (REMINDER_TABLES.some(table => changes.has(table))) await store.dispatch(refreshReminders());
   });
   return store;
 }

@@ -1,11 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {newestFirst} from './batchRules';
+import {currentRows} from '../../app/currentRows';
 import {useAppSelector} from '../../app/hooks';
-import {keepUnchanged} from '../../app/keepUnchanged';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import type {Batch} from '../../model/entities';
+import type {Changes} from '../../services/repository/types';
 
 const batchesSlice = createSlice({
   name: 'batches',
@@ -22,8 +23,11 @@ export function useBatch(id: string | undefined): Batch | undefined {
   return useAppSelector(state => selectBatches(state).find(batch => batch.id === id));
 }
 
-export const loadBatches = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-  const stored = await services.repository.read(db => db.batches.find());
-  const batches = keepUnchanged(selectBatches(getState()), stored, batch => batch.id);
-  dispatch(batchesSlice.actions.batchesLoaded(batches.sort(newestFirst)));
-};
+export const loadBatches =
+  (changes?: Changes): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {repository}) => {
+    const batches = await currentRows(repository, 'batches', changes, () =>
+      selectBatches(getState()),
+    );
+    dispatch(batchesSlice.actions.batchesLoaded(batches.sort(newestFirst)));
+  };

@@ -2,12 +2,13 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import {isActive, soonestFirst} from './careRules';
+import {currentRows} from '../../app/currentRows';
 import {useAppSelector} from '../../app/hooks';
-import {keepUnchanged} from '../../app/keepUnchanged';
 import {liveQuery, queries} from '../../app/queries';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import type {Batch, CareTask} from '../../model/entities';
+import type {Changes} from '../../services/repository/types';
 
 const careSlice = createSlice({
   name: 'tasks',
@@ -33,11 +34,14 @@ export function useNextTask(batch: Batch): CareTask | undefined {
   );
 }
 
-export const loadTasks = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-  const stored = await services.repository.read(db => db.careTasks.find());
-  const tasks = keepUnchanged(selectTasks(getState()), stored, task => task.id);
-  dispatch(careSlice.actions.tasksLoaded(tasks.sort(soonestFirst)));
-};
+export const loadTasks =
+  (changes?: Changes): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {repository}) => {
+    const tasks = await currentRows(repository, 'careTasks', changes, () =>
+      selectTasks(getState()),
+    );
+    dispatch(careSlice.actions.tasksLoaded(tasks.sort(soonestFirst)));
+  };
 
 export const {useCompletionsQuery} = queries.injectEndpoints({
   endpoints: build => ({

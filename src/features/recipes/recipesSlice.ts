@@ -1,11 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {currentRows} from '../../app/currentRows';
 import {useAppSelector} from '../../app/hooks';
 import {liveQuery, queries} from '../../app/queries';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import type {Batch, Recipe, Tasting} from '../../model/entities';
-import type {Database} from '../../services/repository/types';
+import type {Changes, Database} from '../../services/repository/types';
 import {newestFirst} from '../batches/batchRules';
 
 const recipesSlice = createSlice({
@@ -23,11 +24,15 @@ export function useRecipe(id: string | null | undefined): Recipe | undefined {
   return useAppSelector(state => selectRecipes(state).find(recipe => recipe.id === id));
 }
 
-export const loadRecipes = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
-  const recipes = await services.repository.read(db => db.recipes.find());
-  const {compare} = new Intl.Collator();
-  dispatch(recipesSlice.actions.recipesLoaded(recipes.sort((a, b) => compare(a.name, b.name))));
-};
+export const loadRecipes =
+  (changes?: Changes): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {repository}) => {
+    const recipes = await currentRows(repository, 'recipes', changes, () =>
+      selectRecipes(getState()),
+    );
+    const {compare} = new Intl.Collator();
+    dispatch(recipesSlice.actions.recipesLoaded(recipes.sort((a, b) => compare(a.name, b.name))));
+  };
 
 export interface ComparedBatch {
   batch: Batch;

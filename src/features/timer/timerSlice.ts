@@ -1,10 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {asTimer, type Timer} from './timerRules';
+import {currentRows} from '../../app/currentRows';
 import {useAppSelector} from '../../app/hooks';
-import {keepUnchanged} from '../../app/keepUnchanged';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
+import type {Changes} from '../../services/repository/types';
 
 const timerSlice = createSlice({
   name: 'timers',
@@ -27,9 +28,11 @@ export function useTimerActive(batchId: string): boolean {
   return useTimer(batchId)?.cutAt === null;
 }
 
-export const loadTimers = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-  const stored = await services.repository.read(db => db.timerStates.find());
-  const started = stored.flatMap(state => asTimer(state) ?? []);
-  const timers = keepUnchanged(selectTimers(getState()), started, timer => timer.batchId);
-  dispatch(timerSlice.actions.timersLoaded(timers));
-};
+export const loadTimers =
+  (changes?: Changes): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {repository}) => {
+    const states = await currentRows(repository, 'timerStates', changes, () =>
+      selectTimers(getState()),
+    );
+    dispatch(timerSlice.actions.timersLoaded(states.flatMap(state => asTimer(state) ?? [])));
+  };

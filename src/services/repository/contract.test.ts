@@ -66,7 +66,7 @@ describe.each([
 
   test('unlinks batches from a deleted recipe, and deletes what a batch owns', async () => {
     const changes = [];
-    repository.onCommit(async changed => changes.push([...changed]));
+    repository.onCommit(async changed => changes.push([...changed.keys()]));
     await repository.transact(db => db.recipes.remove({id: recipe.id}));
     expect(await all('batches')).toEqual([{...batch, recipeId: null}]);
     await repository.transact(db => db.batches.remove({id: batch.id}));
@@ -89,6 +89,20 @@ describe.each([
     });
     await expect(attempt).rejects.toThrow(message);
     expect(await all('tastings')).toEqual(rows.tastings);
+  });
+
+  test('tells listeners the rows that were put, unless more than that happened', async () => {
+    const listener = jest.fn();
+    repository.onCommit(listener);
+    await repository.transact(async db => {
+      await db.tastings.clear();
+      await db.tastings.put(rows.tastings[0]);
+      await db.careTasks.put(task);
+    });
+    expect([...listener.mock.calls[0][0]]).toEqual([
+      ['tastings', null],
+      ['careTasks', [task]],
+    ]);
   });
 
   test('refuses a write outside a transaction', async () => {

@@ -29,7 +29,9 @@ function reachOf(table: TableName): TableName[] {
   return [table, ...below];
 }
 
-function tableOver(storage: Storage, name: TableName, touch: (name: TableName) => void): Table {
+type Touch = (name: TableName, written?: AnyRow) => void;
+
+function tableOver(storage: Storage, name: TableName, touch: Touch): Table {
   const columns = columnsOf(name);
   // An undefined value must not turn "this row" into "every row".
   const checked = (match: AnyRow): AnyRow => {
@@ -37,21 +39,26 @@ function tableOver(storage: Storage, name: TableName, touch: (name: TableName) =
     if (bad) throw new Error(`Cannot match ${name} on ${bad}.`);
     return match;
   };
-  const putAll = async (rows: readonly AnyRow[]): Promise<void> => {
-    touch(name);
-    const valid = rows.map(row => checkRow(name, row));
-    await storage.upsert(name, valid);
-  };
   const remove = async (match: AnyRow): Promise<void> => {
-    reachOf(name).forEach(touch);
+    for (const reached of reachOf(name)) touch(reached);
     await storage.remove(name, checked(match));
   };
   return {
     find: async (match = {}) => storage.find(name, checked(match)),
     one: async match => (await storage.find(name, checked(match)))[0] ?? null,
     count: async (match = {}) => storage.count(name, checked(match)),
-    put: row => putAll([row]),
-    putAll,
+    async put(row) {
+      const valid = checkRow(name, row);
+      touch(name, valid);
+      await storage.upsert(name, [valid]);
+    },
+    async putAll(rows) {
+      touch(name);
+      await storage.upsert(
+        name,
+        rows.map(row => checkRow(name, row)),
+      );
+    },
     remove,
     clear: () => remove({}),
   };
@@ -63,11 +70,12 @@ export function createRepository(open: () => Promise<Storage>): Repository {
   const queue = new Mutex();
   const listeners = new Set<CommitListener>();
   let opened: {storage: Storage; db: Database} | undefined;
-  let changing: Set<TableName> | undefined;
+  let changing: Map<TableName, AnyRow[] | null> | undefined;
 
-  function touch(name: TableName): void {
+  function touch(name: TableName, written?: AnyRow): void {
     if (!changing) throw new Error(`Writing to ${name} needs a transaction.`);
-    changing.add(name);
+    const earlier = changing.get(name);
+    changing.set(name, written && earlier !== null ? [...(earlier ?? []), written] : null);
   }
 
   async function connect(): Promise<{storage: Storage; db: Database}> {
@@ -80,7 +88,7 @@ export function createRepository(open: () => Promise<Storage>): Repository {
     read: work => queue.runExclusive(async () => work((opened ??= await connect()).db)),
 
     async transact(work) {
-      const changed = new Set<TableName>();
+      const changed = new Map<TableName, AnyRow[] | null>();
       const result = await queue.runExclusive(async () => {
         const {storage, db} = (opened ??= await connect());
         changing = changed;

@@ -26,7 +26,10 @@ export interface Queries extends EntryQueries, ChartQueries, CareQueries {
 
 export type Database = Tables & Queries;
 
-export type CommitListener = (changed: ReadonlySet<TableName>) => Promise<void>;
+/** The tables that a commit changed, each with the rows that `put` wrote, or null if more happened. */
+export type Changes = ReadonlyMap<TableName, readonly AnyRow[] | null>;
+
+export type CommitListener = (changes: Changes) => Promise<void>;
 
 /** One piece of work runs at a time, so `work` must use its `db` and never the repository. */
 export interface Repository {
