@@ -4,17 +4,16 @@ import {readFileSync} from 'node:fs';
 
 import {START, button, dialog, expect, openApp, openBatch, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
+import {downloadBy, uploadBy} from './support/files';
 import {makeJpeg, storedPhotos} from './support/images';
 import {openAppWith} from './support/seed';
 import {aBatch, aMakeLog, aRecipe, aTask, aTasting, anEntry} from '../src/testing/fixtures';
 
 async function exportFile(page: Page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export backup').click();
-  const file = await download;
-  expect(file.suggestedFilename()).toBe('cheese-log-backup-2026-06-15.zip');
+  const {name, bytes} = await downloadBy(page, 'Export backup');
+  expect(name).toBe('cheese-log-backup-2026-06-15.zip');
   await expect(text(page, 'Backup file created')).toBeVisible();
-  return readFileSync(await file.path());
+  return bytes;
 }
 
 async function importFile(
@@ -23,11 +22,8 @@ async function importFile(
   name = 'backup.zip',
   mimeType = 'application/zip',
 ) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Import backup').click();
-  const chooser = await choosing;
+  const chooser = await uploadBy(page, 'Import backup', {name, mimeType, buffer});
   expect(await chooser.element().getAttribute('accept')).toBe('*/*');
-  await chooser.setFiles({name, mimeType, buffer});
 }
 
 /** A backup's records, with each photo's bytes in place of its name. */

@@ -2,9 +2,9 @@ import {PNG} from 'pngjs';
 
 import {START, button, expect, openApp, openBatch, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
-import {downloadBy} from './support/downloads';
+import {pick} from './support/choices';
+import {downloadBy} from './support/files';
 import {openAppWith} from './support/seed';
-import {pick} from './support/tasting';
 import {aBatch, anEntry} from '../src/testing/fixtures';
 
 const batch = aBatch({status: 'aging', agingStartDate: '2026-06-02'});

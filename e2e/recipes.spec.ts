@@ -47,6 +47,21 @@ test('acceptance 8, recipe comparison: linked batches are listed with their scor
   await expectAccessible(page);
 });
 
+test('a long comparison goes on to its oldest batch as it is scrolled', async ({page}) => {
+  const recipe = aRecipe();
+  const batches = Array.from({length: 40}, (_, createdAt) =>
+    aBatch({name: `Wheel ${createdAt}`, createdAt, recipeId: recipe.id}),
+  );
+  await openAppWith(page, {recipes: [recipe], batches, tastings: [aTasting(batches[0])]});
+  await tab(page, 'Recipes').click();
+  await button(page, /^House Tomme/).click();
+  await text(page, '40 batches').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(button(page, /^Wheel 0/)).toContainText('Overall8', {timeout: 200});
+  }).toPass();
+});
+
 test('a recipe prefills a batch once, and deleting it keeps the batch', async ({page}) => {
   await openApp(page);
   await tab(page, 'Recipes').click();

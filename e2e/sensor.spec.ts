@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 
 import {START, button, dialog, expect, openBatch, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
+import {uploadBy} from './support/files';
 import {openAppWith} from './support/seed';
 import {aBatch, anEntry} from '../src/testing/fixtures';
 import {HOUR, MINUTE} from '../src/utils/zone';
@@ -17,11 +18,12 @@ async function openImport(page, rows = {}) {
   await button(page, 'Import readings').click();
 }
 
-async function chooseFile(page, content: string | Buffer, name = 'cave.csv') {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose (another )?file$/).click();
-  await (await chooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
-}
+const chooseFile = (page, content: string | Buffer, name = 'cave.csv') =>
+  uploadBy(page, /^Choose (another )?file$/, {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 
 const CAVE = `Time,Temperature (°C),Dew point (°C),Humidity (%)
 2026-05-31 23:50,20,9,60

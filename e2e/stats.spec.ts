@@ -1,7 +1,7 @@
 import {button, expect, openApp, tab, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
+import {pick} from './support/choices';
 import {openAppWith} from './support/seed';
-import {pick} from './support/tasting';
 import {aBatch, aTasting} from '../src/testing/fixtures';
 
 const complete = {status: 'complete', completedDate: '2026-06-14'};

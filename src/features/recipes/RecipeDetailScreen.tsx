@@ -1,9 +1,10 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ComparisonRow} from './ComparisonRow';
 import {useComparisonQuery, useRecipe, type ComparedBatch} from './recipesSlice';
+import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/navigation/routes';
 import {SPACE} from '../../app/theme';
 import {Loaded} from '../../components/Loaded';
@@ -13,7 +14,11 @@ import {ValueRow} from '../../components/ValueRow';
 import type {Recipe} from '../../model/entities';
 import {countOf} from '../../utils/numbers';
 import {cheeseTypeLabel} from '../batches/batchRules';
+import {selectBatches} from '../batches/batchesSlice';
 import {MakeRows} from '../makeLog/MakeRows';
+
+/** Each batch's average takes a pass over its entries, so further ones wait for the scroll. */
+const FIRST_PAGE = 12;
 
 function RecipeFacts({recipe, batchCount}: {recipe: Recipe; batchCount: number}): ReactElement {
   return (
@@ -37,7 +42,9 @@ const renderItem = ({item}: ListRenderItemInfo<ComparedBatch>): ReactElement => 
 export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetail'>): ReactElement {
   const {recipeId} = route.params;
   const recipe = useRecipe(recipeId);
-  const query = useComparisonQuery(recipeId);
+  const batches = useAppSelector(selectBatches).filter(batch => batch.recipeId === recipeId);
+  const [shown, setShown] = useState(FIRST_PAGE);
+  const query = useComparisonQuery(batches.slice(0, shown));
   if (!recipe) return <Screen title="Recipe" />;
   return (
     <Screen
@@ -55,7 +62,9 @@ export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetai
             data={rows}
             keyExtractor={keyOf}
             renderItem={renderItem}
-            ListHeaderComponent={<RecipeFacts recipe={recipe} batchCount={rows.length} />}
+            ListHeaderComponent={<RecipeFacts recipe={recipe} batchCount={batches.length} />}
+            onEndReached={() => setShown(Math.max(shown, 2 * rows.length))}
+            onEndReachedThreshold={0.25}
           />
         )}
       </Loaded>

@@ -7,7 +7,6 @@ import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import type {Batch, Recipe, Tasting} from '../../model/entities';
 import type {Changes, Database} from '../../services/repository/types';
-import {newestFirst} from '../batches/batchRules';
 
 const recipesSlice = createSlice({
   name: 'recipes',
@@ -40,13 +39,12 @@ export interface ComparedBatch {
   averageTempC: number | null;
 }
 
-/** Three queries, however many batches there are. */
-export async function readComparison(db: Database, recipeId: string): Promise<ComparedBatch[]> {
-  const batches = await db.batches.find({recipeId});
+/** Two queries, however many batches there are. */
+async function readComparison(db: Database, batches: Batch[]): Promise<ComparedBatch[]> {
   const tastings = new Map((await db.tastings.find()).map(tasting => [tasting.batchId, tasting]));
   const averages = await db.entryAverages(batches.map(batch => batch.id));
   const temperatures = new Map(averages.map(({batchId, tempC}) => [batchId, tempC]));
-  return batches.sort(newestFirst).map(batch => ({
+  return batches.map(batch => ({
     batch,
     tasting: tastings.get(batch.id),
     averageTempC: temperatures.get(batch.id) ?? null,
@@ -55,6 +53,6 @@ export async function readComparison(db: Database, recipeId: string): Promise<Co
 
 export const {useComparisonQuery} = queries.injectEndpoints({
   endpoints: build => ({
-    comparison: build.query(liveQuery(['batches', 'tastings', 'agingEntries'], readComparison)),
+    comparison: build.query(liveQuery(['tastings', 'agingEntries'], readComparison)),
   }),
 });

@@ -73,6 +73,7 @@ describe.each(Object.keys(KINDS))('%s', kind => {
       });
       expect(await db.photoColumns(batch.id, grid)).toEqual([at(1)]);
       expect(await db.entriesOutside(batch.id, grid)).toEqual({
+        importsBefore: 0,
         before: 1,
         after: 1,
         earliest: NOW - 1,

@@ -53,7 +53,9 @@ export interface SensorColumn {
 export interface OutsideEntries {
   before: number;
   after: number;
-  /** The time of the earliest one before the period. */
+  /** How many sensor imports begin before the period. */
+  importsBefore: number;
+  /** The time of the earliest entry or sensor reading before the period. */
   earliest: Instant | null;
 }
 

@@ -12,7 +12,7 @@ import {dateOf} from '../../../utils/dates';
 import {updateBatch} from '../../batches/batchWrites';
 import {datesMovedBack} from '../entryRules';
 
-/** Counts the entries that All leaves out, and offers to start it at the earliest. */
+/** Says what All leaves out, and offers to start it at the earliest. */
 export function OutsideNotice({
   batch,
   outside,
@@ -32,7 +32,7 @@ export function OutsideNotice({
     const also = changes.agingStartDate ? ' The make date moves with it.' : '';
     const agreed = await confirm({
       title: `Move the ${start} to ${formatDate(date)}?`,
-      text: `That is the day of the earliest entry.${changes.makeDate ? `${also} The day count changes.` : ''}`,
+      text: `That is the day of the earliest reading.${changes.makeDate ? `${also} The day count changes.` : ''}`,
       yes: 'Move',
     });
     if (agreed) await updateBatch(services, batch.id, changes);

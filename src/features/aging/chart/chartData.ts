@@ -107,6 +107,6 @@ export async function loadChart(db: Database, request: ChartRequest): Promise<Ch
     series,
     photos: await db.photoColumns(batch.id, grid),
     state: drawn ? 'drawn' : (await db.hasAgingData(batch.id)) ? 'blank' : 'unused',
-    outside: outside && outside.before + outside.after > 0 ? outside : null,
+    outside: outside && (outside.earliest !== null || outside.after > 0) ? outside : null,
   };
 }

@@ -87,7 +87,7 @@ test('All is one day when travel puts today before the aging start', () => {
 test('entries outside All are counted on each side', () => {
   const batch = aBatch({agingStartDate: '2026-06-02', completedDate: '2026-06-10'});
   expect(describeOutside(batch, {before: 2, after: 1})).toBe(
-    'Not on the chart: 2 entries from before the aging start and 1 entry from after the completion date. They stay in the list and the averages.',
+    'Not on the chart: 2 entries from before the aging start and 1 entry from after the completion date. The entries stay in the list and the averages.',
   );
 });
 

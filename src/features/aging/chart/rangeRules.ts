@@ -42,13 +42,19 @@ export function describePeriod({from, to}: Period): string {
   return first === last ? first : `${first} – ${last}`;
 }
 
-export function describeOutside(batch: BatchDates, {before, after}: OutsideEntries): string {
+export function describeOutside(
+  batch: BatchDates,
+  {before, after, importsBefore}: OutsideEntries,
+): string {
   const start = batch.agingStartDate ? 'the aging start' : 'the make date';
   const end = batch.completedDate ? 'the completion date' : 'today';
   const places = [
     before > 0 && `${countOf(before, 'entry', 'entries')} from before ${start}`,
+    importsBefore > 0 && `sensor readings from before ${start}`,
     after > 0 && `${countOf(after, 'entry', 'entries')} from after ${end}`,
   ];
-  const they = before + after === 1 ? 'It stays' : 'They stay';
-  return `Not on the chart: ${places.filter(Boolean).join(' and ')}. ${they} in the list and the averages.`;
+  const missing = `Not on the chart: ${places.filter(Boolean).join(' and ')}.`;
+  if (before + after === 0) return missing;
+  const they = before + after === 1 ? 'The entry stays' : 'The entries stay';
+  return `${missing} ${they} in the list and the averages.`;
 }

@@ -105,7 +105,13 @@ export function memoryChartQueries(rowsOf: RowsOf): ChartQueries {
       const times = entriesOf(batchId).map(entry => entry.takenAt);
       const before = times.filter(at => at < from);
       const after = times.filter(at => at > to);
-      return {before: before.length, after: after.length, earliest: before[0] ?? null};
+      const imports = rowsOf('sensorImports').filter(
+        row => row.batchId === batchId && row.firstAt < from,
+      );
+      const [earliest = null] = [...before, ...imports.map(row => row.firstAt)].sort(
+        (a, b) => a - b,
+      );
+      return {before: before.length, after: after.length, importsBefore: imports.length, earliest};
     },
 
     hasAgingData: async batchId =>

@@ -23,10 +23,18 @@ export function sqlChartQueries(sql: SqlConnection): ChartQueries {
 
     async entriesOutside(batchId, {from, to}) {
       const [row] = await sql.getAllAsync<OutsideEntries>(
-        `SELECT count(*) AS before, min(takenAt) AS earliest,
+        `WITH entries AS (
+           SELECT count(*) AS before, min(takenAt) AS at FROM agingEntries
+           WHERE batchId = ? AND takenAt < ?
+         ), imports AS (
+           SELECT count(*) AS importsBefore, min(firstAt) AS at FROM sensorImports
+           WHERE batchId = ? AND firstAt < ?
+         )
+         SELECT before, importsBefore,
+           coalesce(min(entries.at, imports.at), entries.at, imports.at) AS earliest,
            (SELECT count(*) FROM agingEntries WHERE batchId = ? AND takenAt > ?) AS after
-         FROM agingEntries WHERE batchId = ? AND takenAt < ?`,
-        [batchId, to, batchId, from],
+         FROM entries, imports`,
+        [batchId, from, batchId, from, batchId, to],
       );
       return row!;
     },

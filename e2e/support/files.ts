@@ -10,3 +10,16 @@ export async function downloadBy(page: Page, name: string) {
   const download = await waiting;
   return {name: download.suggestedFilename(), bytes: await readFile(await download.path())};
 }
+
+/** Presses that button, and answers the file chooser that it opens. */
+export async function uploadBy(
+  page: Page,
+  name: string | RegExp,
+  file: {name: string; mimeType: string; buffer: Buffer},
+) {
+  const waiting = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  const chooser = await waiting;
+  await chooser.setFiles(file);
+  return chooser;
+}
