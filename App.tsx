@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -11,17 +11,16 @@ import {ThemeProvider} from './src/app/ThemeProvider';
 import {deviceServices} from './src/app/deviceServices';
 import {ServicesContext} from './src/app/hooks';
 import {Navigation} from './src/app/navigation/Navigation';
-import {createStore} from './src/app/store';
+import {storeFor} from './src/app/store';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
 import {UnderModals} from './src/components/ModalLayer';
 import {Toasts} from './src/components/Toasts';
 import type {Services} from './src/services/types';
 
 export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
-  const [store] = useState(() => createStore(services));
   return (
     <ErrorBoundary FallbackComponent={AppCrash}>
-      <StoreProvider store={store}>
+      <StoreProvider store={storeFor(services)}>
         <ServicesContext value={services}>
           <SafeAreaProvider>
             <GestureHandlerRootView style={styles.root}>

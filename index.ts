@@ -2,10 +2,10 @@ import {registerRootComponent} from 'expo';
 
 import App from './App';
 import {deviceServices} from './src/app/deviceServices';
-import {handleInBackground} from './src/features/reminders/reminderEvents';
+import {answerReminder} from './src/features/reminders/reminderEvents';
 
 // A notification's button can start this file alone, with no screen mounted.
 const services = deviceServices();
-services.reminders.onBackgroundEvent(event => handleInBackground(services, event));
+services.reminders.onEvent(event => answerReminder(services, event));
 
 registerRootComponent(App);

@@ -38,3 +38,12 @@ export function createStore(services: Services): AppStore {
   });
   return store;
 }
+
+const stores = new WeakMap<Services, AppStore>();
+
+/** Android can mount the app again in the same process, and a second store would do all work twice. */
+export function storeFor(services: Services): AppStore {
+  const store = stores.get(services) ?? createStore(services);
+  stores.set(services, store);
+  return store;
+}

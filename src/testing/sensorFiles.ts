@@ -4,7 +4,7 @@ import {hoursOf, portionFor} from '../features/sensor/sensorRules';
 
 export const noPace = async () => undefined;
 
-export function aFile(content: string | Uint8Array, name = 'cave.csv') {
+function aFile(content: string | Uint8Array, name = 'cave.csv') {
   const bytes = typeof content === 'string' ? Buffer.from(content) : content;
   return {
     name,

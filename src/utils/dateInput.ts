@@ -20,13 +20,13 @@ const MONTH_NAMES = [
 ];
 
 /** 1 to 12 for a month's name or abbreviation in a western European language, otherwise 0. */
-export function monthFromName(word: string): number {
+function monthFromName(word: string): number {
   const lower = word.toLowerCase();
   return MONTH_NAMES.findIndex(name => name.test(lower)) + 1;
 }
 
 /** That day, or null if the calendar has none such. A two-digit year is in this century. */
-export function dateFromParts(year: number, month: number, day: number): LocalDate | null {
+function dateFromParts(year: number, month: number, day: number): LocalDate | null {
   const fullYear = year < 100 ? 2000 + year : year;
   if (fullYear < 1900 || fullYear > 2999 || !isExists(fullYear, month - 1, day)) return null;
   return calendarDate(new Date(fullYear, month - 1, day, 12));

@@ -3,11 +3,7 @@ import {useEffect} from 'react';
 
 import type {Routes} from './routes';
 import {reportFailure} from '../../components/messages';
-import {
-  handleReminderEvent,
-  openTapsWith,
-  stopOpeningTaps,
-} from '../../features/reminders/reminderEvents';
+import {openTapsWith, stopOpeningTaps} from '../../features/reminders/reminderEvents';
 import type {Subject} from '../../services/reminders/types';
 import {useServices} from '../hooks';
 
@@ -26,19 +22,14 @@ function open(navigator: Navigator, subject: Subject): void {
   );
 }
 
-/** Answers notifications while the app is on screen, once navigation is `ready`. */
+/** Opens what a tapped notification is about, once navigation is `ready`. */
 export function useNotificationTaps(navigator: Navigator, ready: boolean): void {
   const services = useServices();
   useEffect(() => {
     if (!ready) return;
-    const failed = reportFailure('The notification could not be answered');
-    const stopListening = services.reminders.onEvent(event =>
-      handleReminderEvent(services, event).catch(failed),
+    openTapsWith(services, subject => open(navigator, subject)).catch(
+      reportFailure('The notification could not be opened'),
     );
-    openTapsWith(services, subject => open(navigator, subject)).catch(failed);
-    return () => {
-      stopListening();
-      stopOpeningTaps();
-    };
+    return stopOpeningTaps;
   }, [navigator, ready, services]);
 }

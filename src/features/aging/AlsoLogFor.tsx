@@ -28,7 +28,7 @@ export function AlsoLogFor({
         <View style={styles.row}>
           <View style={styles.texts}>
             <Text variant="titleSmall">Also log for…</Text>
-            <Note>{open ? explanation : names.join(', ') || 'No other wheel'}</Note>
+            <Note>{open ? explanation : names.join(', ') || 'None ticked'}</Note>
           </View>
           <Icon
             source={open ? 'chevron-up' : 'chevron-down'}

@@ -5,7 +5,7 @@ export const SCHEMA_VERSION = 1;
 export const DATA_FILE = 'data.json';
 
 /** Rows are encoded, checked and stored this many at a time, between looks at the screen. */
-export const ROWS_AT_ONCE = 200;
+const ROWS_AT_ONCE = 200;
 
 const MB = 1_000_000;
 

@@ -33,7 +33,7 @@ export async function describeReplacement(
   const title = exportedAt === null ? 'Backup' : `Backup of ${formatDateTime(exportedAt)}`;
   const gaps = missingCount > 0 ? ` It was made without ${countOf(missingCount, 'photo')}.` : '';
   return [
-    `${title}: ${there}.${gaps}`,
+    `${title}\n${there}.${gaps}`,
     `On this device: ${here}.`,
     'The log on this device is deleted and its timers stop. This cannot be undone.',
   ].join('\n\n');

@@ -52,7 +52,7 @@ export async function createBatch(
 }
 
 /** Changes a batch inside a transaction that is already open. */
-export async function changeBatch(
+async function changeBatch(
   db: Database,
   id: string,
   changes: Partial<Batch>,

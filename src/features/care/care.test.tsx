@@ -10,7 +10,7 @@ import {afterKill, rowsOf, testServices} from '../../testing/services';
 import {ZONES, setZone} from '../../testing/zones';
 import {dateOf, plusDays, timeOf} from '../../utils/dates';
 import {pause} from '../../utils/pause';
-import {handleInBackground} from '../reminders/reminderEvents';
+import {answerReminder} from '../reminders/reminderEvents';
 import {actOnTimer} from '../timer/timerWrites';
 
 const batch = aBatch({makeDate: '2026-01-01', status: 'aging'});
@@ -47,7 +47,7 @@ test('two Done buttons at once with the app closed, one of them delivered twice'
 
   const services = afterKill(open);
   const {reminders, clock} = services;
-  reminders.onBackgroundEvent(event => handleInBackground(services, event));
+  reminders.onEvent(event => answerReminder(services, event));
   clock.time = Date.parse('2026-05-05T07:00:00Z');
   reminders.fireDue();
   await Promise.all(['task:flip', 'task:wash', 'task:flip'].map(id => reminders.press(id, 'done')));
@@ -153,6 +153,7 @@ test('a tap on a reminder opens the tasks of its batch', async () => {
   const task = aTask(batch);
   const services = await testServices({batches: [batch], careTasks: [task]});
   await renderApp(services);
+  services.reminders.onEvent(event => answerReminder(services, event));
   services.clock.time = NOW + 86_400_000;
   services.reminders.fireDue();
   await act(() => services.reminders.press(`task:${task.id}`, 'open'));

@@ -5,7 +5,7 @@ import {Text} from 'react-native-paper';
 import {Photo} from './Photo';
 import {SPACE} from '../../app/theme';
 
-export const THUMBNAIL = 88;
+const THUMBNAIL = 88;
 
 interface Props {
   path: string;

@@ -11,28 +11,26 @@ type Opener = (subject: Subject) => void;
 let opener: Opener | undefined;
 let waiting: Subject | undefined;
 
-/** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */
-export async function handleReminderEvent(
-  services: Services,
-  {action, subject}: ReminderEvent,
-): Promise<void> {
-  if (action === 'open') {
-    if (opener) opener(subject);
-    else waiting = subject;
-    return;
-  }
+async function pressButton(services: Services, {action, subject}: ReminderEvent): Promise<void> {
   refreshZone(services.now());
   if (action === 'extend' && subject.kind === 'timer') await snoozeTimer(services, subject);
-  if (action === 'done' && subject.kind === 'task')
+  if (action === 'done' && subject.kind === 'task') {
     await completeTask(services, subject.taskId, subject.due);
+  }
   await rebuildReminders(services);
 }
 
-/** With no screen to show a failure on, a notification says it and offers the same button again. */
-export async function handleInBackground(services: Services, event: ReminderEvent): Promise<void> {
+/** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */
+export async function answerReminder(services: Services, event: ReminderEvent): Promise<void> {
+  if (event.action === 'open') {
+    if (opener) opener(event.subject);
+    else waiting = event.subject;
+    return;
+  }
   try {
-    await handleReminderEvent(services, event);
+    await pressButton(services, event);
   } catch (error) {
+    // There may be no screen to say it on. This notification offers the same button again.
     const soon = services.now() + 2 * SECOND;
     await services.reminders.schedule(
       'failure',

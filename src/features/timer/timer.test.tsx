@@ -7,7 +7,7 @@ import {actOnTimer} from './timerWrites';
 import {NOW, aBatch, aMakeLog} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
-import {handleInBackground} from '../reminders/reminderEvents';
+import {answerReminder} from '../reminders/reminderEvents';
 
 const mockRenders = {screen: 0, actions: 0};
 jest.mock('./ActiveTimer', () => {
@@ -186,9 +186,9 @@ test('a tap that starts the app opens that timer once, however often it is repor
   await actOnTimer(services, batch.id, {type: 'start', minutes: 1});
   const tap = {action: 'open', subject: {kind: 'timer', batchId: batch.id, endsAt: NOW + MINUTE}};
   services.reminders.launchedBy = tap;
-  await handleInBackground(services, tap);
+  await answerReminder(services, tap);
   await renderApp(services, 'Cut now');
-  await act(() => handleInBackground(services, tap));
+  await act(() => answerReminder(services, tap));
   await press('Back');
   expect(await screen.findByRole('button', {name: 'New batch'})).toBeOnTheScreen();
 });

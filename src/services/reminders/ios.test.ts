@@ -39,10 +39,9 @@ test('a tap arrives as an event, or as the launch event', async () => {
     pressAction: {id: 'default'},
   };
   const listener = jest.fn();
-  const stop = reminders.onEvent(listener);
+  reminders.onEvent(listener);
   phone.emitInForeground({type: EventType.TRIGGER_NOTIFICATION_CREATED, detail});
   phone.emitInForeground({type: EventType.PRESS, detail});
-  stop();
   expect(listener.mock.calls).toEqual([[{action: 'open', subject: timer}]]);
   phone.initial = detail;
   expect(await reminders.launchEvent()).toEqual({action: 'open', subject: timer});

@@ -84,8 +84,10 @@ export function createReminders(preferences: Preferences): Reminders {
       await notifee.displayNotification(countdownContent(id, title, body, subject));
     },
 
-    onEvent: listener => notifee.onForegroundEvent(pressesOnly(listener)),
-    onBackgroundEvent: listener => notifee.onBackgroundEvent(pressesOnly(listener)),
+    onEvent(listener) {
+      notifee.onForegroundEvent(pressesOnly(listener));
+      notifee.onBackgroundEvent(pressesOnly(listener));
+    },
 
     async launchEvent() {
       const initial = await notifee.getInitialNotification();

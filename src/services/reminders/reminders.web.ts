@@ -17,7 +17,7 @@ async function permissionState(): Promise<PermissionState> {
 export function createReminders(_preferences: Preferences): Reminders {
   const pending = new Map<string, {subject: Subject; timeout: number}>();
   const shown = new Map<string, Notification>();
-  const listeners = new Set<ReminderListener>();
+  let tell: ReminderListener | undefined;
 
   function cancel(id: string): void {
     window.clearTimeout(pending.get(id)?.timeout);
@@ -39,7 +39,7 @@ export function createReminders(_preferences: Preferences): Reminders {
     notification.onclick = () => {
       window.focus();
       dismiss(id);
-      listeners.forEach(listener => listener({action: 'open', subject}));
+      tell?.({action: 'open', subject});
     };
     shown.set(id, notification);
   }
@@ -78,11 +78,7 @@ export function createReminders(_preferences: Preferences): Reminders {
       );
     },
 
-    onEvent(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    onBackgroundEvent: () => undefined,
+    onEvent: listener => (tell = listener),
     launchEvent: async () => null,
   };
 }

@@ -58,10 +58,8 @@ export interface Reminders extends ReminderAccess {
   /** A silent live countdown in Android's notification shade. Other platforms have none. */
   showCountdown(id: string, title: string, body: string, subject: TimerSubject): Promise<void>;
 
-  /** Events while the app is on screen. */
-  onEvent(listener: ReminderListener): () => void;
-  /** Events while it is not, perhaps with no screen mounted. There is one such listener. */
-  onBackgroundEvent(listener: ReminderListener): void;
+  /** There is one listener. It may be called with no screen mounted. */
+  onEvent(listener: ReminderListener): void;
   /** The tap that started the app, if one did. */
   launchEvent(): Promise<ReminderEvent | null>;
 }

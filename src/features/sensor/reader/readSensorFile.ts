@@ -9,7 +9,7 @@ import type {Pace} from '../../../utils/pacing';
 import type {TemperatureUnit} from '../../../utils/units';
 import {CLOCK_GRACE} from '../../aging/entryRules';
 
-export const LARGEST_FILE_MB = 100;
+const LARGEST_FILE_MB = 100;
 
 /** What the maker says where the file does not. */
 export interface Answers {
