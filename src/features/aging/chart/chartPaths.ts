@@ -32,6 +32,18 @@ function inPathUnits(scale: ScaleLinear<number, number>): (value: number) => num
   return value => Math.round(origin + (value - start) * slope);
 }
 
+/** What a d3 shape draws, as path data. d3's own writer takes several calls for each number. */
+function pathOf(draw: (pen: CanvasRenderingContext2D) => void): string {
+  let path = '';
+  const pen: Partial<CanvasRenderingContext2D> = {
+    moveTo: (x, y) => (path += `M${x},${y}`),
+    lineTo: (x, y) => (path += `L${x},${y}`),
+    closePath: () => (path += 'Z'),
+  };
+  draw(pen as CanvasRenderingContext2D);
+  return path;
+}
+
 export function panelPaths(
   series: Series,
   plot: Plot,
@@ -44,9 +56,9 @@ export function panelPaths(
   const through = line<Point>(
     point => x(point[0]),
     point => y(point[1]),
-  ).digits(null);
+  );
   const lineOf = (runs: Point[][]): string =>
-    runs.map(run => (run.length > 1 ? through(run) : '')).join('');
+    pathOf(pen => runs.filter(run => run.length > 1).forEach(through.context(pen)));
   const dotsOf = (points: Point[]): string =>
     points.map(([at, value]) => `M${x(at)},${y(value)}h.1`).join('');
   // A stretch too short to show as a line.
@@ -60,14 +72,14 @@ export function panelPaths(
     column => x(middleOf(column)),
     column => y(column.min),
     column => y(column.max),
-  ).digits(null);
+  );
   const onSensor = sensed.length > 0;
   return {
     line: onSensor ? '' : lineOf(runs),
     dots: dotsOf((dense && !onSensor ? runs.filter(isLone) : runs).flat()),
     sensorLine: lineOf(means),
     sensorDots: dotsOf(means.filter(isLone).flat()),
-    sensorBand: sensed.map(run => band(run)).join(''),
+    sensorBand: pathOf(pen => sensed.forEach(band.context(pen))),
     dense,
   };
 }

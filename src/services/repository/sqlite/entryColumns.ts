@@ -12,7 +12,7 @@ type Values = (number | null)[];
 type Parts = [first: Values, last: Values, totals: Values];
 
 // Asking the index once for each column visits every entry once, where grouping by a column
-// number would sort them all first. One JSON text a column is also the cheapest thing to hand over.
+// number would sort them all first. One JSON text is also the cheapest thing to hand over.
 function statementFor(fields: readonly ChartField[]): string {
   const select = (values: string, rest = ''): string =>
     `(SELECT json_array(${values}) FROM agingEntries WHERE batchId = grid.batch
@@ -22,9 +22,9 @@ function statementFor(fields: readonly ChartField[]): string {
   const totals = select(
     `count(*), ${fields.map(f => `count(${f}), total(${f}), min(${f}), max(${f})`).join()}`,
   );
-  return `SELECT '[' || ${first} || ',' || ${last} || ',' || ${totals} || ']' AS parts
-    FROM (SELECT ? AS batch, ? AS step, ? AS stop) AS grid, json_each(?) AS start
-    ORDER BY start.rowid`;
+  const parts = `'[' || ${first} || ',' || ${last} || ',' || ${totals} || ']'`;
+  return `SELECT group_concat(${parts} ORDER BY start.rowid) AS columns
+    FROM (SELECT ? AS batch, ? AS step, ? AS stop) AS grid, json_each(?) AS start`;
 }
 
 function columnsOf(rows: Parts[], field: ChartField): EntryColumn[] {
@@ -58,12 +58,11 @@ export async function readEntryColumns(
   );
   const starts = [];
   for (let start = from; start <= to; start += step) starts.push(start);
-  const found = await sql.getAllAsync<{parts: string | null}>(
+  const [found] = await sql.getAllAsync<{columns: string | null}>(
     statementFor(weighed.length > 0 ? CHART_FIELDS : CLIMATE_FIELDS),
     [batchId, step, to, JSON.stringify(starts)],
   );
-  const texts = found.map(row => row.parts).filter(Boolean);
-  const rows = JSON.parse(`[${texts.join()}]`) as Parts[];
+  const rows = JSON.parse(`[${found?.columns ?? ''}]`) as Parts[];
   return {
     tempC: columnsOf(rows, 'tempC'),
     humidityPct: columnsOf(rows, 'humidityPct'),
