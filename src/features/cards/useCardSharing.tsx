@@ -9,6 +9,8 @@ import {points} from './cardStyle';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
 import {pause} from '../../utils/pause';
+import {within} from '../../utils/within';
+import {SECOND} from '../../utils/zone';
 
 async function capture(view: View | null, size: CardSize): Promise<Uint8Array> {
   // view-shot takes points on iOS, and pixels elsewhere.
@@ -37,7 +39,7 @@ export function useCardSharing(): CardSharing {
 
   const share = useAction('The card was not shared', async (content: CardContent) => {
     try {
-      await new Promise<void>(resolve => setJob({content, onReady: resolve}));
+      await within(20 * SECOND, new Promise<void>(resolve => setJob({content, onReady: resolve})));
       // A loaded picture is on the screen a frame or two later.
       await pause(50);
       const png = await capture(view.current, content.size);

@@ -2,6 +2,7 @@ import * as iap from 'expo-iap';
 
 import {createEntitlementCache} from './entitlementCache';
 import type {Billing, StoreAnswer} from './types';
+import {within} from '../../utils/within';
 import {MINUTE, SECOND} from '../../utils/zone';
 
 /** The same non-consumable product in both stores. */
@@ -10,16 +11,6 @@ export const PRO_PRODUCT = 'pro_unlock';
 const QUERY_TIME = 10 * SECOND;
 /** The maker may be typing a password or adding a card. A later purchase still unlocks. */
 const SHEET_TIME = 3 * MINUTE;
-
-function within<T>(limit: number, work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => reject(new Error('The store did not answer.')), limit);
-    work
-      .finally(() => clearTimeout(timeout))
-      .then(resolve)
-      .catch(reject);
-  });
-}
 
 export function createBilling(): Billing {
   const cache = createEntitlementCache();
