@@ -68,7 +68,7 @@ test('acceptance 11, backup round trip: all records and photos return in another
   await openApp(other);
   await button(other, 'Settings').click();
   await importFile(other, backup, 'backup (1)', 'application/octet-stream');
-  await expect(dialog(other)).toContainText(/2026.*2 batches, 1 recipe, 1 aging entry, 2 photos/);
+  await expect(dialog(other)).toContainText(/2026.*2 batches, 1 recipe, 1 aging entry, 2 photos/s);
   await expect(dialog(other)).toContainText('On this device: 0 batches');
   await expectAccessible(other);
   await button(other, 'Replace all').click();
