@@ -63,6 +63,7 @@ test('a type and a date can be picked, and a double tap saves once', async ({pag
   await button(dialog(page), 'Gouda').click();
   await button(page, 'Open calendar').click();
   await page.getByTestId('react-native-paper-dates-day-2026-5-3').click();
+  await expectAccessible(page);
   await button(page, 'OK').click();
   await expect(field(page, 'Make date')).toHaveValue('2026-06-03');
   await button(page, 'Save').evaluate(save => [save.click(), save.click()]);

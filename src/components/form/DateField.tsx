@@ -1,4 +1,5 @@
 import {parseISO} from 'date-fns/parseISO';
+import {Weekday, getCalendars} from 'expo-localization';
 import {useState, type ReactElement} from 'react';
 import {DatePickerModal, en, registerTranslation} from 'react-native-paper-dates';
 
@@ -39,7 +40,9 @@ export function DateField<Values>(props: FieldProps<Values>): ReactElement {
           mode="single"
           label={props.label}
           saveLabel="OK"
+          allowEditing={false}
           inputEnabled={false}
+          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
           startYear={1990}
           endYear={2100}
           date={date ? parseISO(date) : undefined}

@@ -1,11 +1,15 @@
 import {useEffect} from 'react';
 
-/** Names the modal of a library that offers no way to. Null means that it is closed. */
+const UNNAMED = ':is([aria-modal], [aria-modal] input):not([aria-label])';
+
+/** Names the modal and fields of a library that offers no way to. Null means that it is closed. */
 export function useModalName(name: string | null): void {
   useEffect(() => {
     if (name === null) return;
     const label = (): void =>
-      document.querySelector('[aria-modal]:not([aria-label])')?.setAttribute('aria-label', name);
+      document
+        .querySelectorAll(UNNAMED)
+        .forEach(element => element.setAttribute('aria-label', name));
     const observer = new MutationObserver(label);
     observer.observe(document.body, {childList: true, subtree: true});
     label();
