@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {aBatch, aRecipe, aTask, aTasting, anEntry} from '../testing/fixtures';
 import {press, renderApp} from '../testing/renderApp';
 import {testServices} from '../testing/services';
+import {pause} from '../utils/pause';
 
 async function countQueries(batchCount) {
   const recipe = aRecipe();
@@ -26,12 +27,14 @@ async function countQueries(batchCount) {
   await press('Recipes', 'tab');
   await press(/^House Tomme/);
   await screen.findByText(`${batchCount} batches`);
+  // The comparison loads pages until it fills the screen.
+  await act(() => pause(500));
   await screen.unmount();
   return counts;
 }
 
-test('Batches, Stats and Recipe Detail run as many queries with 500 batches as with 2', async () => {
-  const few = await countQueries(2);
+test('Batches, Stats and Recipe Detail run as many queries with 500 batches as with 50', async () => {
+  const few = await countQueries(50);
   expect(Math.min(...few)).toBeGreaterThan(0);
   expect(await countQueries(500)).toEqual(few);
 });
