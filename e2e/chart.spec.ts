@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {START, button, dialog, expect, field, openBatch, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
 import {openAppWith} from './support/seed';
-import {aBatch, anEntry} from '../src/testing/fixtures';
+import {aBatch, anEntry, aSensorImport} from '../src/testing/fixtures';
 import {DAY, HOUR} from '../src/utils/zone';
 
 const batch = aBatch({
@@ -131,15 +131,13 @@ test('sensor data is drawn and read without any typed entry', async ({page}) => 
   const hours = Array.from({length: 100}, (_, hour) => hour);
   await openChart(page, {
     sensorImports: [
-      {
-        id: 's',
-        batchId: batch.id,
+      aSensorImport(batch, {
         fileName: 'cave.csv',
         importedAt: START,
         firstAt: START - 99 * HOUR,
         lastAt: START,
         rowCount: 6000,
-      },
+      }),
     ],
     sensorHours: hours.map(hour => ({
       importId: 's',

@@ -14,15 +14,20 @@ let services: Services | undefined;
 
 /** One set for the screens and the background handler, so that they share the database's queue. */
 export function deviceServices(): Services {
-  return (services ??= {
+  return (services ??= createServices());
+}
+
+function createServices(): Services {
+  const preferences = createPreferences();
+  return {
     repository: createSqliteRepository(openDatabase),
     files: createFileStore(),
     documents: createDocuments(),
     photoPicker: createPhotoPicker(),
-    preferences: createPreferences(),
-    reminders: createReminders(createPreferences()),
+    preferences,
+    reminders: createReminders(preferences),
     billing: createBilling(),
     now: () => Date.now(),
     newId: randomUUID,
-  });
+  };
 }

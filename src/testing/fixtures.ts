@@ -62,6 +62,18 @@ export const aRecipe = (fields = {}) =>
     ...fields,
   });
 
+export const aSensorImport = (batch, fields = {}) =>
+  checkRow('sensorImports', {
+    id: 's',
+    batchId: batch.id,
+    fileName: 'a.csv',
+    importedAt: NOW,
+    firstAt: 0,
+    lastAt: NOW,
+    rowCount: 1,
+    ...fields,
+  });
+
 /** Stores rows given by table: `{batches: [...], agingEntries: [...]}`. */
 export const insertRows = (repository, rows) =>
   repository.transact(async db => {

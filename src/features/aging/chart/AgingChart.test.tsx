@@ -3,7 +3,7 @@ import {render, screen} from '@testing-library/react-native';
 import {AgingChart} from './AgingChart';
 import {loadChart} from './chartData';
 import {lightTheme} from '../../../app/theme';
-import {NOW, aBatch, anEntry} from '../../../testing/fixtures';
+import {NOW, aBatch, anEntry, aSensorImport} from '../../../testing/fixtures';
 import {testServices} from '../../../testing/services';
 import {DAY, HOUR} from '../../../utils/zone';
 
@@ -89,17 +89,7 @@ test('the SVG has as many elements for 5,000 readings as for 50', async () => {
 test('sensor data is a line in its band, with typed readings as dots on top', async () => {
   await draw({
     agingEntries: [anEntry(batch, {takenAt: NOW - DAY}), anEntry(batch)],
-    sensorImports: [
-      {
-        id: 's',
-        batchId: batch.id,
-        fileName: 'a.csv',
-        importedAt: NOW,
-        firstAt: 0,
-        lastAt: NOW,
-        rowCount: 1,
-      },
-    ],
+    sensorImports: [aSensorImport(batch)],
     sensorHours: Array.from({length: 400}, (_, hour) => ({
       importId: 's',
       hourAt: NOW - hour * HOUR,

@@ -4,7 +4,7 @@ import {loadChart} from './chartData';
 import {layOut} from './chartLayout';
 import {touchAt} from './touchRules';
 import {entryRuns, sensorRuns} from './traceRules';
-import {NOW, aBatch, anEntry} from '../../../testing/fixtures';
+import {NOW, aBatch, anEntry, aSensorImport} from '../../../testing/fixtures';
 import {testServices} from '../../../testing/services';
 import {ZONES, setZone} from '../../../testing/zones';
 import {HOUR} from '../../../utils/zone';
@@ -105,17 +105,7 @@ test('the sensor line breaks where hours are missing, and nowhere else', async (
     hour => hour < 400 || hour > 460,
   );
   const {data} = await chartOf([], 358, {
-    sensorImports: [
-      {
-        id: 's',
-        batchId: batch.id,
-        fileName: 'a.csv',
-        importedAt: NOW,
-        firstAt: 0,
-        lastAt: NOW,
-        rowCount: 1,
-      },
-    ],
+    sensorImports: [aSensorImport(batch)],
     sensorHours: hours.map(hour => ({
       importId: 's',
       hourAt: NOW - hour * HOUR,
