@@ -25,7 +25,6 @@ const config: ExpoConfig = {
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
     // Libraries and Expo's template ask for these. The app uses none of them.
     blockedPermissions: [
-      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -38,10 +37,16 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withNotificationIcon',
     'expo-iap',
+    // Its link scheme would go into releases too.
+    ['expo-dev-client', {addGeneratedScheme: false}],
     [
       'expo-build-properties',
-      // Gradle does not find notifee's core library without this. The path starts at android/app.
-      {android: {extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs']}},
+      {
+        // Gradle does not find notifee's core library without this. The path starts at android/app.
+        android: {extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs']},
+        // Built with the iOS 27 SDK, an app without scenes cannot launch.
+        ios: {enableSceneSupport: true},
+      },
     ],
     [
       'expo-image-picker',

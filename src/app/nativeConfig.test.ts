@@ -47,6 +47,7 @@ test('Android ends up with exactly the permissions that the app uses', () => {
 
   expect([...merged].map(name => name.split('.').at(-1)).sort()).toEqual([
     'ACCESS_NETWORK_STATE', // The store's billing library.
+    'ACCESS_NOTIFICATION_POLICY', // Xiaomi phones show no banner without it.
     'BILLING',
     'CAMERA',
     'INTERNET', // The store, and the development server.
@@ -54,7 +55,7 @@ test('Android ends up with exactly the permissions that the app uses', () => {
     'RECEIVE_BOOT_COMPLETED', // Alarms are set again after a reboot.
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
-    'WAKE_LOCK', // The alert lights the screen.
+    'WAKE_LOCK', // The background work of notifee.
     'WRITE_EXTERNAL_STORAGE', // The camera on Android 9 and older.
   ]);
   expect(fromLibraries).toContain('android.permission.FOREGROUND_SERVICE');
@@ -64,6 +65,20 @@ test('Android cloud backup is off, and no rule limits a phone-to-phone transfer'
   const application = manifest.application[0].$;
   expect(application['android:allowBackup']).toBe('false');
   expect(Object.keys(application).filter(key => /fullBackup|dataExtraction/.test(key))).toEqual([]);
+});
+
+test('the development client is linked, and no link to it opens a release', () => {
+  expect(autolinked('resolve').modules.map(({packageName}) => packageName)).toContain(
+    'expo-dev-launcher',
+  );
+  expect(JSON.stringify([manifest, ios.infoPlist])).not.toMatch(/exp\+|DevLauncher|EXDev/);
+});
+
+test('iOS starts React Native from a scene, as the iOS 27 SDK demands', () => {
+  const {UISceneConfigurations} = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    {UISceneDelegateClassName: 'EXExpoAppSceneDelegate'},
+  ]);
 });
 
 test('Gradle is told where the core of notifee lies', () => {
@@ -78,6 +93,8 @@ test('iOS explains the camera and photos, asks for nothing else, and may be time
     ),
   ).toEqual({
     NSCameraUsageDescription: expect.stringContaining('cheeses'),
+    // A build phase of the development client takes this out of a release, knowing it by these words.
+    NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('cheeses'),
   });
   expect(ios.entitlements).toEqual({'com.apple.developer.usernotifications.time-sensitive': true});

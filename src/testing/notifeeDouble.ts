@@ -23,7 +23,12 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     alarms: new Map(),
     displayed: new Map(),
     opened: [],
+    /** The last press, which is kept until it is asked for. */
     initial: null,
+    /** Android only: the notification whose tap first made the activity. It is never forgotten. */
+    inIntent: null,
+    /** Android only: those that `lightUpScreen` takes, and nothing releases. */
+    wakeLocks: 0,
     fireUntil(time) {
       for (const [id, {timestamp}] of phone.alarms) {
         if (timestamp > time) continue;
@@ -41,6 +46,7 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     const channelOpen = !android || channel?.importance > 0;
     if (phone.authorizationStatus > 0 && channelOpen)
       phone.displayed.set(notification.id, notification);
+    if (android && notification.android.lightUpScreen) phone.wakeLocks += 2;
   }
 
   const settings = async () => ({
@@ -92,7 +98,11 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     },
     cancelTriggerNotification: cancelTrigger,
     cancelDisplayedNotification: async id => phone.displayed.delete(id),
-    getInitialNotification: async () => phone.initial,
+    async getInitialNotification() {
+      const press = phone.initial;
+      phone.initial = null;
+      return press ?? (phone.inIntent && {notification: phone.inIntent});
+    },
     openNotificationSettings: async channel => phone.opened.push(`notifications:${channel}`),
     openAlarmPermissionSettings: async () => phone.opened.push('alarms'),
     openBatteryOptimizationSettings: async () => phone.opened.push('battery'),

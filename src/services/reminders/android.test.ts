@@ -48,6 +48,9 @@ beforeEach(() => {
     exactAlarms: true,
     batterySaver: false,
     opened: [],
+    initial: null,
+    inIntent: null,
+    wakeLocks: 0,
   });
 });
 
@@ -74,6 +77,37 @@ test('the alert is an alarm clock on a loud channel, beside a silent countdown',
   expect(phone.channels.get(android.channelId)).toMatchObject({
     importance: AndroidImportance.HIGH,
     sound: 'default',
+  });
+});
+
+test('an alert leaves no wake lock held', async () => {
+  phone.fireUntil((await started()).endsAt);
+  expect([phone.displayed.has(alertId), phone.wakeLocks]).toEqual([true, 0]);
+});
+
+describe('when Android recreates the activity', () => {
+  async function tapped() {
+    const {services, endsAt} = await started();
+    phone.fireUntil(endsAt);
+    phone.initial = {notification: phone.displayed.get(alertId), pressAction: {id: 'default'}};
+    const tap = {action: 'open', subject: {kind: 'timer', batchId: batch.id, endsAt}};
+    return {reminders: services.reminders, tap};
+  }
+
+  test('the tap that started the app is not replayed', async () => {
+    const {reminders, tap} = await tapped();
+    phone.inIntent = phone.initial.notification;
+    expect(await reminders.launchEvent()).toEqual(tap);
+    expect(await reminders.launchEvent()).toBeNull();
+  });
+
+  test('a tap that the running app answered is not replayed', async () => {
+    const {reminders, tap} = await tapped();
+    const listener = jest.fn();
+    reminders.onEvent(listener);
+    await inBackground({type: EventType.PRESS, detail: phone.initial});
+    expect(listener.mock.calls).toEqual([[tap]]);
+    expect(await reminders.launchEvent()).toBeNull();
   });
 });
 

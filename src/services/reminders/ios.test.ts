@@ -1,6 +1,7 @@
 import {Linking} from 'react-native';
 
 import {installNotifeeDouble} from '../../testing/notifeeDouble';
+import {pause} from '../../utils/pause';
 import {createFakePreferences} from '../preferences/fakePreferences';
 
 const phone = installNotifeeDouble('ios');
@@ -45,6 +46,22 @@ test('a tap arrives as an event, or as the launch event', async () => {
   expect(listener.mock.calls).toEqual([[{action: 'open', subject: timer}]]);
   phone.initial = detail;
   expect(await reminders.launchEvent()).toEqual({action: 'open', subject: timer});
+});
+
+test.each([
+  ['extend', timer],
+  ['done', task],
+])('the button "%s" opens the app, is saved, and then shows its subject', async (id, subject) => {
+  await reminders.schedule(id, second, 'Title', 'Body', subject);
+  const {notification} = phone.rows.get(id);
+  const {actions} = phone.categories.find(category => category.id === notification.ios.categoryId);
+  expect(actions).toMatchObject([{id, foreground: true}]);
+
+  const listener = jest.fn();
+  reminders.onEvent(listener);
+  phone.emitInForeground({type: EventType.ACTION_PRESS, detail: {notification, pressAction: {id}}});
+  await pause(0);
+  expect(listener.mock.calls).toEqual([[{action: id, subject}], [{action: 'open', subject}]]);
 });
 
 test('unasked, denied and muted are told apart, and lead to the Settings app', async () => {

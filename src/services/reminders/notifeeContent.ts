@@ -38,8 +38,12 @@ const BUTTONS = {
   test: [],
 };
 
+/**
+ * On iOS a button opens the app. React Native starts only when a scene connects, so a press in the
+ * background of a closed app would wait in notifee's memory and be lost with it.
+ */
 export const CATEGORIES: IOSNotificationCategory[] = Object.entries(BUTTONS).map(
-  ([id, actions]) => ({id, actions}),
+  ([id, actions]) => ({id, actions: actions.map(action => ({...action, foreground: true}))}),
 );
 
 const ANDROID_BASE: NotificationAndroid = {
@@ -49,13 +53,13 @@ const ANDROID_BASE: NotificationAndroid = {
   pressAction: {id: 'default'},
 };
 
+/** Without `lightUpScreen`, which takes two wake locks and never releases them. */
 const RINGING: NotificationAndroid = {
   channelId: CHANNELS.timer.id,
   category: AndroidCategory.ALARM,
   importance: AndroidImportance.HIGH,
   visibility: AndroidVisibility.PUBLIC,
   loopSound: true,
-  lightUpScreen: true,
 };
 
 /** Android reads a notification's text as HTML. */

@@ -11,7 +11,9 @@ import type {Preferences} from '../preferences/types';
 function eventOf({notification, pressAction}: EventDetail): ReminderEvent | null {
   const subject = subjectOf(notification);
   const id = pressAction?.id;
-  return subject && {subject, action: id === 'extend' || id === 'done' ? id : 'open'};
+  // Without a press, this is the old intent of an activity that Android has recreated.
+  if (!subject || !id) return null;
+  return {subject, action: id === 'extend' || id === 'done' ? id : 'open'};
 }
 
 /** Creating and delivering a notification are events too, and answering those would loop. */
@@ -20,7 +22,12 @@ const pressesOnly =
   async ({type, detail}: Event): Promise<void> => {
     const event =
       type === EventType.PRESS || type === EventType.ACTION_PRESS ? eventOf(detail) : null;
-    if (event) await listener(event);
+    if (!event) return;
+    await listener(event);
+    // Android also keeps each press for the next activity to ask for. Asking now uses it up.
+    if (Platform.OS === 'android') await notifee.getInitialNotification();
+    // An iOS button has opened the app, which should show what it did.
+    else if (event.action !== 'open') await listener({...event, action: 'open'});
   };
 
 export function createReminders(preferences: Preferences): Reminders {
