@@ -15,6 +15,7 @@ import {storeFor} from './src/app/store';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
 import {UnderModals} from './src/components/ModalLayer';
 import {Toasts} from './src/components/Toasts';
+import {SecondTapGuard} from './src/components/taps/SecondTapGuard';
 import type {Services} from './src/services/types';
 
 export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
@@ -24,16 +25,18 @@ export default function App({services = deviceServices()}: {services?: Services}
         <ServicesContext value={services}>
           <SafeAreaProvider>
             <GestureHandlerRootView style={styles.root}>
-              <ThemeProvider>
-                <UnderModals>
-                  <ConfirmProvider>
-                    <LaunchGate>
-                      <Navigation />
-                    </LaunchGate>
-                  </ConfirmProvider>
-                </UnderModals>
-                <Toasts />
-              </ThemeProvider>
+              <SecondTapGuard>
+                <ThemeProvider>
+                  <UnderModals>
+                    <ConfirmProvider>
+                      <LaunchGate>
+                        <Navigation />
+                      </LaunchGate>
+                    </ConfirmProvider>
+                  </UnderModals>
+                  <Toasts />
+                </ThemeProvider>
+              </SecondTapGuard>
             </GestureHandlerRootView>
           </SafeAreaProvider>
         </ServicesContext>

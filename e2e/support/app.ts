@@ -22,7 +22,34 @@ export async function choose(page: Page, name: string, option: string) {
   await button(dialog(page), option).click();
 }
 
+/**
+ * Runs in the page. Tests tap faster than anyone can, so each click is stamped a second after the last,
+ * which costs no waiting. The second click of a pair is stamped `tapGap` after the first.
+ */
+function paceClicks() {
+  const pace = window as {tapGap?: number};
+  if (pace.tapGap) return;
+  pace.tapGap = 100;
+  let value = 0;
+  const stamp = (event: MouseEvent) => {
+    value += event.detail === 1 ? 1000 : event.detail && pace.tapGap!;
+    Object.defineProperty(event, 'timeStamp', {value});
+  };
+  window.addEventListener('click', stamp, true);
+}
+
+/** Taps twice on one spot, `gap` ms apart. The second tap waits for `shown`, if a slow machine needs that. */
+export async function tapTwice(target: Locator, shown?: Locator, gap = 300) {
+  const page = target.page();
+  await target.click();
+  await (shown ? expect(shown).toBeVisible() : page.waitForTimeout(gap));
+  await page.evaluate(tapGap => Object.assign(window, {tapGap}), gap);
+  await page.mouse.down({clickCount: 2});
+  await page.mouse.up({clickCount: 2});
+}
+
 export async function openApp(page: Page) {
+  await page.addInitScript(paceClicks);
   await page.goto('/');
   await expect(button(page, 'New batch')).toBeVisible();
 }
@@ -50,6 +77,7 @@ export const test = base.extend({
       if (/^(http|ws)/.test(url) && !url.startsWith(baseURL!)) faults.push(`Request to ${url}`);
     });
     await page.clock.install({time: START});
+    await page.addInitScript(paceClicks);
     await run(page);
     expect(faults).toEqual([]);
   },

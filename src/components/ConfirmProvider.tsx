@@ -47,6 +47,8 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
       {children}
       {asked && (
         <Dialog
+          // The next question gets buttons of its own, so a second tap cannot answer it unread.
+          key={`${asked.title} ${asked.text}`}
           title={asked.title}
           onDismiss={() => answer(false)}
           actions={
