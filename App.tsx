@@ -5,18 +5,19 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
-import {AppCrash} from './src/app/AppCrash';
-import {LaunchGate} from './src/app/LaunchGate';
-import {ThemeProvider} from './src/app/ThemeProvider';
-import {deviceServices} from './src/app/deviceServices';
+import {AppCrash} from './src/navigation/AppCrash';
+import {LaunchGate} from './src/navigation/LaunchGate';
+import {ThemeProvider} from './src/components/ThemeProvider';
+import {deviceServices} from './src/navigation/deviceServices';
 import {ServicesContext} from './src/app/hooks';
-import {Navigation} from './src/app/navigation/Navigation';
+import {Navigation} from './src/navigation/Navigation';
 import {storeFor} from './src/app/store';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
 import {UnderModals} from './src/components/ModalLayer';
 import {Toasts} from './src/components/Toasts';
 import {SecondTapGuard} from './src/components/taps/SecondTapGuard';
 import type {Services} from './src/services/types';
+import type {Services} from './src/data/services';
 
 export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
   return (

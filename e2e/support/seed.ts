@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {openApp} from './app';
-import {createSqliteRepository} from '../../src/services/repository/sqlite/sqliteRepository';
+import {createSqliteRepository} from '../../src/data/database/sqliteRepository';
 import {insertRows} from '../../src/testing/fixtures';
 import {openTestDatabase} from '../../src/testing/sqlite';
 

@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import type {RootState} from './rootReducer';
 import type {AppDispatch} from './store';
-import type {Services} from '../services/types';
+import type {Services} from '../data/services';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,8 +1,8 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 
-import {TABLE_NAMES, type TableName} from '../model/tables';
-import type {Database} from '../services/repository/types';
-import type {Services} from '../services/types';
+import {TABLE_NAMES, type TableName} from '../data/database/tables';
+import type {Database} from '../data/database/types';
+import type {Services} from '../data/services';
 import {describeError} from '../utils/errors';
 
 /** Views that a screen loads on demand. Each feature's slice adds its own endpoints. */

@@ -1,11 +1,11 @@
 import {queries} from './queries';
 import type {AppThunk} from './store';
-import {loadBatches} from '../features/batches/batchesSlice';
-import {loadTasks} from '../features/care/careSlice';
-import {loadRecipes} from '../features/recipes/recipesSlice';
+import {loadBatches} from './heldTables';
+import {loadTasks} from '../features/care/careViews';
+import {loadRecipes} from '../features/recipes/recipeViews';
 import {loadTimers} from '../features/timer/timerSlice';
-import {TABLE_NAMES, type TableName} from '../model/tables';
-import type {Changes} from '../services/repository/types';
+import {TABLE_NAMES, type TableName} from '../data/database/tables';
+import type {Changes} from '../data/database/types';
 
 /** The tables that the store holds whole. */
 const HELD: Partial<Record<TableName, (changes?: Changes) => AppThunk<Promise<void>>>> = {

@@ -2,12 +2,12 @@ import {combineReducers} from '@reduxjs/toolkit';
 
 import {queries} from './queries';
 import {todayReducer} from './todaySlice';
-import {batchesReducer} from '../features/batches/batchesSlice';
-import {tasksReducer} from '../features/care/careSlice';
+import {batchesReducer} from './heldTables';
+import {tasksReducer} from '../features/care/careViews';
 import {proReducer} from '../features/pro/proSlice';
-import {recipesReducer} from '../features/recipes/recipesSlice';
+import {recipesReducer} from '../features/recipes/recipeViews';
 import {remindersReducer} from '../features/reminders/remindersSlice';
-import {settingsReducer} from '../features/settings/settingsSlice';
+import {settingsReducer} from './settingsSlice';
 import {timersReducer} from '../features/timer/timerSlice';
 
 export const rootReducer = combineReducers({

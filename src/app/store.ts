@@ -10,9 +10,9 @@ import {queries} from './queries';
 import {reloadViews} from './reloadViews';
 import {rootReducer, type RootState} from './rootReducer';
 import {reportFailure} from '../components/messages';
-import {REMINDER_TABLES} from '../features/reminders/planReminders';
+import {REMINDER_TABLES} from '../data/reminders/planReminders';
 import {refreshReminders} from '../features/reminders/remindersSlice';
-import type {Services} from '../services/types';
+import type {Services} from '../data/services';
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button as PaperButton, type ButtonProps} from 'react-native-paper';
 
-import {TOUCH} from '../app/theme';
+import {TOUCH} from './theme';
 
 /** Paper's button, tall enough for a thumb. */
 export function Button({contentStyle, ...props}: ButtonProps): ReactElement {

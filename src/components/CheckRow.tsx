@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
 import {Note} from './Typography';
-import {SPACE, TOUCH, useColors} from '../app/theme';
+import {SPACE, TOUCH, useColors} from './theme';
 
 interface Props {
   label: string;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 
-import {SPACE, TOUCH, useColors} from '../app/theme';
+import {SPACE, TOUCH, useColors} from './theme';
 
 export interface Option<T> {
   value: T;

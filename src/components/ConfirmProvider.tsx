@@ -10,7 +10,7 @@ import {Text} from 'react-native-paper';
 
 import {Button} from './Button';
 import {Dialog} from './Dialog';
-import {useColors} from '../app/theme';
+import {useColors} from './theme';
 
 export interface Question {
   title: string;

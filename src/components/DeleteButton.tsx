@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Button} from './Button';
 import {useAction} from './useAction';
-import {useColors} from '../app/theme';
+import {useColors} from './theme';
 
 interface Props {
   label: string;

@@ -4,7 +4,7 @@ import {Surface} from 'react-native-paper';
 
 import {ModalLayer} from './ModalLayer';
 import {Heading} from './Typography';
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 interface Props {
   title: string;

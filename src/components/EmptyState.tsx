@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 interface Props {
   icon: string;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
-import {useColors} from '../app/theme';
+import {useColors} from './theme';
 import {describeError} from '../utils/errors';
 
 interface Props {

@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 /** For a list's `maintainVisibleContentPosition`: what is added at the top should be seen there. */
 export const NO_ANCHOR = {disabled: true};

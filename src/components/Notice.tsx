@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Button} from './Button';
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 interface Props {
   text: string;

@@ -5,7 +5,7 @@ import {ProgressBar} from 'react-native-paper';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {KeepAwake} from './KeepAwake';
-import {useColors} from '../app/theme';
+import {useColors} from './theme';
 
 const BAR_HEIGHT = 8;
 

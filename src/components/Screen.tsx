@@ -4,7 +4,7 @@ import {KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View} from 'reac
 import {IconButton, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {SPACE, TOUCH, useColors} from '../app/theme';
+import {SPACE, TOUCH, useColors} from './theme';
 
 const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left';
 

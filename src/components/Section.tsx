@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Heading} from './Typography';
-import {SPACE} from '../app/theme';
+import {SPACE} from './theme';
 
 /** A titled part of a scrolling screen. */
 export function Section({title, children}: PropsWithChildren<{title: string}>): ReactElement {

@@ -4,7 +4,7 @@ import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 // Above a screen's main button, which stays within reach.
 const LIFT = 84;

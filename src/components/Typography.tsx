@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import type {StyleProp, TextStyle} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {useColors} from '../app/theme';
+import {useColors} from './theme';
 
 type Props = PropsWithChildren<{style?: StyleProp<TextStyle>}>;
 

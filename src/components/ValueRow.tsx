@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {SPACE, useColors} from '../app/theme';
+import {SPACE, useColors} from './theme';
 
 interface Props {
   label: string;

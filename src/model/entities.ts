@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import {LENGTHS, MAX_CARD_DETAILS, RANGES} from './ranges';
-import {count, date, id, instant, maybe, name, photoPath, text, within} from './values';
+import {LENGTHS, MAX_CARD_DETAILS, RANGES} from '../data/schema/ranges';
+import {count, date, id, instant, maybe, name, photoPath, text, within} from '../data/schema/values';
 
 const line = maybe(text(LENGTHS.line));
 const notes = maybe(text(LENGTHS.notes));

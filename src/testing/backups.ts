@@ -3,10 +3,10 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {rowsOf, testServices} from './services';
-import {restoreBackup} from '../features/backup/backupWrites';
-import {exportBackup} from '../features/backup/exportBackup';
-import {verifyBackup} from '../features/backup/verifyBackup';
-import {TABLE_NAMES, TABLES} from '../model/tables';
+import {restoreBackup} from '../data/backup/backupWrites';
+import {exportBackup} from '../data/backup/exportBackup';
+import {verifyBackup} from '../data/backup/verifyBackup';
+import {TABLE_NAMES, TABLES} from '../data/database/tables';
 
 export const fixture = (name: string) =>
   readFileSync(join(__dirname, '../features/backup/fixtures', name));

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {TABLE_NAMES, checkRow} from '../model/tables';
+import {TABLE_NAMES, checkRow} from '../data/database/tables';
 
 /** Noon on 15 June 2026 in Berlin. */
 export const NOW = Date.parse('2026-06-15T10:00:00Z');

@@ -1,4 +1,4 @@
-import {launch} from '../app/startup';
+import {launch} from '../navigation/startup';
 import {createStore} from '../app/store';
 import {pause} from '../utils/pause';
 

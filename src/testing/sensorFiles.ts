@@ -1,6 +1,6 @@
 import {NOW} from './fixtures';
-import {readSensorFile} from '../features/sensor/reader/readSensorFile';
-import {hoursOf, portionFor} from '../features/sensor/sensorRules';
+import {readSensorFile} from '../data/sensor/reader/readSensorFile';
+import {hoursOf, portionFor} from '../data/sensor/sensorRules';
 
 export const noPace = async () => undefined;
 

@@ -8,7 +8,7 @@ import {createFakeFileStore} from '../services/files/fakeFileStore';
 import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
 import {createFakePreferences} from '../services/preferences/fakePreferences';
 import {createFakeReminders} from '../services/reminders/fakeReminders';
-import {createSqliteRepository} from '../services/repository/sqlite/sqliteRepository';
+import {createSqliteRepository} from '../data/database/sqliteRepository';
 
 /** Real SQLite holding `rows`, stand-ins for the rest, and a clock that moves only when `clock.time` is set. */
 export async function testServices(rows = {}) {

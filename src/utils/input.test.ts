@@ -4,7 +4,7 @@ import {parseDate, parseTime} from './dateInput';
 import {formatDuration, parseDuration} from './duration';
 import {InputError} from './errors';
 import {formatNumber, parseNumber} from './numbers';
-import {RANGES} from '../model/ranges';
+import {RANGES} from '../data/schema/ranges';
 
 const TODAY = '2026-06-15';
 

@@ -5,7 +5,7 @@ import {Field} from './Field';
 import {OptionList} from './OptionList';
 import type {Editor} from './useEditor';
 import {usePickedField} from './usePickedField';
-import {CHEESE_TYPES} from '../../model/cheeseFamilies';
+import {CHEESE_TYPES} from '../../data/batches/cheeseFamilies';
 
 const OPTIONS = CHEESE_TYPES.map(type => ({value: type, label: type}));
 

@@ -5,7 +5,7 @@ import {TextInput, type TextInputProps} from 'react-native-paper';
 
 import {FieldMessage} from './FieldMessage';
 import type {Editor, FieldName} from './useEditor';
-import {TOUCH} from '../../app/theme';
+import {TOUCH} from '../theme';
 
 const KEYPADS: Record<string, KeyboardTypeOptions> = {
   whole: 'number-pad',

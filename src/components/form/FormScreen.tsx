@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../theme';
 import {Button} from '../Button';
 import {Screen, Scroll} from '../Screen';
 

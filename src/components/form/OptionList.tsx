@@ -4,7 +4,7 @@ import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 import {Text, TouchableRipple} from 'react-native-paper';
 
 import {useModalName} from './useModalName';
-import {SPACE, TOUCH, useColors} from '../../app/theme';
+import {SPACE, TOUCH, useColors} from '../theme';
 import type {Option} from '../Choices';
 
 interface Props {

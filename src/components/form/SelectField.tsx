@@ -6,7 +6,7 @@ import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {FieldProps} from './Field';
 import {FieldMessage} from './FieldMessage';
 import {OptionList} from './OptionList';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE, useColors} from '../theme';
 import type {Option} from '../Choices';
 
 interface Props<Values> extends FieldProps<Values> {

@@ -1,5 +1,5 @@
-import {RANGES} from '../../model/ranges';
-import {text} from '../../model/values';
+import {RANGES} from '../../data/schema/ranges';
+import {text} from '../../data/schema/values';
 import {parseDate, parseTime} from '../../utils/dateInput';
 import type {LocalDate, LocalTime} from '../../utils/dates';
 import {formatDuration, parseDuration} from '../../utils/duration';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {WheelPhotos} from './WheelPhotos';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {PhotoViewer} from '../photos/PhotoViewer';
 

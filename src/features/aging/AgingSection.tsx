@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {AgingHeader} from './AgingHeader';
 import {EntryRow} from './EntryRow';
-import {useEntries, useLatestQuery} from './agingSlice';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useEntries, useLatestQuery} from './agingViews';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {NO_ANCHOR} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';

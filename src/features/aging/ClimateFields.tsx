@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {FieldPair} from './FieldPair';
-import type {Latest} from './agingSlice';
-import {looksLikeFahrenheit} from './entryRules';
+import type {Latest} from './agingViews';
+import {looksLikeFahrenheit} from '../../data/entries/entryRules';
 import type {EntryValues} from './useEntryEditor';
 import {useAppSelector} from '../../app/hooks';
 import {Notice} from '../../components/Notice';
@@ -12,7 +12,7 @@ import type {Editor} from '../../components/form/useEditor';
 import {fillField} from '../../components/form/usePickedField';
 import {parseNumber} from '../../utils/numbers';
 import {formatTemperature, toCelsius, withUnit} from '../../utils/units';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 // The browser's text field knows only the older of these two names.
 const KEEP_KEYBOARD = {submitBehavior: 'submit', blurOnSubmit: false} as const;

@@ -5,7 +5,7 @@ import {ResumableZoom} from 'react-native-zoom-toolkit';
 import type {DescribePhoto} from './WheelPhotos';
 import {Button} from '../../components/Button';
 import {OptionList} from '../../components/form/OptionList';
-import type {EntryPhoto} from '../../services/repository/entryQueries';
+import type {EntryPhoto} from '../../data/entries/entryQueries';
 import {Photo} from '../photos/Photo';
 import {Stage} from '../photos/Stage';
 import {StepButton} from '../photos/StepButton';

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {ComparePane} from './ComparePane';
 import {WheelPhotos} from './WheelPhotos';
-import type {ScreenProps} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import type {ScreenProps} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {Screen} from '../../components/Screen';
 import {Note} from '../../components/Typography';
 

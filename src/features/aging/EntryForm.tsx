@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 
-import {AlsoLogFor} from './AlsoLogFor';
+import {AlsoLogFor} from '../../components/AlsoLogFor';
 import {ClimateFields, lastHint} from './ClimateFields';
 import {FieldPair} from './FieldPair';
-import {useLatestQuery} from './agingSlice';
-import {addEntry, deleteEntry, updateEntry} from './entryWrites';
-import {useAlsoLogFor} from './useAlsoLogFor';
+import {useLatestQuery} from './agingViews';
+import {addEntry, deleteEntry, updateEntry} from '../../data/entries/entryWrites';
+import {useAlsoLogFor} from '../../components/useAlsoLogFor';
 import {useEntryEditor} from './useEntryEditor';
 import {useMoveDatesOffer} from './useMoveDatesOffer';
 import {useServices} from '../../app/hooks';

@@ -2,14 +2,14 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useState, type ReactElement} from 'react';
 
 import {EntryForm} from './EntryForm';
-import {useEntryQuery} from './agingSlice';
-import type {ScreenProps} from '../../app/navigation/routes';
+import {useEntryQuery} from './agingViews';
+import type {ScreenProps} from '../../app/routes';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import type {AgingEntry} from '../../model/entities';
-import {BatchGone} from '../batches/BatchGone';
-import {useBatch} from '../batches/batchesSlice';
+import {BatchGone} from '../../components/BatchGone';
+import {useBatch} from '../../app/heldTables';
 
 export function EntryFormScreen({route}: ScreenProps<'EntryForm'>): ReactElement {
   const {batchId, entryId} = route.params;

@@ -2,17 +2,17 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 
-import {dayLabel, dayOrDate, weightChange} from './entryRules';
+import {dayLabel, dayOrDate, weightChange} from '../../data/entries/entryRules';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, TOUCH, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
 import {Note} from '../../components/Typography';
 import type {AgingEntry, Batch} from '../../model/entities';
-import type {Weighing} from '../../services/repository/entryQueries';
+import type {Weighing} from '../../data/entries/entryQueries';
 import {formatDateTime} from '../../utils/dateFormat';
 import {formatTemperature, withUnit} from '../../utils/units';
 import {Photo} from '../photos/Photo';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 /** More than two lines can show. A screen reader would otherwise read a long memo whole. */
 const MEMO_START = 240;

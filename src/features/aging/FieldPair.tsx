@@ -1,7 +1,7 @@
 import {Children, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 
 /** Room for a label such as "Temperature (°C)". */
 const NARROWEST_FIELD = 156;

@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {useLatestQuery} from './agingSlice';
-import {weightChange} from './entryRules';
-import {humidityStanding, temperatureStanding, type Standing} from './targetRules';
+import {useLatestQuery} from './agingViews';
+import {weightChange} from '../../data/entries/entryRules';
+import {humidityStanding, temperatureStanding, type Standing} from '../../data/batches/targetRules';
 import {useAppSelector} from '../../app/hooks';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE, useColors} from '../../components/theme';
 import {Note} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
 import {formatDateTime} from '../../utils/dateFormat';
 import {formatTemperature, withUnit} from '../../utils/units';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 interface FigureProps {
   name: string;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
-import {useEntries} from './agingSlice';
-import {dayOrDate} from './entryRules';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, TOUCH} from '../../app/theme';
+import {useEntries} from './agingViews';
+import {dayOrDate} from '../../data/entries/entryRules';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, TOUCH} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Heading} from '../../components/Typography';
 import type {AgingEntry, Batch} from '../../model/entities';

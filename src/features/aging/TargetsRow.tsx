@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {describeTargets} from './targetRules';
+import {describeTargets} from '../../data/batches/targetRules';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, useColors} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import type {Batch} from '../../model/entities';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 export function TargetsRow({batch}: {batch: Batch}): ReactElement {
   const navigation = useAppNavigation();

@@ -7,9 +7,9 @@ import {
   describeTargets,
   suggestedTargets,
   type Targets,
-} from './targetRules';
+} from '../../data/batches/targetRules';
 import {useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
@@ -20,11 +20,11 @@ import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {fillField} from '../../components/form/usePickedField';
 import type {Batch} from '../../model/entities';
-import {RANGES} from '../../model/ranges';
-import {BatchGone} from '../batches/BatchGone';
-import {updateBatch} from '../batches/batchWrites';
-import {useBatch} from '../batches/batchesSlice';
-import {selectUnit} from '../settings/settingsSlice';
+import {RANGES} from '../../data/schema/ranges';
+import {BatchGone} from '../../components/BatchGone';
+import {updateBatch} from '../../data/batches/batchWrites';
+import {useBatch} from '../../app/heldTables';
+import {selectUnit} from '../../app/settingsSlice';
 
 function TargetsForm({batch}: {batch: Batch}): ReactElement {
   const services = useServices();

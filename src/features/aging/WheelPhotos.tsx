@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import {useEntryPhotosQuery} from './agingSlice';
-import {dayOrDate} from './entryRules';
+import {useEntryPhotosQuery} from './agingViews';
+import {dayOrDate} from '../../data/entries/entryRules';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import type {EntryPhoto} from '../../services/repository/entryQueries';
+import type {EntryPhoto} from '../../data/entries/entryQueries';
 import {formatDateTime} from '../../utils/dateFormat';
-import {BatchGone} from '../batches/BatchGone';
-import {useBatch} from '../batches/batchesSlice';
+import {BatchGone} from '../../components/BatchGone';
+import {useBatch} from '../../app/heldTables';
 import type {LabelledPhoto} from '../photos/photoRoutes';
 
 export type DescribePhoto = (photo: EntryPhoto) => LabelledPhoto;

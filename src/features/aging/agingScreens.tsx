@@ -4,7 +4,7 @@ import {AgingPhotosScreen} from './AgingPhotosScreen';
 import {CompareScreen} from './CompareScreen';
 import {EntryFormScreen} from './EntryFormScreen';
 import {TargetsScreen} from './TargetsScreen';
-import {Stack} from '../../app/navigation/Stack';
+import {Stack} from '../../app/Stack';
 import {PhotoViewerScreen} from '../photos/PhotoViewer';
 import {ImportScreen} from '../sensor/ImportScreen';
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {EntryFields} from './entryRules';
+import type {EntryFields} from '../../data/entries/entryRules';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
 import {
@@ -12,9 +12,9 @@ import {
 } from '../../components/form/codecs';
 import {useEditor, type Editor} from '../../components/form/useEditor';
 import type {AgingEntry} from '../../model/entities';
-import {LENGTHS, RANGES} from '../../model/ranges';
+import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import {dateOf, instantAt, timeOf, type LocalDate, type LocalTime} from '../../utils/dates';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath'> & {
   date: LocalDate;

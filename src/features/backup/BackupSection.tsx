@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 
 import {describeMissing, describeReplacement} from './backupWords';
-import {restoreBackup} from './backupWrites';
-import {exportBackup} from './exportBackup';
-import {verifyBackup} from './verifyBackup';
+import {restoreBackup} from '../../data/backup/backupWrites';
+import {exportBackup} from '../../data/backup/exportBackup';
+import {verifyBackup} from '../../data/backup/verifyBackup';
 import {useServices} from '../../app/hooks';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmProvider';

@@ -1,6 +1,6 @@
-import type {VerifiedBackup} from './verifyBackup';
-import type {TableName} from '../../model/tables';
-import type {Services} from '../../services/types';
+import type {VerifiedBackup} from '../../data/backup/verifyBackup';
+import type {TableName} from '../../data/database/tables';
+import type {Services} from '../../data/services';
 import {formatDateTime} from '../../utils/dateFormat';
 import {countOf} from '../../utils/numbers';
 

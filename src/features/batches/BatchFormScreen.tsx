@@ -2,10 +2,10 @@ import {useState, type ReactElement} from 'react';
 
 import {DeleteBatchButton} from './DeleteBatchButton';
 import {RecipeLinkFields} from './RecipeLinkFields';
-import {createBatch, updateBatch, type NewBatch} from './batchWrites';
-import {useBatch} from './batchesSlice';
+import {createBatch, updateBatch, type NewBatch} from '../../data/batches/batchWrites';
+import {useBatch} from '../../app/heldTables';
 import {useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
 import {CheeseTypeField} from '../../components/form/CheeseTypeField';
 import {DateField} from '../../components/form/DateField';
@@ -21,7 +21,7 @@ import {
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import type {Batch} from '../../model/entities';
-import {LENGTHS, RANGES} from '../../model/ranges';
+import {LENGTHS, RANGES} from '../../data/schema/ranges';
 
 type Values = NewBatch & Pick<Batch, 'agingStartDate'>;
 

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {STATUS_LABELS, cheeseTypeLabel, dayCount} from './batchRules';
+import {STATUS_LABELS, cheeseTypeLabel, dayCount} from '../../data/batches/batchRules';
 import {useAppSelector} from '../../app/hooks';
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import {Note} from '../../components/Typography';
 import type {Batch} from '../../model/entities';

@@ -2,10 +2,10 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {cheeseTypeLabel, dayCount} from './batchRules';
+import {cheeseTypeLabel, dayCount} from '../../data/batches/batchRules';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import {ListRow} from '../../components/ListRow';
 import {Note} from '../../components/Typography';

@@ -4,11 +4,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {BatchRow} from './BatchRow';
-import {STATUS_LABELS} from './batchRules';
-import {selectBatches} from './batchesSlice';
+import {STATUS_LABELS} from '../../data/batches/batchRules';
+import {selectBatches} from '../../app/heldTables';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, useColors} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {NO_ANCHOR} from '../../components/ListRow';

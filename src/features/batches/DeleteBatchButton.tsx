@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {deleteBatch} from './batchWrites';
+import {deleteBatch} from '../../data/batches/batchWrites';
 import {useServices} from '../../app/hooks';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';

@@ -5,7 +5,7 @@ import {CheckRow} from '../../components/CheckRow';
 import {SelectField} from '../../components/form/SelectField';
 import type {Editor} from '../../components/form/useEditor';
 import {fillField, usePickedField} from '../../components/form/usePickedField';
-import {selectRecipes} from '../recipes/recipesSlice';
+import {selectRecipes} from '../recipes/recipeViews';
 
 interface Props<Values> {
   editor: Editor<Values>;

@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {aBatch, aMakeLog, anEntry} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {rowsOf, testServices} from '../../testing/services';
-import {saveMakeLog} from '../makeLog/makeLogWrites';
+import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
 
 test('a failed write changes nothing, says so, and keeps what was typed', async () => {
   const services = await testServices();

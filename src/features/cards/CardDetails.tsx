@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {CardText} from './CardText';
 import {lettering, units} from './cardStyle';
 import type {Detail} from './detailRules';
-import {CARD_COLORS} from '../../app/theme';
-import {LENGTHS} from '../../model/ranges';
+import {CARD_COLORS} from '../../components/theme';
+import {LENGTHS} from '../../data/schema/ranges';
 
 function shortened(value: string): string {
   const chars = [...value];

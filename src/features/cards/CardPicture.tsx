@@ -2,13 +2,13 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
 import {useAppSelector} from '../../app/hooks';
-import {lightTheme} from '../../app/theme';
+import {lightTheme} from '../../components/theme';
 import type {Batch} from '../../model/entities';
-import {AgingChart} from '../aging/chart/AgingChart';
-import {hasValues} from '../aging/chart/chartData';
-import {useChart} from '../aging/chart/chartSlice';
+import {AgingChart} from '../chart/AgingChart';
+import {hasValues} from '../../data/chart/chartData';
+import {useChart} from '../chart/chartViews';
 import {usePhotoUri} from '../photos/usePhotoUri';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 /** Each picture fills its parent, and calls `onReady` once it can be captured. */
 interface Ready {

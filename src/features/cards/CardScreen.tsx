@@ -3,12 +3,12 @@ import {View} from 'react-native';
 
 import {CardPreview} from './CardPreview';
 import {KIND_LABELS, SIZE_LABELS, availableKinds, firstKind, type CardFacts} from './cardRules';
-import {useCardFactsQuery, useCardPrefsQuery} from './cardsSlice';
+import {useCardFactsQuery, useCardPrefsQuery} from './cardViews';
 import {detailsOf, toggleDetail} from './detailRules';
 import {useCardPrefs} from './useCardPrefs';
 import {useCardSharing} from './useCardSharing';
 import {useAppSelector} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
 import {Button} from '../../components/Button';
 import {CheckRow} from '../../components/CheckRow';
@@ -18,13 +18,13 @@ import {Footer, Screen, Scroll} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
 import {reportFailure} from '../../components/messages';
 import type {Batch, CardPrefs} from '../../model/entities';
-import {MAX_CARD_DETAILS} from '../../model/ranges';
+import {MAX_CARD_DETAILS} from '../../data/schema/ranges';
 import {NO_VALUE} from '../../utils/numbers';
-import {BatchGone} from '../batches/BatchGone';
-import {dayCount} from '../batches/batchRules';
-import {useBatch} from '../batches/batchesSlice';
+import {BatchGone} from '../../components/BatchGone';
+import {dayCount} from '../../data/batches/batchRules';
+import {useBatch} from '../../app/heldTables';
 import {selectProOwned} from '../pro/proSlice';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 const SIZES = optionsOf(SIZE_LABELS);
 

@@ -7,10 +7,10 @@ import {CardText} from './CardText';
 import {KIND_LABELS, PIXELS, type CardFacts, type CardKind, type CardSize} from './cardRules';
 import {lettering, points, units} from './cardStyle';
 import type {Detail} from './detailRules';
-import {CARD_COLORS} from '../../app/theme';
+import {CARD_COLORS} from '../../components/theme';
 import type {Batch} from '../../model/entities';
-import {RANGES} from '../../model/ranges';
-import {outOf} from '../tasting/scores';
+import {RANGES} from '../../data/schema/ranges';
+import {outOf} from '../../data/tastings/scores';
 
 export interface CardContent {
   batch: Batch;

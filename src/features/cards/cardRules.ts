@@ -1,5 +1,5 @@
 import type {Batch, CardPrefs, MakeLog, Tasting} from '../../model/entities';
-import type {EntryAverages} from '../../services/repository/entryQueries';
+import type {EntryAverages} from '../../data/entries/entryQueries';
 
 export type CardKind = CardPrefs['kind'];
 export type CardSize = CardPrefs['size'];

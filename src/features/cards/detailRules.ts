@@ -1,14 +1,14 @@
 import type {CardFacts, CardKind} from './cardRules';
 import type {Batch, CardPrefs} from '../../model/entities';
-import {MAX_CARD_DETAILS} from '../../model/ranges';
+import {MAX_CARD_DETAILS} from '../../data/schema/ranges';
 import {formatDate} from '../../utils/dateFormat';
 import {daysBetween, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {countOf} from '../../utils/numbers';
 import {formatTemperature, withUnit, type TemperatureUnit} from '../../utils/units';
-import {weightChange} from '../aging/entryRules';
+import {weightChange} from '../../data/entries/entryRules';
 import {summarizeMake} from '../makeLog/makeSummary';
-import {SCORES, outOf} from '../tasting/scores';
+import {SCORES, outOf} from '../../data/tastings/scores';
 
 export interface Detail {
   /** Stored in the card preferences, so it never changes. */

@@ -9,7 +9,7 @@ import {points} from './cardStyle';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
 import {pause} from '../../utils/pause';
-import {within} from '../../utils/within';
+import {within} from '../../utils/timeLimit';
 import {SECOND} from '../../utils/zone';
 
 async function capture(view: View | null, size: CardSize): Promise<Uint8Array> {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {dueText, isOverdue, taskName} from './careRules';
-import {useNextTask} from './careSlice';
+import {dueText, isOverdue, taskName} from '../../data/care/careRules';
+import {useNextTask} from './careViews';
 import {useAppSelector} from '../../app/hooks';
-import {useColors} from '../../app/theme';
+import {useColors} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import type {Batch} from '../../model/entities';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {reminderIdOf} from './taskReminders';
+import {reminderIdOf} from '../../data/reminders/taskReminders';
 import {useAppSelector} from '../../app/hooks';
 import {Notice} from '../../components/Notice';
 import type {CareTask} from '../../model/entities';

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 
-import {TASK_TYPES, taskName} from './careRules';
-import {useTasks} from './careSlice';
-import {addTask, deleteTask, updateTask, type TaskFields} from './careWrites';
+import {TASK_TYPES, taskName} from '../../data/care/careRules';
+import {useTasks} from './careViews';
+import {addTask, deleteTask, updateTask, type TaskFields} from '../../data/care/careWrites';
 import {useAppDispatch, useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
 import {optionsOf} from '../../components/Choices';
 import {useConfirm} from '../../components/ConfirmProvider';
@@ -23,7 +23,7 @@ import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {usePickedField} from '../../components/form/usePickedField';
 import {reportFailure} from '../../components/messages';
-import {LENGTHS, RANGES} from '../../model/ranges';
+import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import {askForNotifications} from '../reminders/remindersSlice';
 
 const TYPE_OPTIONS = optionsOf(TASK_TYPES);

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {taskName} from './careRules';
-import {useCompletionsQuery} from './careSlice';
+import {taskName} from '../../data/care/careRules';
+import {useCompletionsQuery} from './careViews';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Heading} from '../../components/Typography';

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {dueText, isActive, isOverdue, scheduleText, taskName} from './careRules';
-import {completeTask, updateTask} from './careWrites';
+import {dueText, isActive, isOverdue, scheduleText, taskName} from '../../data/care/careRules';
+import {completeTask, updateTask} from '../../data/care/careWrites';
 import {useAppSelector, useServices} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, useColors} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';

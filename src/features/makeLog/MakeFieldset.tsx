@@ -11,7 +11,7 @@ import {
 } from '../../components/form/codecs';
 import type {Editor} from '../../components/form/useEditor';
 import {RENNET_UNITS, type MakeFields} from '../../model/entities';
-import {LENGTHS, RANGES} from '../../model/ranges';
+import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import type {TemperatureUnit} from '../../utils/units';
 
 const UNIT_OPTIONS = RENNET_UNITS.map(unit => ({value: unit, label: unit}));

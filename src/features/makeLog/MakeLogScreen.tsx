@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 
 import {MakeFieldset, makeCodecs} from './MakeFieldset';
-import {useMakeLogQuery} from './makeLogSlice';
-import {saveMakeLog} from './makeLogWrites';
+import {useMakeLogQuery} from '../../app/makeLogView';
+import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
 import {useAppSelector, useServices} from '../../app/hooks';
-import {useAppNavigation, type ScreenProps} from '../../app/navigation/routes';
+import {useAppNavigation, type ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Field} from '../../components/form/Field';
@@ -13,10 +13,10 @@ import {durationCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import type {MakeLog} from '../../model/entities';
-import {RANGES} from '../../model/ranges';
-import {BeginAgingDialog} from '../batches/BeginAgingDialog';
-import {useBatch} from '../batches/batchesSlice';
-import {selectUnit} from '../settings/settingsSlice';
+import {RANGES} from '../../data/schema/ranges';
+import {BeginAgingDialog} from '../aging/BeginAgingDialog';
+import {useBatch} from '../../app/heldTables';
+import {selectUnit} from '../../app/settingsSlice';
 
 function MakeLogForm({log}: {log: MakeLog}): ReactElement {
   const {batchId} = log;

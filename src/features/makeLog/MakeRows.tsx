@@ -5,7 +5,7 @@ import {useAppSelector} from '../../app/hooks';
 import {ValueRow} from '../../components/ValueRow';
 import type {MakeFields} from '../../model/entities';
 import {formatDuration} from '../../utils/duration';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 /** A make log, or a recipe's defaults, as label and value rows. */
 export function MakeRows({make}: {make: MakeFields & {flocSeconds?: number | null}}): ReactElement {

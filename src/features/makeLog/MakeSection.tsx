@@ -2,8 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {MakeRows} from './MakeRows';
-import {useMakeLogQuery} from './makeLogSlice';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useMakeLogQuery} from '../../app/makeLogView';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Footer, Scroll} from '../../components/Screen';
@@ -11,8 +11,8 @@ import {ValueRow} from '../../components/ValueRow';
 import type {Batch} from '../../model/entities';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
-import {BeginAgingDialog} from '../batches/BeginAgingDialog';
-import {useRecipe} from '../recipes/recipesSlice';
+import {BeginAgingDialog} from '../aging/BeginAgingDialog';
+import {useRecipe} from '../recipes/recipeViews';
 import {useTimer} from '../timer/timerSlice';
 
 export function MakeSection({batch}: {batch: Batch}): ReactElement {

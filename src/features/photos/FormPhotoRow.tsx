@@ -2,8 +2,8 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Thumbnail} from './Thumbnail';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 
 interface Props {

@@ -4,7 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from 'react-native-paper';
 
 import {usePhotoUri} from './usePhotoUri';
-import {useColors} from '../../app/theme';
+import {useColors} from '../../components/theme';
 
 interface Props {
   /** As a record holds it: `photos/<uuid>.jpg`. */

@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import type {PhotoState} from './photoSession';
 import type {PhotoForm} from './usePhotoForm';
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Note} from '../../components/Typography';

@@ -6,8 +6,8 @@ import {Photo} from './Photo';
 import {Stage} from './Stage';
 import {StepButton} from './StepButton';
 import type {LabelledPhoto} from './photoRoutes';
-import type {ScreenProps} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import type {ScreenProps} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {Screen} from '../../components/Screen';
 import {Note} from '../../components/Typography';
 

@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useColors} from '../../app/theme';
+import {useColors} from '../../components/theme';
 
 export interface Size {
   width: number;

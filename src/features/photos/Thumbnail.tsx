@@ -3,7 +3,7 @@ import {Pressable, StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Photo} from './Photo';
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 
 const THUMBNAIL = 88;
 

@@ -1,5 +1,5 @@
-import {unowned} from './photoWrites';
-import type {Services} from '../../services/types';
+import {unowned} from '../../data/photos/photoWrites';
+import type {Services} from '../../data/services';
 
 const DRAFT_KEY = 'photoDraft';
 

@@ -1,5 +1,5 @@
 import {readDraft} from './drafts';
-import {discardUnowned} from './photoWrites';
+import {discardUnowned} from '../../data/photos/photoWrites';
 import type {AppThunk} from '../../app/store';
 import {SECOND} from '../../utils/zone';
 

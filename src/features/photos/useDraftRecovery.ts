@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 
 import {takeDraft} from './drafts';
 import {useServices} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useAppNavigation} from '../../app/routes';
 import {reportFailure} from '../../components/messages';
 
 /** For the first screen: reopens the form that was waiting for a photo when the app was ended. */

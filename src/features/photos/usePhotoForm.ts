@@ -4,7 +4,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {Draft, FormPhoto} from './drafts';
 import {createPhotoSession, type PhotoState} from './photoSession';
 import {useServices} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useAppNavigation} from '../../app/routes';
 import type {Editor} from '../../components/form/useEditor';
 import type {PhotoSource} from '../../services/photoPicker/types';
 

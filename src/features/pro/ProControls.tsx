@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactElement} from 'react';
 
-import {FREE_BATCHES} from './proRules';
+import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 import {selectProStatus} from './proSlice';
 import {usePurchase} from './usePurchase';
 import {useAppSelector, useServices} from '../../app/hooks';

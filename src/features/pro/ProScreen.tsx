@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
 import {ProControls} from './ProControls';
-import {FREE_BATCHES} from './proRules';
+import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 import {selectProOwned} from './proSlice';
 import {useAppSelector} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Screen, Scroll} from '../../components/Screen';
 import {Heading} from '../../components/Typography';

@@ -1,10 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {mayAddBatch} from './proRules';
+import {mayAddBatch} from '../../data/batches/freeLimitRules';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import type {StoreAnswer} from '../../services/billing/types';
-import {selectBatches} from '../batches/batchesSlice';
+import {selectBatches} from '../../app/heldTables';
 
 export type ProStatus = 'free' | 'pending' | 'owned';
 

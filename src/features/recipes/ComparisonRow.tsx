@@ -2,17 +2,17 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import type {ComparedBatch} from './recipesSlice';
+import type {ComparedBatch} from './recipeViews';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, useColors} from '../../components/theme';
 import {ListRow} from '../../components/ListRow';
 import {Note} from '../../components/Typography';
 import {formatDate} from '../../utils/dateFormat';
 import {NO_VALUE} from '../../utils/numbers';
 import {formatTemperature} from '../../utils/units';
-import {selectUnit} from '../settings/settingsSlice';
-import {SCORES} from '../tasting/scores';
+import {selectUnit} from '../../app/settingsSlice';
+import {SCORES} from '../../data/tastings/scores';
 
 /** The overall score leads. */
 const COLUMNS = [...SCORES.slice(-1), ...SCORES.slice(0, -1)];

@@ -3,18 +3,18 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ComparisonRow} from './ComparisonRow';
-import {useComparisonQuery, useRecipe, type ComparedBatch} from './recipesSlice';
+import {useComparisonQuery, useRecipe, type ComparedBatch} from './recipeViews';
 import {useAppSelector} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import type {ScreenProps} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {Loaded} from '../../components/Loaded';
 import {BarAction, Screen} from '../../components/Screen';
 import {Heading, Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
 import type {Recipe} from '../../model/entities';
 import {countOf} from '../../utils/numbers';
-import {cheeseTypeLabel} from '../batches/batchRules';
-import {selectBatches} from '../batches/batchesSlice';
+import {cheeseTypeLabel} from '../../data/batches/batchRules';
+import {selectBatches} from '../../app/heldTables';
 import {MakeRows} from '../makeLog/MakeRows';
 
 /** Each batch's average takes a pass over its entries, so further ones wait for the scroll. */

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 
-import {deleteRecipe, saveRecipe} from './recipeWrites';
-import {useRecipe} from './recipesSlice';
+import {deleteRecipe, saveRecipe} from '../../data/recipes/recipeWrites';
+import {useRecipe} from './recipeViews';
 import {useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Heading} from '../../components/Typography';
@@ -14,9 +14,9 @@ import {optionalTextCodec, textCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {makeFieldsSchema} from '../../model/entities';
-import {LENGTHS} from '../../model/ranges';
+import {LENGTHS} from '../../data/schema/ranges';
 import {MakeFieldset, makeCodecs} from '../makeLog/MakeFieldset';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>): ReactElement {
   const services = useServices();

@@ -2,16 +2,16 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {selectRecipes} from './recipesSlice';
+import {selectRecipes} from './recipeViews';
 import {useAppSelector} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow, NO_ANCHOR} from '../../components/ListRow';
 import {Footer} from '../../components/Screen';
 import {Note} from '../../components/Typography';
 import type {Recipe} from '../../model/entities';
-import {cheeseTypeLabel} from '../batches/batchRules';
+import {cheeseTypeLabel} from '../../data/batches/batchRules';
 
 function RecipeRow({recipe}: {recipe: Recipe}): ReactElement {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {rebuildReminders, type ReminderReport} from './rebuildReminders';
-import {TEST_ALERT_ID} from './reminderPlan';
+import {rebuildReminders, type ReminderReport} from '../../data/reminders/rebuildReminders';
+import {TEST_ALERT_ID} from '../../data/reminders/reminderPlan';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import {reportFailure} from '../../components/messages';

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {describeFigures, describeLeftOut, describeNoRows} from './previewWords';
-import type {Readings} from './reader/readRows';
-import type {SensorFile} from './reader/readSensorFile';
-import type {Portion} from './sensorRules';
-import {useAppNavigation} from '../../app/navigation/routes';
+import type {Readings} from '../../data/sensor/reader/readRows';
+import type {SensorFile} from '../../data/sensor/reader/readSensorFile';
+import type {Portion} from '../../data/sensor/sensorRules';
+import {useAppNavigation} from '../../app/routes';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';

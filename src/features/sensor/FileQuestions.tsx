@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {quoted} from './reader/csvRows';
-import type {Answers, SensorFile} from './reader/readSensorFile';
+import {quoted} from '../../data/sensor/reader/csvRows';
+import type {Answers, SensorFile} from '../../data/sensor/reader/readSensorFile';
 import {Choices, optionsOf} from '../../components/Choices';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';

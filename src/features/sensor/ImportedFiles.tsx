@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {useSensorImportsQuery} from './sensorSlice';
-import {removeImport} from './sensorWrites';
+import {useSensorImportsQuery} from './sensorViews';
+import {removeImport} from '../../data/sensor/sensorWrites';
 import {useServices} from '../../app/hooks';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE, useColors} from '../../components/theme';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {Loaded} from '../../components/Loaded';
 import {BarAction} from '../../components/Screen';
@@ -15,7 +15,7 @@ import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import type {SensorImport} from '../../model/entities';
 import {countOf} from '../../utils/numbers';
-import {describePeriod} from '../aging/chart/rangeRules';
+import {describePeriod} from '../../data/chart/rangeRules';
 
 function ImportedFile({id, fileName, firstAt, lastAt, rowCount}: SensorImport): ReactElement {
   const services = useServices();

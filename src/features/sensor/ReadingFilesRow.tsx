@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {exportReadings} from './exportReadings';
 import {useAppSelector, useServices} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, useColors} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {useAction} from '../../components/useAction';
 import type {Batch} from '../../model/entities';
-import {selectUnit} from '../settings/settingsSlice';
+import {selectUnit} from '../../app/settingsSlice';
 
 interface Props {
   batch: Batch;

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import type {AgingEntry, Batch} from '../../model/entities';
-import type {EntryKey} from '../../services/repository/entryQueries';
-import type {Services} from '../../services/types';
+import type {EntryKey} from '../../data/entries/entryQueries';
+import type {Services} from '../../data/services';
 import {formatNumber} from '../../utils/numbers';
 import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
 import {toWall} from '../../utils/zone';

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {readSensorFile, type Answers, type SensorFile} from './reader/readSensorFile';
+import {readSensorFile, type Answers, type SensorFile} from '../../data/sensor/reader/readSensorFile';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
 import type {LongWork} from '../../components/useLongWork';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 
 import {NotificationSettings} from './NotificationSettings';
-import {chooseUnit, selectUnit} from './settingsSlice';
+import {chooseUnit, selectUnit} from '../../app/settingsSlice';
 import {version} from '../../../package.json';
 import {useAppDispatch, useAppSelector} from '../../app/hooks';
 import {Choices, optionsOf} from '../../components/Choices';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import type {Tally} from './statsRules';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE, useColors} from '../../components/theme';
 import {formatMonth} from '../../utils/dateFormat';
 
 export function MonthBars({months}: {months: Tally[]}): ReactElement {

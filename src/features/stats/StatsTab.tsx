@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {MonthBars} from './MonthBars';
 import {averageScore, batchesPerMonth, batchesPerType} from './statsRules';
-import {useAllTastingsQuery} from './statsSlice';
+import {useAllTastingsQuery} from './statsViews';
 import {useAppSelector} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
 import {EmptyState} from '../../components/EmptyState';
@@ -12,8 +12,8 @@ import {Scroll} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {ValueRow} from '../../components/ValueRow';
 import {NO_VALUE} from '../../utils/numbers';
-import {selectBatches} from '../batches/batchesSlice';
-import {SCORES, outOf} from '../tasting/scores';
+import {selectBatches} from '../../app/heldTables';
+import {SCORES, outOf} from '../../data/tastings/scores';
 
 export function StatsTab(): ReactElement {
   const batches = useAppSelector(selectBatches);

@@ -1,7 +1,7 @@
 import type {Batch, Tasting} from '../../model/entities';
 import {plusMonths, type LocalDate} from '../../utils/dates';
-import {cheeseTypeLabel} from '../batches/batchRules';
-import type {ScoreKey} from '../tasting/scores';
+import {cheeseTypeLabel} from '../../data/batches/batchRules';
+import type {ScoreKey} from '../../data/tastings/scores';
 
 export interface Tally {
   name: string;

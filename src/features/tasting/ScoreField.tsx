@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 import {Choices} from '../../components/Choices';
 import type {FieldProps} from '../../components/form/Field';
 import {FieldMessage} from '../../components/form/FieldMessage';

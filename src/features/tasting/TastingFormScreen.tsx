@@ -2,11 +2,11 @@ import {useState, type ReactElement} from 'react';
 
 import {ScoreField} from './ScoreField';
 import {TastingPhotoFields} from './TastingPhotoFields';
-import {SCORES, type ScoreKey} from './scores';
-import {useTastingQuery, type TastingView} from './tastingSlice';
-import {deleteTasting, saveTasting, type TastingFields} from './tastingWrites';
+import {SCORES, type ScoreKey} from '../../data/tastings/scores';
+import {useTastingQuery, type TastingView} from './tastingViews';
+import {deleteTasting, saveTasting, type TastingFields} from '../../data/tastings/tastingWrites';
 import {useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/navigation/routes';
+import type {ScreenProps} from '../../app/routes';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Loaded} from '../../components/Loaded';
@@ -16,7 +16,7 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {numberCodec, optionalTextCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {LENGTHS} from '../../model/ranges';
+import {LENGTHS} from '../../data/schema/ranges';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
 import {useTimerActive} from '../timer/timerSlice';
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {PHOTO_KINDS, SCORES, outOf} from './scores';
-import {useTastingQuery, type TastingView} from './tastingSlice';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE} from '../../app/theme';
+import {PHOTO_KINDS, SCORES, outOf} from '../../data/tastings/scores';
+import {useTastingQuery, type TastingView} from './tastingViews';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';

@@ -8,7 +8,7 @@ import {Flocculation} from './Flocculation';
 import {MoveStartDialog} from './MoveStartDialog';
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
-import {actualMinutes, type Phase, type Timer} from './timerRules';
+import {actualMinutes, type Phase, type Timer} from '../../data/timers/timerRules';
 import {endedAgo} from './timerWords';
 import {useClock} from './useClock';
 import type {TimerControls} from './useTimerControls';

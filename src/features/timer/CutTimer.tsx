@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
-import {actualMinutes, type Timer} from './timerRules';
-import {storeActualMinutes} from './timerWrites';
+import {actualMinutes, type Timer} from '../../data/timers/timerRules';
+import {storeActualMinutes} from '../../data/timers/timerWrites';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
-import {useAppNavigation} from '../../app/navigation/routes';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Footer, Scroll} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';
@@ -16,7 +16,7 @@ import {useEditor} from '../../components/form/useEditor';
 import {usePickedField} from '../../components/form/usePickedField';
 import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
-import {RANGES} from '../../model/ranges';
+import {RANGES} from '../../data/schema/ranges';
 import {inRange} from '../../utils/numbers';
 import {withUnit} from '../../utils/units';
 

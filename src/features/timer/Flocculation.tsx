@@ -4,15 +4,15 @@ import {Text} from 'react-native-paper';
 
 import {FlocculationDialog} from './FlocculationDialog';
 import {ButtonRow, VatButton} from './VatButton';
-import type {Timer} from './timerRules';
+import type {Timer} from '../../data/timers/timerRules';
 import {flocculationSum, timesText} from './timerWords';
 import type {TimerControls} from './useTimerControls';
-import {SPACE, useColors} from '../../app/theme';
+import {SPACE, useColors} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
-import {familyOf} from '../../model/cheeseFamilies';
+import {familyOf} from '../../data/batches/cheeseFamilies';
 import type {MakeLog} from '../../model/entities';
-import {useBatch} from '../batches/batchesSlice';
+import {useBatch} from '../../app/heldTables';
 
 /** The commonest, for a cheese type that we do not know. */
 const USUAL_MULTIPLIER = 3;

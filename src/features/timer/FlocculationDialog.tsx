@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import type {Timer} from './timerRules';
+import type {Timer} from '../../data/timers/timerRules';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {Note} from '../../components/Typography';
@@ -8,8 +8,8 @@ import {Field} from '../../components/form/Field';
 import {FormDialog} from '../../components/form/FormDialog';
 import {durationCodec, numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {RANGES} from '../../model/ranges';
-import {saveMakeLog} from '../makeLog/makeLogWrites';
+import {RANGES} from '../../data/schema/ranges';
+import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
 
 interface Props {
   timer: Timer;

@@ -13,7 +13,7 @@ import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {reportFailure} from '../../components/messages';
 import type {MakeLog} from '../../model/entities';
-import {RANGES} from '../../model/ranges';
+import {RANGES} from '../../data/schema/ranges';
 import {askForNotifications} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';
 

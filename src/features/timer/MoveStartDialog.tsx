@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 
-import type {Timer} from './timerRules';
+import type {Timer} from '../../data/timers/timerRules';
 import type {TimerControls} from './useTimerControls';
 import {Note} from '../../components/Typography';
 import {Field} from '../../components/form/Field';
 import {FormDialog} from '../../components/form/FormDialog';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {RANGES} from '../../model/ranges';
+import {RANGES} from '../../data/schema/ranges';
 import {formatTime} from '../../utils/dateFormat';
 
 interface Props {

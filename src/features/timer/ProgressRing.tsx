@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedProps, useSharedValue, withTiming} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 
-import {useColors} from '../../app/theme';
+import {useColors} from '../../components/theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
-import {phaseOf, type Timer} from './timerRules';
+import {phaseOf, type Timer} from '../../data/timers/timerRules';
 import {useTimer} from './timerSlice';
 import {PHASE_LABELS, digitsOf} from './timerWords';
 import {useClock} from './useClock';
-import {useAppNavigation} from '../../app/navigation/routes';
-import {SPACE, TOUCH, useColors} from '../../app/theme';
+import {useAppNavigation} from '../../app/routes';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
 import type {Batch} from '../../model/entities';
 
 function Strip({batch, timer}: {batch: Batch; timer: Timer}): ReactElement {

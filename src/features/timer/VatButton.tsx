@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ButtonProps} from 'react-native-paper';
 
-import {SPACE} from '../../app/theme';
+import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 
 /** A button for wet hands. It belongs in a `ButtonRow`. */

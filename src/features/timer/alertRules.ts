@@ -1,4 +1,4 @@
-import type {ReminderReport} from '../reminders/rebuildReminders';
+import type {ReminderReport} from '../../data/reminders/rebuildReminders';
 import type {ReminderFix} from '../reminders/useReminderFix';
 
 export interface AlertProblem {

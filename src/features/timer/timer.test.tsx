@@ -1,13 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, AppState} from 'react-native';
 
-import {nextTimer, secondsLeft} from './timerRules';
+import {nextTimer, secondsLeft} from '../../data/timers/timerRules';
 import {flocculationSum} from './timerWords';
-import {actOnTimer} from './timerWrites';
+import {actOnTimer} from '../../data/timers/timerWrites';
 import {NOW, aBatch, aMakeLog} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
-import {answerReminder} from '../reminders/reminderEvents';
+import {answerReminder} from '../../data/reminders/reminderEvents';
 
 const mockRenders = {screen: 0, actions: 0};
 jest.mock('./ActiveTimer', () => {

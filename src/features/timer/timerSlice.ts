@@ -1,11 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {asTimer, type Timer} from './timerRules';
-import {currentRows} from '../../app/currentRows';
+import {asTimer, type Timer} from '../../data/timers/timerRules';
+import {currentRows} from '../../app/holdTable';
 import {useAppSelector} from '../../app/hooks';
 import type {RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
-import type {Changes} from '../../services/repository/types';
+import type {Changes} from '../../data/database/types';
 
 const timerSlice = createSlice({
   name: 'timers',

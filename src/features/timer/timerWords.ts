@@ -5,7 +5,7 @@ import {
   secondsLeft,
   type Phase,
   type Timer,
-} from './timerRules';
+} from '../../data/timers/timerRules';
 import type {Instant} from '../../utils/dates';
 import {formatDuration} from '../../utils/duration';
 import {countOf, formatNumber} from '../../utils/numbers';

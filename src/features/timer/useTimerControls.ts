@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import type {Timer, TimerAction} from './timerRules';
-import {actOnTimer} from './timerWrites';
+import type {Timer, TimerAction} from '../../data/timers/timerRules';
+import {actOnTimer} from '../../data/timers/timerWrites';
 import {useServices} from '../../app/hooks';
 import {tapFeedback} from '../../components/haptics';
 import {reportFailure} from '../../components/messages';

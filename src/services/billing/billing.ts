@@ -2,7 +2,7 @@ import * as iap from 'expo-iap';
 
 import {createEntitlementCache} from './entitlementCache';
 import type {Billing, StoreAnswer} from './types';
-import {within} from '../../utils/within';
+import {within} from '../../utils/timeLimit';
 import {MINUTE, SECOND} from '../../utils/zone';
 
 /** The same non-consumable product in both stores. */

@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
 
-import {actOnTimer} from '../../features/timer/timerWrites';
+import {actOnTimer} from '../../data/timers/timerWrites';
 import {aBatch} from '../../testing/fixtures';
 import {launchStore} from '../../testing/launchStore';
 import {installNotifeeDouble} from '../../testing/notifeeDouble';
@@ -19,7 +19,7 @@ const inBackground = registerHeadlessTask.mock.calls.find(([name]) =>
 )[1]();
 
 let mockServices;
-jest.mock('../../app/deviceServices', () => ({deviceServices: () => mockServices}));
+jest.mock('../../navigation/deviceServices', () => ({deviceServices: () => mockServices}));
 jest.mock('../../../App', () => ({}));
 jest.mock('expo', () => ({registerRootComponent() {}}));
 

@@ -1,0 +1,35 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import type {RootState} from './rootReducer';
+import type {AppThunk} from './store';
+import type {TemperatureUnit} from '../utils/units';
+
+const UNIT_KEY = 'temperatureUnit';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {unit: 'C' as TemperatureUnit},
+  reducers: {
+    unitChosen(settings, {payload}: PayloadAction<TemperatureUnit>) {
+      settings.unit = payload;
+    },
+  },
+});
+
+const {unitChosen} = settingsSlice.actions;
+
+export const settingsReducer = settingsSlice.reducer;
+
+export const selectUnit = (state: RootState): TemperatureUnit => state.settings.unit;
+
+export const loadSettings =
+  (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+    if ((await services.preferences.get(UNIT_KEY)) === 'F') dispatch(unitChosen('F'));
+  };
+
+export const chooseUnit =
+  (unit: TemperatureUnit): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, services) => {
+    await services.preferences.set(UNIT_KEY, unit);
+    dispatch(unitChosen(unit));
+  };

@@ -1,0 +1,94 @@
+import {checkDates} from './batchRules';
+import {familyOf} from './cheeseFamilies';
+import type {Batch} from '../../model/entities';
+import {checkRow} from '../database/tables';
+import {discardFiles} from '../../services/files/discardFiles';
+import type {Database} from '../database/types';
+import type {Services} from '../services';
+import {dateOf, type LocalDate} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import {FREE_BATCHES, mayAddBatch} from './freeLimitRules';
+
+export type NewBatch = Pick<Batch, 'name' | 'cheeseType' | 'makeDate' | 'milkLitres' | 'recipeId'>;
+
+export async function existingBatch(db: Database, id: string): Promise<Batch> {
+  const batch = await db.batches.one({id});
+  if (!batch) throw new InputError('That batch no longer exists.');
+  return batch;
+}
+
+/** With `prefill`, the linked recipe's defaults are copied into the make log, once. */
+export async function createBatch(
+  services: Services,
+  fields: NewBatch,
+  prefill = false,
+): Promise<Batch> {
+  const now = services.now();
+  const family = familyOf(fields.cheeseType);
+  const {proOwned} = await services.billing.cachedEntitlement();
+  return services.repository.transact(async db => {
+    if (!mayAddBatch(await db.batches.count(), proOwned)) {
+      throw new InputError(
+        `The free app holds ${FREE_BATCHES} batches. Delete one, or unlock Pro.`,
+      );
+    }
+    const batch = checkRow('batches', {
+      ...fields,
+      id: services.newId(),
+      status: 'making',
+      targetTempMinC: family?.tempC[0],
+      targetTempMaxC: family?.tempC[1],
+      targetHumidityMinPct: family?.humidityPct?.[0],
+      targetHumidityMaxPct: family?.humidityPct?.[1],
+      createdAt: now,
+      updatedAt: now,
+    });
+    checkDates(batch, fields, dateOf(now));
+    await db.batches.put(batch);
+    const recipe = prefill && batch.recipeId ? await db.recipes.one({id: batch.recipeId}) : null;
+    if (recipe) await db.makeLogs.put({...recipe.defaults, batchId: batch.id, flocSeconds: null});
+    return batch;
+  });
+}
+
+/** Changes a batch inside a transaction that is already open. */
+async function changeBatch(
+  db: Database,
+  id: string,
+  changes: Partial<Batch>,
+  now: number,
+): Promise<void> {
+  const batch = {...(await existingBatch(db, id)), ...changes, updatedAt: now};
+  checkDates(batch, changes, dateOf(now));
+  await db.batches.put(batch);
+}
+
+export function updateBatch(
+  services: Services,
+  id: string,
+  changes: Partial<Batch>,
+): Promise<void> {
+  return services.repository.transact(db => changeBatch(db, id, changes, services.now()));
+}
+
+/** Also stops the batch's timer. */
+export function beginAging(
+  services: Services,
+  id: string,
+  agingStartDate: LocalDate,
+): Promise<void> {
+  return services.repository.transact(async db => {
+    if ((await existingBatch(db, id)).status !== 'making') return;
+    await changeBatch(db, id, {status: 'aging', agingStartDate}, services.now());
+    await db.timerStates.remove({batchId: id});
+  });
+}
+
+export async function deleteBatch(services: Services, id: string): Promise<void> {
+  const paths = await services.repository.transact(async db => {
+    const owned = await db.photoPaths(id);
+    await db.batches.remove({id});
+    return owned;
+  });
+  await discardFiles(services.files, paths);
+}

@@ -1,0 +1,24 @@
+import type {RowsOf} from '../schema/memoryRows';
+import type {CareQueries} from './careQueries';
+
+export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
+  return {
+    soonestTasks: async limit =>
+      rowsOf('careTasks')
+        .flatMap(({intervalDays, paused, ...task}) => {
+          const batch = rowsOf('batches').find(({id}) => id === task.batchId);
+          return batch && !paused && batch.status !== 'complete'
+            ? {...task, batchName: batch.name}
+            : [];
+        })
+        .sort((a, b) => Date.parse(a.nextDue) - Date.parse(b.nextDue))
+        .slice(0, limit),
+    async latestCompletions(batchId, limit) {
+      const tasks = rowsOf('careTasks').filter(task => task.batchId === batchId);
+      return rowsOf('taskCompletions')
+        .filter(({taskId}) => tasks.some(task => task.id === taskId))
+        .sort((a, b) => b.doneAt - a.doneAt)
+        .slice(0, limit);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type {SqlConnection} from '../../services/sqlite/connection';
+import type {CareQueries} from './careQueries';
+
+export function sqlCareQueries(sql: SqlConnection): CareQueries {
+  return {
+    soonestTasks: limit =>
+      sql.getAllAsync(
+        `SELECT task.id, batchId, type, label, nextDue, notificationId, name AS batchName
+         FROM careTasks task JOIN batches ON batches.id = batchId
+         WHERE NOT paused AND status <> 'complete' ORDER BY nextDue, task.id LIMIT ?`,
+        [limit],
+      ),
+    latestCompletions: (batchId, limit) =>
+      sql.getAllAsync(
+        `SELECT id, taskId, doneAt FROM taskCompletions
+         WHERE taskId IN (SELECT id FROM careTasks WHERE batchId = ?)
+         ORDER BY doneAt DESC, id LIMIT ?`,
+        [batchId, limit],
+      ),
+  };
+}

@@ -1,0 +1,40 @@
+import type {CareQueries} from '../care/careQueries';
+import type {ChartQueries} from '../chart/chartQueries';
+import type {EntryQueries} from '../entries/entryQueries';
+import type {AnyRow, Row, TableName} from './tables';
+
+/** A `match` holds the values that a row must equal. */
+export interface Table<T = AnyRow> {
+  /** In key order. */
+  find(match?: Partial<T>): Promise<T[]>;
+  one(match: Partial<T>): Promise<T | null>;
+  count(match?: Partial<T>): Promise<number>;
+  /** Inserts, or updates the row with that key. Refuses a bad value or a dangling link. */
+  put(row: T): Promise<void>;
+  putAll(rows: readonly T[]): Promise<void>;
+  /** Linked rows follow, as `TABLES` says. */
+  remove(match: Partial<T>): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type Tables = {[Name in TableName]: Table<Row<Name>>};
+
+export interface Queries extends EntryQueries, ChartQueries, CareQueries {
+  /** The files that rows own, for one batch or for all. */
+  photoPaths(batchId?: string): Promise<string[]>;
+}
+
+export type Database = Tables & Queries;
+
+/** The tables that a commit changed, each with the rows that `put` wrote, or null if more happened. */
+export type Changes = ReadonlyMap<TableName, readonly AnyRow[] | null>;
+
+export type CommitListener = (changes: Changes) => Promise<void>;
+
+/** One piece of work runs at a time, so `work` must use its `db` and never the repository. */
+export interface Repository {
+  read<T>(work: (db: Database) => Promise<T>): Promise<T>;
+  /** All of `work` or none of it. Resolves once the commit listeners have caught up. */
+  transact<T>(work: (db: Database) => Promise<T>): Promise<T>;
+  onCommit(listener: CommitListener): () => void;
+}

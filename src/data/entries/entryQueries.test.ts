@@ -1,0 +1,95 @@
+import * as fc from 'fast-check';
+
+import {createMemoryRepository} from '../database/memoryRepository';
+import {createSqliteRepository} from '../database/sqliteRepository';
+import {NOW, aBatch, anEntry, insertRows} from '../../testing/fixtures';
+import {openTestDatabase} from '../../testing/sqlite';
+
+const [batch, other] = [aBatch(), aBatch()];
+
+describe.each([
+  ['SQLite', () => createSqliteRepository(async () => openTestDatabase())],
+  ['memory', createMemoryRepository],
+])('entry queries in %s', (_name, create) => {
+  async function holding(agingEntries) {
+    const repository = create();
+    const decoy = anEntry(other, {weightG: 1, photoPath: 'photos/other.jpg'});
+    await insertRows(repository, {batches: [batch, other], agingEntries: [...agingEntries, decoy]});
+    return repository;
+  }
+
+  test('pages hold each entry once, newest first, however many share a time', async () => {
+    const shapes = fc.array(fc.tuple(fc.integer({min: -2, max: 2}), fc.boolean()), {maxLength: 20});
+    const property = fc.asyncProperty(
+      shapes,
+      fc.integer({min: 1, max: 6}),
+      fc.boolean(),
+      async (rows, limit, onlyPhotos) => {
+        const entries = rows.map(([offset, photo], n) =>
+          anEntry(batch, {
+            id: `e${n + 10}`,
+            takenAt: NOW + offset,
+            photoPath: photo ? `photos/${n}.jpg` : null,
+          }),
+        );
+        const repository = await holding(entries);
+        const seen = [];
+        for (let full = true; full;) {
+          const page = await repository.read(db =>
+            db.entryPage({batchId: batch.id, after: seen.at(-1) ?? null, limit, onlyPhotos}),
+          );
+          seen.push(...page);
+          full = page.length === limit;
+        }
+        const newestFirst = entries.sort((a, b) => a.takenAt - b.takenAt).reverse();
+        const pictured = newestFirst.filter(entry => entry.photoPath);
+        expect(seen).toEqual(onlyPhotos ? pictured : newestFirst);
+        expect(await repository.read(db => db.entryPhotos(batch.id))).toEqual(
+          pictured.map(({id, takenAt, photoPath}) => ({id, takenAt, photoPath})),
+        );
+      },
+    );
+    await fc.assert(property, {numRuns: 40});
+  });
+
+  test('weighings and averages pass over empty fields', async () => {
+    const repository = await holding([
+      anEntry(batch, {takenAt: NOW - 3, tempC: 12, humidityPct: null}),
+      anEntry(batch, {takenAt: NOW - 1, tempC: null, humidityPct: null, weightG: 1400}),
+      anEntry(batch, {takenAt: NOW - 2, tempC: 0, humidityPct: null, weightG: 1500}),
+    ]);
+    await repository.read(async db => {
+      expect(await db.weighings(batch.id)).toMatchObject({
+        first: {weightG: 1500},
+        last: {weightG: 1400},
+      });
+      expect(await db.weighings('none')).toBeNull();
+      expect(await db.entryAverages([batch.id, 'none'])).toEqual([
+        {batchId: batch.id, tempC: 6, humidityPct: null},
+      ]);
+    });
+  });
+});
+
+test('SQLite seeks to a page or a weighing in an index, and sorts nothing', async () => {
+  const sql = openTestDatabase();
+  const repository = createSqliteRepository(async () => sql);
+  await repository.read(db => db.batches.count());
+  const statements = jest.spyOn(sql, 'getAllAsync');
+  await repository.read(async db => {
+    await db.entryPage({batchId: 'a', after: null, limit: 30});
+    await db.entryPage({batchId: 'a', after: null, limit: 30, onlyPhotos: true});
+    await db.weighings('a');
+  });
+  const plans = statements.mock.calls.map(([statement, params]) =>
+    sql.database
+      .prepare(`EXPLAIN QUERY PLAN ${statement}`)
+      .all(params)
+      .map(step => step.detail),
+  );
+  expect(plans).toEqual([
+    [expect.stringContaining('entriesByTime (batchId=? AND (takenAt,id)<(?,?))')],
+    [expect.stringContaining('entriesWithPhoto (batchId=? AND (takenAt,id)<(?,?))')],
+    [expect.stringContaining('entriesWithWeight (batchId=?)')],
+  ]);
+});

@@ -1,0 +1,44 @@
+import {meanOf, type RowsOf} from '../schema/memoryRows';
+import type {AgingEntry} from '../../model/entities';
+import type {EntryKey, EntryQueries} from './entryQueries';
+
+const isOlder = (a: EntryKey, b: EntryKey): boolean =>
+  a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt;
+
+export function memoryEntryQueries(rowsOf: RowsOf): EntryQueries {
+  const newestFirst = (batchId: string): AgingEntry[] =>
+    rowsOf('agingEntries')
+      .filter(entry => entry.batchId === batchId)
+      .sort((a, b) => (isOlder(a, b) ? 1 : -1));
+
+  return {
+    entryAverages: async batchIds =>
+      [...batchIds].sort().flatMap(batchId => {
+        const entries = rowsOf('agingEntries').filter(entry => entry.batchId === batchId);
+        if (entries.length === 0) return [];
+        return {
+          batchId,
+          tempC: meanOf(entries.map(entry => entry.tempC)),
+          humidityPct: meanOf(entries.map(entry => entry.humidityPct)),
+        };
+      }),
+
+    entryPage: async ({batchId, after, limit, onlyPhotos}) =>
+      newestFirst(batchId)
+        .filter(entry => (!after || isOlder(entry, after)) && (!onlyPhotos || entry.photoPath))
+        .slice(0, limit),
+
+    entryPhotos: async batchId =>
+      newestFirst(batchId).flatMap(({id, takenAt, photoPath}) =>
+        photoPath === null ? [] : {id, takenAt, photoPath},
+      ),
+
+    async weighings(batchId) {
+      const all = newestFirst(batchId).flatMap(({id, takenAt, weightG}) =>
+        weightG === null ? [] : {id, takenAt, weightG},
+      );
+      const [first, last] = [all.at(-1), all[0]];
+      return first && last ? {first, last} : null;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import type {SqlConnection} from '../../services/sqlite/connection';
+import {columnsOf} from '../database/tables';
+import type {EntryQueries, Weighing} from './entryQueries';
+
+export function sqlEntryQueries(sql: SqlConnection): EntryQueries {
+  const weighing = (batchId: string, order: 'ASC' | 'DESC'): Promise<Weighing[]> =>
+    sql.getAllAsync(
+      `SELECT id, takenAt, weightG FROM agingEntries INDEXED BY entriesWithWeight
+       WHERE batchId = ? AND weightG IS NOT NULL ORDER BY takenAt ${order}, id ${order} LIMIT 1`,
+      [batchId],
+    );
+
+  return {
+    entryAverages: batchIds =>
+      sql.getAllAsync(
+        `SELECT batchId, avg(tempC) AS tempC, avg(humidityPct) AS humidityPct FROM agingEntries
+         WHERE batchId IN (SELECT value FROM json_each(?)) GROUP BY batchId ORDER BY batchId`,
+        [JSON.stringify(batchIds)],
+      ),
+
+    entryPage: ({batchId, after, limit, onlyPhotos}) =>
+      sql.getAllAsync(
+        `SELECT ${columnsOf('agingEntries').join()} FROM agingEntries
+         INDEXED BY ${onlyPhotos ? 'entriesWithPhoto' : 'entriesByTime'}
+         WHERE batchId = ? AND (takenAt, id) < (?, ?) ${onlyPhotos ? 'AND photoPath IS NOT NULL' : ''}
+         ORDER BY takenAt DESC, id DESC LIMIT ?`,
+        [batchId, after?.takenAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+      ),
+
+    entryPhotos: batchId =>
+      sql.getAllAsync(
+        `SELECT id, takenAt, photoPath FROM agingEntries INDEXED BY entriesWithPhoto
+         WHERE batchId = ? AND photoPath IS NOT NULL ORDER BY takenAt DESC, id DESC`,
+        [batchId],
+      ),
+
+    async weighings(batchId) {
+      const [first] = await weighing(batchId, 'ASC');
+      const [last] = first ? await weighing(batchId, 'DESC') : [];
+      return first && last ? {first, last} : null;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {rebuildReminders} from './rebuildReminders';
+import type {ReminderEvent, Subject} from '../../services/reminders/types';
+import type {Services} from '../services';
+import {describeError} from '../../utils/errors';
+import {SECOND, refreshZone} from '../../utils/zone';
+import {completeTask} from '../care/careWrites';
+import {snoozeTimer} from '../timers/timerWrites';
+
+type Opener = (subject: Subject) => void;
+
+let opener: Opener | undefined;
+let waiting: Subject | undefined;
+
+async function pressButton(services: Services, {action, subject}: ReminderEvent): Promise<void> {
+  refreshZone(services.now());
+  if (action === 'extend' && subject.kind === 'timer') await snoozeTimer(services, subject);
+  if (action === 'done' && subject.kind === 'task') {
+    await completeTask(services, subject.taskId, subject.due);
+  }
+  await rebuildReminders(services);
+}
+
+/** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */
+export async function answerReminder(services: Services, event: ReminderEvent): Promise<void> {
+  if (event.action === 'open') {
+    if (opener) opener(event.subject);
+    else waiting = event.subject;
+    return;
+  }
+  try {
+    await pressButton(services, event);
+  } catch (error) {
+    // There may be no screen to say it on. This notification offers the same button again.
+    const soon = services.now() + 2 * SECOND;
+    await services.reminders.schedule(
+      'failure',
+      soon,
+      'That was not saved',
+      describeError(error),
+      event.subject,
+    );
+  }
+}
+
+/** Hands taps to `open`, beginning with the one that started the app, which may be reported twice. */
+export async function openTapsWith({reminders}: Services, open: Opener): Promise<void> {
+  const launch = await reminders.launchEvent().catch(() => null);
+  const first = waiting ?? (launch?.action === 'open' ? launch.subject : undefined);
+  [opener, waiting] = [open, undefined];
+  if (first) open(first);
+}
+
+export function stopOpeningTaps(): void {
+  opener = undefined;
+}

@@ -1,0 +1,24 @@
+import type {Range} from '../../utils/numbers';
+
+/** Every numeric limit, shared by forms, writes and backup import. Open-ended values stop far above real use. */
+export const RANGES = {
+  tempC: {min: -10, max: 60},
+  humidityPct: {min: 0, max: 100},
+  weightG: {min: 0, max: 1_000_000, aboveMin: true},
+  milkLitres: {min: 0, max: 100_000, aboveMin: true},
+  rennetAmount: {min: 0, max: 100_000},
+  coagMinutes: {min: 1, max: 600, whole: true},
+  flocSeconds: {min: 1, max: 36_000, whole: true},
+  flocMultiplier: {min: 1, max: 10},
+  pressWeightKg: {min: 0, max: 100_000},
+  pressHours: {min: 0, max: 100_000},
+  intervalDays: {min: 1, max: 365, whole: true},
+  rating: {min: 1, max: 5, whole: true},
+  overall: {min: 1, max: 10, whole: true},
+} satisfies Record<string, Range>;
+
+/** Longest texts, in characters. */
+export const LENGTHS = {name: 60, line: 200, notes: 20_000};
+
+export const MAX_TASTING_PHOTOS = 4;
+export const MAX_CARD_DETAILS = 6;

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+import {LENGTHS} from './ranges';
+import {inRange, rangeMessage, type Range} from '../../utils/numbers';
+
+export const id = z.string().regex(/^[\w-]{1,64}$/, 'Not a valid id.');
+export const date = z.iso.date('Enter a real date.');
+/** Milliseconds since 1970, within the years 1900 to 2999. */
+export const instant = z
+  .int()
+  .min(Date.UTC(1899, 11, 31))
+  .max(Date.UTC(3000, 0, 2));
+export const count = z.int().min(0);
+export const photoPath = z.string().regex(/^photos\/[\w-]+\.jpg$/, 'Not a path inside photos/.');
+
+export function within(range: Range): z.ZodNumber {
+  return z.number().refine(value => inRange(value, range), {error: () => rangeMessage(range)});
+}
+
+export function text(limit: number): z.ZodString {
+  return z
+    .string()
+    .refine(
+      value => value.length <= limit || [...value].length <= limit,
+      `Use at most ${limit} characters.`,
+    );
+}
+
+export const name = text(LENGTHS.name).refine(value => value.trim() !== '', 'Enter a name.');
+
+/** A value that may be empty. An absent one reads as null. */
+export function maybe<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
+  return schema.nullable().default(null as never);
+}

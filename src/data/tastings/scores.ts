@@ -1,0 +1,18 @@
+import {RANGES} from '../schema/ranges';
+import {formatNumber} from '../../utils/numbers';
+
+/** The four ratings and the overall score, in the order that they are shown. */
+export const SCORES = [
+  {key: 'salt', label: 'Saltiness', short: 'Salt', max: RANGES.rating.max},
+  {key: 'acidity', label: 'Acidity', short: 'Acid', max: RANGES.rating.max},
+  {key: 'flavor', label: 'Flavor', short: 'Flavor', max: RANGES.rating.max},
+  {key: 'texture', label: 'Texture', short: 'Texture', max: RANGES.rating.max},
+  {key: 'overall', label: 'Overall score', short: 'Overall', max: RANGES.overall.max},
+] as const;
+
+export type ScoreKey = (typeof SCORES)[number]['key'];
+
+/** "4 / 5". */
+export const outOf = (score: number, max: number): string => `${formatNumber(score)} / ${max}`;
+
+export const PHOTO_KINDS = {appearance: 'Appearance', crossSection: 'Cross-section'};

@@ -1,0 +1,37 @@
+import type {CardFacts} from './cardRules';
+import {liveQuery, queries} from '../../app/queries';
+import type {Batch, CardPrefs} from '../../model/entities';
+import type {Database} from '../../data/database/types';
+import {readMakeLog} from '../../data/makeLogs/makeLogWrites';
+import {readTasting} from '../tasting/tastingViews';
+
+async function readCardFacts(
+  db: Database,
+  {id, recipeId}: Pick<Batch, 'id' | 'recipeId'>,
+): Promise<CardFacts> {
+  const {tasting, photos} = await readTasting(db, id);
+  const weighed = await db.weighings(id);
+  return {
+    log: await readMakeLog(db, id),
+    averages: (await db.entryAverages([id]))[0],
+    weights:
+      weighed && weighed.first.id !== weighed.last.id
+        ? [weighed.first.weightG, weighed.last.weightG]
+        : null,
+    tasting,
+    photoPath: (photos.find(({kind}) => kind === 'crossSection') ?? photos[0])?.path ?? null,
+    recipeName: recipeId && ((await db.recipes.one({id: recipeId}))?.name ?? null),
+  };
+}
+
+export const {useCardFactsQuery, useCardPrefsQuery} = queries.injectEndpoints({
+  endpoints: build => ({
+    cardFacts: build.query(
+      liveQuery(
+        ['makeLogs', 'agingEntries', 'tastings', 'tastingPhotos', 'recipes'],
+        readCardFacts,
+      ),
+    ),
+    cardPrefs: build.query(liveQuery<CardPrefs[], void>(['cardPrefs'], db => db.cardPrefs.find())),
+  }),
+});

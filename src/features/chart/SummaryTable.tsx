@@ -1,0 +1,87 @@
+import {Fragment, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import type {Series, Summary} from '../../data/chart/chartData';
+import {describeHoursInTarget, measureOf, numberIn, type Measure} from './measures';
+import {SPACE, useColors} from '../../components/theme';
+import type {TemperatureUnit} from '../../utils/units';
+
+interface RowProps {
+  label: string;
+  measure: Measure;
+  summary: Summary | null;
+  note?: string | null;
+}
+
+function SummaryRow({label, measure, summary, note}: RowProps): ReactElement | null {
+  const colors = useColors();
+  if (!summary) return null;
+  return (
+    <View style={[styles.row, styles.ruled, {borderColor: colors.outlineVariant}]}>
+      <Text variant="bodyMedium" style={[styles.label, {color: colors[measure.color]}]}>
+        {`${label}, ${measure.unit}`}
+      </Text>
+      <View style={styles.cells}>
+        {[summary.min, summary.mean, summary.max].map((value, index) => (
+          <Text key={index} variant="bodyMedium" style={styles.cell}>
+            {numberIn(measure, value)}
+          </Text>
+        ))}
+      </View>
+      {note ? (
+        <Text variant="bodySmall" style={[styles.note, {color: colors.onSurfaceVariant}]}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Hidden from screen readers, which get the same figures as the chart's sentence. */
+export function SummaryTable({
+  series,
+  unit,
+}: {
+  series: Series[];
+  unit: TemperatureUnit;
+}): ReactElement {
+  const color = useColors().onSurfaceVariant;
+  return (
+    <View aria-hidden>
+      <View style={styles.row}>
+        <View style={styles.label} />
+        <View style={styles.cells}>
+          {['Min', 'Mean', 'Max'].map(title => (
+            <Text key={title} variant="bodySmall" style={[styles.cell, {color}]}>
+              {title}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {series.map(one => {
+        const measure = measureOf(one.field, unit);
+        return (
+          <Fragment key={one.field}>
+            <SummaryRow label={measure.name} measure={measure} summary={one.entrySummary} />
+            <SummaryRow
+              label="Sensor"
+              measure={measure}
+              summary={one.sensorSummary}
+              note={describeHoursInTarget(one)}
+            />
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACE.xs},
+  ruled: {borderTopWidth: StyleSheet.hairlineWidth},
+  label: {width: '44%'},
+  cells: {width: '56%', flexDirection: 'row'},
+  cell: {flex: 1, textAlign: 'right', fontVariant: ['tabular-nums']},
+  note: {width: '100%'},
+});

@@ -1,0 +1,85 @@
+import type {ScaleLinear} from 'd3-scale';
+import {area, line} from 'd3-shape';
+
+import type {Series} from '../../data/chart/chartData';
+import type {ChartLayout, Plot} from './chartLayout';
+import {entryRuns, middleOf, sensorRuns, type Point} from './traceRules';
+import type {SensorColumn} from '../../data/chart/chartQueries';
+
+/** With fewer points of width than this for each column, dots would crowd the line. */
+const ROOM_FOR_DOTS = 8;
+
+/** SVG path data. However many readings there are, a panel is these few paths. */
+export interface PanelPaths {
+  line: string;
+  /** Round-capped specks, which a thick stroke turns into dots. */
+  dots: string;
+  sensorLine: string;
+  sensorDots: string;
+  sensorBand: string;
+  /** Whether the readings are too many for a bold line and large dots. */
+  dense: boolean;
+}
+
+/** Paths count in whole tenths of a point, because whole numbers turn into text much faster. */
+export const UNITS_PER_POINT = 10;
+
+/** The same scale in path units. Without a JIT, d3's layers of calls cost more than the rest of a path. */
+function inPathUnits(scale: ScaleLinear<number, number>): (value: number) => number {
+  const [start = 0, end = 1] = scale.domain();
+  const origin = scale(start) * UNITS_PER_POINT;
+  const slope = (scale(end) * UNITS_PER_POINT - origin) / (end - start);
+  return value => Math.round(origin + (value - start) * slope);
+}
+
+/** What a d3 shape draws, as path data. d3's own writer takes several calls for each number. */
+function pathOf(draw: (pen: CanvasRenderingContext2D) => void): string {
+  let path = '';
+  const pen: Partial<CanvasRenderingContext2D> = {
+    moveTo: (x, y) => (path += `M${x},${y}`),
+    lineTo: (x, y) => (path += `L${x},${y}`),
+    closePath: () => (path += 'Z'),
+  };
+  draw(pen as CanvasRenderingContext2D);
+  return path;
+}
+
+export function panelPaths(
+  series: Series,
+  plot: Plot,
+  layout: ChartLayout,
+  step: number,
+  scale: number,
+): PanelPaths {
+  const {left, right} = layout;
+  const [x, y] = [inPathUnits(layout.x), inPathUnits(plot.y)];
+  const through = line<Point>(
+    point => x(point[0]),
+    point => y(point[1]),
+  );
+  const lineOf = (runs: Point[][]): string =>
+    pathOf(pen => runs.filter(run => run.length > 1).forEach(through.context(pen)));
+  const dotsOf = (points: Point[]): string =>
+    points.map(([at, value]) => `M${x(at)},${y(value)}h.1`).join('');
+  // A stretch too short to show as a line.
+  const isLone = (run: Point[]): boolean => run.at(-1)![0] - run[0]![0] < 2 * step;
+
+  const runs = entryRuns(series.entries, step);
+  const dense = series.entries.length * ROOM_FOR_DOTS * scale > right - left;
+  const sensed = sensorRuns(series.sensor);
+  const means = sensed.map(run => run.map((c): Point => [middleOf(c), c.sum / c.count]));
+  const band = area<SensorColumn>(
+    column => x(middleOf(column)),
+    column => y(column.min),
+    column => y(column.max),
+  );
+  const onSensor = sensed.length > 0;
+  return {
+    line: onSensor ? '' : lineOf(runs),
+    dots: dotsOf((dense && !onSensor ? runs.filter(isLone) : runs).flat()),
+    sensorLine: lineOf(means),
+    sensorDots: dotsOf(means.filter(isLone).flat()),
+    sensorBand: pathOf(pen => sensed.forEach(band.context(pen))),
+    dense,
+  };
+}

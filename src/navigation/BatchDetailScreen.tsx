@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+
+import {TopTabs} from './TopTabs';
+import type {ScreenProps} from '../app/routes';
+import {BarAction, Screen} from '../components/Screen';
+import {AgingSection} from '../features/aging/AgingSection';
+import {BatchGone} from '../components/BatchGone';
+import {BatchHeader} from '../features/batches/BatchHeader';
+import {useBatch} from '../app/heldTables';
+import {TasksSection} from '../features/care/TasksSection';
+import {MakeSection} from '../features/makeLog/MakeSection';
+import {TastingSection} from '../features/tasting/TastingSection';
+import {TimerStrip} from '../features/timer/TimerStrip';
+
+const FIRST_SECTION = {making: 'Make', aging: 'Aging', complete: 'Tasting'};
+
+/** Puts the features' sections together under the batch's header. */
+export function BatchDetailScreen({navigation, route}: ScreenProps<'BatchDetail'>): ReactElement {
+  const {batchId} = route.params;
+  const batch = useBatch(batchId);
+  if (!batch) return <BatchGone />;
+  const tabs = {
+    Make: <MakeSection batch={batch} />,
+    Aging: <AgingSection batch={batch} />,
+    Tasks: <TasksSection batch={batch} />,
+    Tasting: <TastingSection batch={batch} />,
+  };
+  return (
+    <Screen
+      title={batch.name}
+      actions={
+        <>
+          <BarAction
+            icon="share-variant-outline"
+            label="Share"
+            onPress={() => navigation.navigate('Card', {batchId})}
+          />
+          <BarAction
+            icon="pencil-outline"
+            label="Edit batch"
+            onPress={() => navigation.navigate('BatchForm', {batchId})}
+          />
+        </>
+      }>
+      <BatchHeader batch={batch} />
+      <TimerStrip batch={batch} />
+      <TopTabs tabs={tabs} initial={FIRST_SECTION[batch.status]} noSwipe="Aging" />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+
+import {TopTabs} from './TopTabs';
+import type {ScreenProps} from '../app/routes';
+import {BarAction, Screen} from '../components/Screen';
+import {BatchesTab} from '../features/batches/BatchesTab';
+import {useDraftRecovery} from '../features/photos/useDraftRecovery';
+import {RecipesTab} from '../features/recipes/RecipesTab';
+import {StatsTab} from '../features/stats/StatsTab';
+
+const TABS = {Batches: <BatchesTab />, Recipes: <RecipesTab />, Stats: <StatsTab />};
+
+export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
+  useDraftRecovery();
+  return (
+    <Screen
+      root
+      title="Cheese Making Log"
+      actions={
+        <BarAction
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
+      <TopTabs tabs={TABS} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {useMemo, useState, type ReactElement} from 'react';
+import {Platform} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {BatchDetailScreen} from './BatchDetailScreen';
+import {HomeScreen} from './HomeScreen';
+import {ScreenBoundary} from './ScreenBoundary';
+import {Stack} from '../app/Stack';
+import type {Routes} from '../app/routes';
+import {useNotificationTaps} from './useNotificationTaps';
+import {agingScreens} from '../features/aging/agingScreens';
+import {BatchFormScreen} from '../features/batches/BatchFormScreen';
+import {CardScreen} from '../features/cards/CardScreen';
+import {TaskFormScreen} from '../features/care/TaskFormScreen';
+import {MakeLogScreen} from '../features/makeLog/MakeLogScreen';
+import {ProScreen} from '../features/pro/ProScreen';
+import {RecipeDetailScreen} from '../features/recipes/RecipeDetailScreen';
+import {RecipeFormScreen} from '../features/recipes/RecipeFormScreen';
+import {SettingsScreen} from '../features/settings/SettingsScreen';
+import {TastingFormScreen} from '../features/tasting/TastingFormScreen';
+import {TimerScreen} from '../features/timer/TimerScreen';
+
+const SCREEN_OPTIONS = {
+  // Each screen draws its own bar, through `Screen`.
+  headerShown: false,
+  // On iOS, a drag across a chart or a photo must not be taken for the swipe back.
+  fullScreenGestureEnabled: false,
+  // A browser would shrink the screens beneath to nothing, and their lists would then draw every row.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+const DOCUMENT_TITLE = {enabled: false};
+
+export function Navigation(): ReactElement {
+  const navigator = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  useNotificationTaps(navigator, ready);
+  const {dark, colors} = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outlineVariant,
+        notification: colors.error,
+      },
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer
+      ref={navigator}
+      onReady={() => setReady(true)}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({children}) => <ScreenBoundary>{children}</ScreenBoundary>}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="BatchForm" component={BatchFormScreen} />
+        <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
+        <Stack.Screen name="MakeLog" component={MakeLogScreen} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="TastingForm" component={TastingFormScreen} />
+        <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
+        <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
+        <Stack.Screen name="Pro" component={ProScreen} />
+        {agingScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
