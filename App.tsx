@@ -5,19 +5,18 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
-import {AppCrash} from './src/navigation/AppCrash';
-import {LaunchGate} from './src/navigation/LaunchGate';
-import {ThemeProvider} from './src/components/ThemeProvider';
-import {deviceServices} from './src/navigation/deviceServices';
 import {ServicesContext} from './src/app/hooks';
-import {Navigation} from './src/navigation/Navigation';
-import {storeFor} from './src/app/store';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
 import {UnderModals} from './src/components/ModalLayer';
+import {ThemeProvider} from './src/components/ThemeProvider';
 import {Toasts} from './src/components/Toasts';
 import {SecondTapGuard} from './src/components/taps/SecondTapGuard';
-import type {Services} from './src/services/types';
 import type {Services} from './src/data/services';
+import {AppCrash} from './src/navigation/AppCrash';
+import {LaunchGate} from './src/navigation/LaunchGate';
+import {Navigation} from './src/navigation/Navigation';
+import {storeFor} from './src/navigation/createStore';
+import {deviceServices} from './src/navigation/deviceServices';
 
 export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
   return (

@@ -5,41 +5,9 @@ const promise = require('eslint-plugin-promise');
 const perf = require('eslint-plugin-react-perf');
 const globals = require('globals');
 
+const importRules = require('./eslint.imports');
+
 const TESTS = ['**/*.test.*', 'src/testing/**'];
-
-const SERVICE_PACKAGES = {
-  group: [
-    '@notifee/*',
-    '@react-native-async-storage/*',
-    'expo-document-picker',
-    'expo-file-system',
-    'expo-iap',
-    'expo-image-manipulator',
-    'expo-image-picker',
-    'expo-secure-store',
-    'expo-sharing',
-    'expo-sqlite',
-  ],
-  message: 'Only a service imports its native package.',
-};
-const STAND_INS = {
-  group: ['**/fake*', '**/memory/*', '**/testing/*'],
-  message: 'Stand-ins are for tests, and must stay out of the app.',
-};
-const UPPER_LAYERS = {
-  group: ['**/app/*', '**/components/*', '**/features/*'],
-  message: 'Imports run from screens down to services and utils, never up.',
-};
-const FRAMEWORKS = {
-  group: ['react', 'react-*', 'expo', 'expo-*', '@reduxjs/*'],
-  message: 'Rules and writes know nothing of React, Redux or Expo.',
-};
-
-const layer = (files, ...patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: {'no-restricted-imports': ['error', {patterns}]},
-});
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', '.expo', '.cache', 'test-results']),
@@ -74,13 +42,10 @@ module.exports = defineConfig([
     plugins: {'react-perf': perf},
     rules: {'react-perf/jsx-no-new-object-as-prop': 'error'},
   },
-  layer(['*.ts', '*.tsx', 'src/**'], SERVICE_PACKAGES, STAND_INS),
-  layer(['src/**/*Rules.ts', 'src/**/*Writes.ts'], SERVICE_PACKAGES, STAND_INS, FRAMEWORKS),
-  layer(['src/model/**', 'src/utils/**'], UPPER_LAYERS, FRAMEWORKS),
-  layer(['src/services/**'], UPPER_LAYERS),
+  importRules(TESTS),
   {files: TESTS, languageOptions: {globals: {...globals.jest, ...globals.node}}},
   {
-    files: ['*.config.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**'],
+    files: ['*.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**'],
     languageOptions: {globals: {...globals.node, ...globals.browser}},
   },
 ]);

@@ -1,8 +1,8 @@
 import {registerRootComponent} from 'expo';
 
 import App from './App';
-import {deviceServices} from './src/navigation/deviceServices';
 import {answerReminder} from './src/data/reminders/reminderEvents';
+import {deviceServices} from './src/navigation/deviceServices';
 
 // A notification's button can start this file alone, with no screen mounted.
 const services = deviceServices();

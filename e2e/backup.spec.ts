@@ -100,7 +100,7 @@ test('a renamed JPEG is refused, and Cancel at the prompt keeps the log', async 
   await importFile(page, await makeJpeg(page));
   await expect(page.getByRole('alert')).toContainText('it is not a ZIP file');
 
-  await importFile(page, readFileSync('src/features/backup/fixtures/version1.zip'));
+  await importFile(page, readFileSync('src/data/backup/fixtures/version1.zip'));
   await expect(dialog(page)).toContainText('Replace your log?');
   await button(dialog(page), 'Cancel').click();
   const data = JSON.parse(strFromU8(unzipSync(await exportFile(page))['data.json']));

@@ -1,33 +1,23 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-
+import {holdTable} from './holdTable';
 import {newestFirst} from '../data/batches/batchRules';
-import {currentRows} from './holdTable';
-import {useAppSelector} from './hooks';
-import type {RootState} from './rootReducer';
-import type {AppThunk} from './store';
-import type {Batch} from '../model/entities';
-import type {Changes} from '../data/database/types';
+import {soonestFirst} from '../data/care/careRules';
+import {asTimer} from '../data/timers/timerRules';
 
-const batchesSlice = createSlice({
-  name: 'batches',
-  initialState: [] as Batch[],
-  reducers: {batchesLoaded: (_batches, {payload}: PayloadAction<Batch[]>) => payload},
-});
-
-export const batchesReducer = batchesSlice.reducer;
-
-/** Newest make first. */
-export const selectBatches = (state: RootState): Batch[] => state.batches;
-
-export function useBatch(id: string | undefined): Batch | undefined {
-  return useAppSelector(state => selectBatches(state).find(batch => batch.id === id));
+function byName<Item extends {name: string}>(items: Item[]): Item[] {
+  const {compare} = new Intl.Collator();
+  return items.sort((a, b) => compare(a.name, b.name));
 }
 
-export const loadBatches =
-  (changes?: Changes): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {repository}) => {
-    const batches = await currentRows(repository, 'batches', changes, () =>
-      selectBatches(getState()),
-    );
-    dispatch(batchesSlice.actions.batchesLoaded(batches.sort(newestFirst)));
-  };
+/** The small tables that many screens show, by their name in the store. */
+export const HELD_TABLES = {
+  batches: holdTable('batches', rows => rows.sort(newestFirst)),
+  timers: holdTable('timerStates', rows => rows.flatMap(row => asTimer(row) ?? [])),
+  tasks: holdTable('careTasks', rows => rows.sort(soonestFirst)),
+  recipes: holdTable('recipes', byName),
+};
+
+type Held = typeof HELD_TABLES;
+
+export const heldReducers = Object.fromEntries(
+  Object.entries(HELD_TABLES).map(([name, {reducer}]) => [name, reducer]),
+) as {[Name in keyof Held]: Held[Name]['reducer']};

@@ -1,5 +1,5 @@
-import {readMakeLog} from '../data/makeLogs/makeLogWrites';
 import {liveQuery, queries} from './queries';
+import {readMakeLog} from '../data/makeLogs/makeLogReads';
 
 export const {useMakeLogQuery} = queries.injectEndpoints({
   endpoints: build => ({makeLog: build.query(liveQuery(['makeLogs'], readMakeLog))}),

@@ -1,25 +1,18 @@
-import {combineReducers} from '@reduxjs/toolkit';
+import {combineSlices} from '@reduxjs/toolkit';
 
+import {heldReducers} from './heldTables';
 import {queries} from './queries';
-import {todayReducer} from './todaySlice';
-import {batchesReducer} from './heldTables';
-import {tasksReducer} from '../features/care/careViews';
-import {proReducer} from '../features/pro/proSlice';
-import {recipesReducer} from '../features/recipes/recipeViews';
-import {remindersReducer} from '../features/reminders/remindersSlice';
 import {settingsReducer} from './settingsSlice';
-import {timersReducer} from '../features/timer/timerSlice';
+import {todayReducer} from './todaySlice';
 
-export const rootReducer = combineReducers({
+/** A feature declares its slice here and adds it with `injectInto`, so the store imports none. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface FeatureSlices {}
+
+export const rootReducer = combineSlices(queries, {
+  ...heldReducers,
   today: todayReducer,
-  batches: batchesReducer,
-  timers: timersReducer,
-  tasks: tasksReducer,
-  recipes: recipesReducer,
-  reminders: remindersReducer,
-  pro: proReducer,
   settings: settingsReducer,
-  queries: queries.reducer,
-});
+}).withLazyLoadedSlices<FeatureSlices>();
 
 export type RootState = ReturnType<typeof rootReducer>;

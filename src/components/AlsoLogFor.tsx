@@ -2,10 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
-import type {AlsoLogForChoice} from './useAlsoLogFor';
-import {SPACE, TOUCH, useColors} from './theme';
 import {CheckRow} from './CheckRow';
 import {Note} from './Typography';
+import {SPACE, TOUCH, useColors} from './theme';
+import type {AlsoLogForChoice} from './useAlsoLogFor';
 
 interface Props {
   choice: AlsoLogForChoice;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {Button} from './Button';
-import {useAction} from './useAction';
 import {useColors} from './theme';
+import {useAction} from './useAction';
 
 interface Props {
   label: string;

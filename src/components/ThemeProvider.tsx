@@ -3,8 +3,8 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 
-import {darkTheme, lightTheme} from './theme';
 import {DecorativeIcon} from './DecorativeIcon';
+import {darkTheme, lightTheme} from './theme';
 
 const PAPER_SETTINGS = {icon: DecorativeIcon};
 

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 
+import {selectBatches} from '../app/heldSelectors';
 import {useAppSelector, useServices} from '../app/hooks';
-import type {Batch} from '../model/entities';
-import {selectBatches} from '../app/heldTables';
+import type {Batch} from '../data/batches/batchTables';
 
 export interface AlsoLogForChoice {
   /** The other batches that are not complete. */

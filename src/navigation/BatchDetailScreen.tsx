@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 
 import {TopTabs} from './TopTabs';
+import {useBatch} from '../app/heldSelectors';
 import type {ScreenProps} from '../app/routes';
+import {BatchGone} from '../components/BatchGone';
 import {BarAction, Screen} from '../components/Screen';
 import {AgingSection} from '../features/aging/AgingSection';
-import {BatchGone} from '../components/BatchGone';
 import {BatchHeader} from '../features/batches/BatchHeader';
-import {useBatch} from '../app/heldTables';
 import {TasksSection} from '../features/care/TasksSection';
 import {MakeSection} from '../features/makeLog/MakeSection';
 import {TastingSection} from '../features/tasting/TastingSection';

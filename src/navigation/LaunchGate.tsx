@@ -4,12 +4,12 @@ import {hide as hideSplashScreen, preventAutoHideAsync} from 'expo-splash-screen
 import {useEffect, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {AppState} from 'react-native';
 
-import {useAppDispatch} from '../app/hooks';
 import {launch, resume} from './startup';
-import {FONTS} from '../components/theme';
+import {useAppDispatch} from '../app/hooks';
 import {useMidnight} from '../app/useMidnight';
 import {Failure} from '../components/Failure';
 import {reportFailure} from '../components/messages';
+import {FONTS} from '../components/theme';
 
 // Without it the splash screen only goes a moment sooner.
 preventAutoHideAsync().catch(() => undefined);

@@ -10,20 +10,10 @@ import {useTheme} from 'react-native-paper';
 import {BatchDetailScreen} from './BatchDetailScreen';
 import {HomeScreen} from './HomeScreen';
 import {ScreenBoundary} from './ScreenBoundary';
+import {featureScreens} from './featureScreens';
+import {useNotificationTaps} from './useNotificationTaps';
 import {Stack} from '../app/Stack';
 import type {Routes} from '../app/routes';
-import {useNotificationTaps} from './useNotificationTaps';
-import {agingScreens} from '../features/aging/agingScreens';
-import {BatchFormScreen} from '../features/batches/BatchFormScreen';
-import {CardScreen} from '../features/cards/CardScreen';
-import {TaskFormScreen} from '../features/care/TaskFormScreen';
-import {MakeLogScreen} from '../features/makeLog/MakeLogScreen';
-import {ProScreen} from '../features/pro/ProScreen';
-import {RecipeDetailScreen} from '../features/recipes/RecipeDetailScreen';
-import {RecipeFormScreen} from '../features/recipes/RecipeFormScreen';
-import {SettingsScreen} from '../features/settings/SettingsScreen';
-import {TastingFormScreen} from '../features/tasting/TastingFormScreen';
-import {TimerScreen} from '../features/timer/TimerScreen';
 
 const SCREEN_OPTIONS = {
   // Each screen draws its own bar, through `Screen`.
@@ -65,18 +55,8 @@ export function Navigation(): ReactElement {
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({children}) => <ScreenBoundary>{children}</ScreenBoundary>}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="BatchForm" component={BatchFormScreen} />
         <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
-        <Stack.Screen name="MakeLog" component={MakeLogScreen} />
-        <Stack.Screen name="Timer" component={TimerScreen} />
-        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-        <Stack.Screen name="TastingForm" component={TastingFormScreen} />
-        <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
-        <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
-        <Stack.Screen name="Card" component={CardScreen} />
-        <Stack.Screen name="Pro" component={ProScreen} />
-        {agingScreens}
+        {featureScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
+import {createSqliteRepository} from '../data/database/sqliteRepository';
+import type {Services} from '../data/services';
 import {createBilling} from '../services/billing/billing';
 import {createDocuments} from '../services/documents/documents';
 import {createFileStore} from '../services/files/fileStore';
@@ -7,8 +9,6 @@ import {createPhotoPicker} from '../services/photoPicker/photoPicker';
 import {createPreferences} from '../services/preferences/preferences';
 import {createReminders} from '../services/reminders/reminders';
 import {openDatabase} from '../services/sqlite/openDatabase';
-import {createSqliteRepository} from '../data/database/sqliteRepository';
-import type {Services} from '../data/services';
 
 let services: Services | undefined;
 

@@ -1,10 +1,10 @@
 import {reloadViews} from '../app/reloadViews';
+import {loadSettings} from '../app/settingsSlice';
 import type {AppThunk} from '../app/store';
 import {refreshToday} from '../app/todaySlice';
 import {recoverPhotos} from '../features/photos/recoverPhotos';
 import {refreshPro, storeAnswered} from '../features/pro/proSlice';
 import {refreshReminders} from '../features/reminders/remindersSlice';
-import {loadSettings} from '../app/settingsSlice';
 import {refreshZone} from '../utils/zone';
 
 /** Catches up with whatever happened while the app was away. */

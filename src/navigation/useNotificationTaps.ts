@@ -1,11 +1,11 @@
 import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 
+import {useServices} from '../app/hooks';
 import type {Routes} from '../app/routes';
 import {reportFailure} from '../components/messages';
 import {openTapsWith, stopOpeningTaps} from '../data/reminders/reminderEvents';
 import type {Subject} from '../services/reminders/types';
-import {useServices} from '../app/hooks';
 
 type Navigator = NavigationContainerRef<Routes>;
 

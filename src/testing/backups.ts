@@ -9,7 +9,7 @@ import {verifyBackup} from '../data/backup/verifyBackup';
 import {TABLE_NAMES, TABLES} from '../data/database/tables';
 
 export const fixture = (name: string) =>
-  readFileSync(join(__dirname, '../features/backup/fixtures', name));
+  readFileSync(join(__dirname, '../data/backup/fixtures', name));
 
 /** Bytes that differ for each path, and that hold ZIP's signatures as a JPEG may by chance. */
 export const photoFor = (path: string) =>

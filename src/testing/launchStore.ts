@@ -1,5 +1,5 @@
+import {createStore} from '../navigation/createStore';
 import {launch} from '../navigation/startup';
-import {createStore} from '../app/store';
 import {pause} from '../utils/pause';
 
 /** Starts the app without its screens. */

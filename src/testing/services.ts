@@ -2,13 +2,13 @@ import {randomUUID} from 'node:crypto';
 
 import {NOW, insertRows} from './fixtures';
 import {openTestDatabase} from './sqlite';
+import {createSqliteRepository} from '../data/database/sqliteRepository';
 import {createFakeBilling} from '../services/billing/fakeBilling';
 import {createFakeDocuments} from '../services/documents/fakeDocuments';
 import {createFakeFileStore} from '../services/files/fakeFileStore';
 import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
 import {createFakePreferences} from '../services/preferences/fakePreferences';
 import {createFakeReminders} from '../services/reminders/fakeReminders';
-import {createSqliteRepository} from '../data/database/sqliteRepository';
 
 /** Real SQLite holding `rows`, stand-ins for the rest, and a clock that moves only when `clock.time` is set. */
 export async function testServices(rows = {}) {

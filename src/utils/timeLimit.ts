@@ -1,5 +1,5 @@
 /** Fails if `work` has not ended after `limit` milliseconds. The work itself goes on. */
-export function within<T>(limit: number, work: Promise<T>): Promise<T> {
+export function withTimeLimit<T>(limit: number, work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     const timeout = setTimeout(() => reject(new Error('It took too long. Try again.')), limit);
     work

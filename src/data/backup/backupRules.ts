@@ -1,5 +1,6 @@
-import {TABLE_NAMES, TABLES, type AnyRow, type TableName} from '../database/tables';
 import {InputError} from '../../utils/errors';
+import {TABLE_NAMES, TABLES, type TableName} from '../database/tables';
+import type {AnyRow} from '../schema/defineTable';
 
 export const SCHEMA_VERSION = 1;
 export const DATA_FILE = 'data.json';

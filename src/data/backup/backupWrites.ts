@@ -1,11 +1,11 @@
 import {recordsShare, rowCountOf, slicesOf, type Rows} from './backupRules';
 import type {VerifiedBackup} from './verifyBackup';
 import {unpack} from './zip/zipReader';
+import {createPace, stageOf, type Pace, type Watch} from '../../utils/pacing';
 import {TABLE_NAMES} from '../database/tables';
 import type {Database, Table} from '../database/types';
-import type {Services} from '../services';
-import {createPace, stageOf, type Pace, type Watch} from '../../utils/pacing';
 import {discardUnowned} from '../photos/photoWrites';
+import type {Services} from '../services';
 
 const ALMOST_DONE = 0.99;
 

@@ -9,12 +9,12 @@ import {
 } from './backupRules';
 import {encodeData, encodeTables} from './writeData';
 import {createZipWriter} from './zip/zipWriter';
-import {TABLE_NAMES} from '../database/tables';
 import type {OutgoingFile} from '../../services/documents/types';
-import type {Database} from '../database/types';
-import type {Services} from '../services';
 import {dateOf} from '../../utils/dates';
 import {createPace, stageOf, type Watch} from '../../utils/pacing';
+import {TABLE_NAMES} from '../database/tables';
+import type {Database} from '../database/types';
+import type {Services} from '../services';
 
 export interface Exported {
   /** Complete, and waiting to be shared or discarded. */

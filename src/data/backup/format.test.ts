@@ -4,8 +4,6 @@ import {crc32 as zlibCrc32} from 'node:zlib';
 
 import version1 from './fixtures/version1.json';
 import {crc32} from './zip/crc32';
-import {TABLE_NAMES} from '../database/tables';
-import {createSqliteRepository} from '../database/sqliteRepository';
 import {
   dataOf,
   deviceWith,
@@ -20,6 +18,8 @@ import {
 import {aBatch, aRecipe, anEntry} from '../../testing/fixtures';
 import {rowsOf} from '../../testing/services';
 import {openTestDatabase} from '../../testing/sqlite';
+import {createSqliteRepository} from '../database/sqliteRepository';
+import {TABLE_NAMES} from '../database/tables';
 
 const ZIP = fixture('version1.zip');
 

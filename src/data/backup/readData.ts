@@ -1,11 +1,12 @@
 import * as z from 'zod';
 
 import {DATA_FILE, SCHEMA_VERSION, damaged, notABackup, slicesOf, type Rows} from './backupRules';
-import {TABLE_NAMES, TABLES, checkRow, type AnyRow, type TableName} from '../database/tables';
 import {PHOTO_FOLDER} from '../../services/files/types';
 import type {Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import type {Pace} from '../../utils/pacing';
+import {TABLE_NAMES, TABLES, checkRow, linksFrom, type TableName} from '../database/tables';
+import type {AnyRow} from '../schema/defineTable';
 
 /** Every other table must be there: a lost array would otherwise erase its records. */
 const MAY_BE_ABSENT: TableName[] = ['timerStates', 'sensorImports', 'sensorHours'];
@@ -72,7 +73,7 @@ function withoutNulls(record: AnyRow): AnyRow {
 
 function rowOf(table: TableName, record: unknown, rename: (path: string) => string): AnyRow {
   if (!isRecord(record)) throw new InputError('Not a record.');
-  const {instants = [], json = [], photo} = TABLES[table];
+  const {instants, json, photo} = TABLES[table];
   const row = withoutNulls(record);
   for (const column of json) if (isRecord(row[column])) withoutNulls(row[column]);
   for (const column of instants) {
@@ -89,12 +90,14 @@ function rowOf(table: TableName, record: unknown, rename: (path: string) => stri
 }
 
 function checkKeys(table: TableName, row: AnyRow, keys: Record<TableName, Set<unknown>>): void {
-  const {key, link} = TABLES[table];
+  const {key} = TABLES[table];
   const own = key.map(column => row[column]).join();
   if (keys[table].has(own)) throw new InputError('An earlier record has the same.', key.join());
   keys[table].add(own);
-  if (link && row[link.column] !== null && !keys[link.table].has(row[link.column])) {
-    throw new InputError(`Not among the ${link.table}.`, link.column);
+  for (const link of linksFrom(table)) {
+    if (row[link.column] !== null && !keys[link.table].has(row[link.column])) {
+      throw new InputError(`Not among the ${link.table}.`, link.column);
+    }
   }
 }
 

@@ -1,5 +1,4 @@
 import version1 from './fixtures/version1.json';
-import {createSqliteRepository} from '../database/sqliteRepository';
 import {
   dataOf,
   deviceWith,
@@ -17,6 +16,7 @@ import {Cancelled} from '../../utils/pacing';
 import {pause} from '../../utils/pause';
 import {DAY} from '../../utils/zone';
 import {completeTask} from '../care/careWrites';
+import {createSqliteRepository} from '../database/sqliteRepository';
 import {actOnTimer} from '../timers/timerWrites';
 
 const ZIP = fixture('version1.zip');

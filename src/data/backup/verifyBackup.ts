@@ -3,9 +3,9 @@ import {readData} from './readData';
 import {readDirectory, type ZipEntry} from './zip/zipDirectory';
 import {unpackChecked} from './zip/zipReader';
 import type {IncomingFile} from '../../services/documents/types';
-import type {Services} from '../services';
 import type {Instant} from '../../utils/dates';
 import {createPace, stageOf, type Watch} from '../../utils/pacing';
+import type {Services} from '../services';
 
 const TYPICAL_ROW_BYTES = 250;
 

@@ -1,10 +1,11 @@
 import {strToU8} from 'fflate';
 
 import {SCHEMA_VERSION, slicesOf, type Rows} from './backupRules';
-import {TABLE_NAMES, TABLES, checkRow, type AnyRow, type TableName} from '../database/tables';
 import type {Instant} from '../../utils/dates';
 import {InputError, describeError} from '../../utils/errors';
 import type {Pace} from '../../utils/pacing';
+import {TABLE_NAMES, TABLES, checkRow, type TableName} from '../database/tables';
+import type {AnyRow} from '../schema/defineTable';
 
 const isoText = (instant: Instant): string => new Date(instant).toISOString();
 
@@ -17,7 +18,7 @@ function lineOf(table: TableName, stored: AnyRow): string {
     const field = (error as InputError).field;
     throw new InputError(`Edit ${field} of “${label}” in ${table} first. ${describeError(error)}`);
   }
-  for (const column of TABLES[table].instants ?? []) {
+  for (const column of TABLES[table].instants) {
     if (row[column] !== null) row[column] = isoText(row[column] as Instant);
   }
   return `\n${JSON.stringify(row)}`;

@@ -1,4 +1,4 @@
-import type {Batch} from '../../model/entities';
+import type {Batch} from './batchTables';
 import {formatDate} from '../../utils/dateFormat';
 import {daysBetween, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
@@ -13,6 +13,11 @@ export const STATUS_LABELS: Record<Batch['status'], string> = {
 export function dayCount(batch: Batch, today: LocalDate): number {
   // Travelling west can put today before a make date.
   return Math.max(0, daysBetween(batch.makeDate, batch.completedDate ?? today));
+}
+
+/** A batch that never began aging counts from its make. */
+export function agingSince(batch: Pick<Batch, 'makeDate' | 'agingStartDate'>): LocalDate {
+  return batch.agingStartDate ?? batch.makeDate;
 }
 
 export function newestFirst(a: Batch, b: Batch): number {

@@ -1,21 +1,15 @@
+import {existingBatch} from './batchReads';
 import {checkDates} from './batchRules';
-import {familyOf} from './cheeseFamilies';
-import type {Batch} from '../../model/entities';
-import {checkRow} from '../database/tables';
+import {BATCH_TABLES, type Batch} from './batchTables';
+import {FREE_BATCHES, mayAddBatch} from './freeLimitRules';
+import {suggestedTargets} from './targetRules';
 import {discardFiles} from '../../services/files/discardFiles';
-import type {Database} from '../database/types';
-import type {Services} from '../services';
 import {dateOf, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {FREE_BATCHES, mayAddBatch} from './freeLimitRules';
+import type {Database} from '../database/types';
+import type {Services} from '../services';
 
 export type NewBatch = Pick<Batch, 'name' | 'cheeseType' | 'makeDate' | 'milkLitres' | 'recipeId'>;
-
-export async function existingBatch(db: Database, id: string): Promise<Batch> {
-  const batch = await db.batches.one({id});
-  if (!batch) throw new InputError('That batch no longer exists.');
-  return batch;
-}
 
 /** With `prefill`, the linked recipe's defaults are copied into the make log, once. */
 export async function createBatch(
@@ -24,7 +18,6 @@ export async function createBatch(
   prefill = false,
 ): Promise<Batch> {
   const now = services.now();
-  const family = familyOf(fields.cheeseType);
   const {proOwned} = await services.billing.cachedEntitlement();
   return services.repository.transact(async db => {
     if (!mayAddBatch(await db.batches.count(), proOwned)) {
@@ -32,14 +25,11 @@ export async function createBatch(
         `The free app holds ${FREE_BATCHES} batches. Delete one, or unlock Pro.`,
       );
     }
-    const batch = checkRow('batches', {
+    const batch = BATCH_TABLES.batches.check({
       ...fields,
       id: services.newId(),
       status: 'making',
-      targetTempMinC: family?.tempC[0],
-      targetTempMaxC: family?.tempC[1],
-      targetHumidityMinPct: family?.humidityPct?.[0],
-      targetHumidityMaxPct: family?.humidityPct?.[1],
+      ...suggestedTargets(fields.cheeseType),
       createdAt: now,
       updatedAt: now,
     });

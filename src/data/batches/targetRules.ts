@@ -1,5 +1,5 @@
+import type {Batch} from './batchTables';
 import {familyOf} from './cheeseFamilies';
-import type {Batch} from '../../model/entities';
 import {InputError} from '../../utils/errors';
 import {formatNumber} from '../../utils/numbers';
 import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';

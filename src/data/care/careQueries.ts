@@ -1,4 +1,4 @@
-import type {CareTask, TaskCompletion} from '../../model/entities';
+import type {CareTask, TaskCompletion} from './careTables';
 
 export type DueTask = Omit<CareTask, 'intervalDays' | 'paused'> & {batchName: string};
 

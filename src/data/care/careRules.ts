@@ -1,7 +1,8 @@
-import type {Batch, CareTask} from '../../model/entities';
+import type {CareTask} from './careTables';
 import {formatDate} from '../../utils/dateFormat';
 import {daysBetween, type LocalDate} from '../../utils/dates';
 import {countOf} from '../../utils/numbers';
+import type {Batch} from '../batches/batchTables';
 
 export const TASK_TYPES: Record<CareTask['type'], string> = {
   flip: 'Flip',
@@ -38,3 +39,5 @@ export function scheduleText({intervalDays, nextDue}: CareTask): string {
   const every = intervalDays === 1 ? 'Every day' : `Every ${intervalDays} days`;
   return `${every} · Next due ${formatDate(nextDue)}`;
 }
+
+export const taskReminderId = (taskId: string): string => `task:${taskId}`;

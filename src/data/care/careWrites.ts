@@ -1,9 +1,9 @@
-import {taskReminderId} from '../reminders/taskReminders';
-import type {CareTask} from '../../model/entities';
-import type {Services} from '../services';
+import {taskReminderId} from './careRules';
+import type {CareTask} from './careTables';
 import {dateOf, plusDays, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {MINUTE} from '../../utils/zone';
+import type {Services} from '../services';
 
 export type TaskFields = Pick<CareTask, 'type' | 'label' | 'intervalDays' | 'nextDue' | 'paused'>;
 

@@ -1,5 +1,5 @@
-import type {RowsOf} from '../schema/memoryRows';
 import type {CareQueries} from './careQueries';
+import type {RowsOf} from '../schema/memoryRows';
 
 export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
   return {

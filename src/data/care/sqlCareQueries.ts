@@ -1,5 +1,5 @@
-import type {SqlConnection} from '../../services/sqlite/connection';
 import type {CareQueries} from './careQueries';
+import type {SqlConnection} from '../../services/sqlite/connection';
 
 export function sqlCareQueries(sql: SqlConnection): CareQueries {
   return {

@@ -1,5 +1,3 @@
-import {periodOf, type BatchDates, type ChartRange} from './rangeRules';
-import type {Batch} from '../../model/entities';
 import type {
   Bounds,
   ChartField,
@@ -8,8 +6,10 @@ import type {
   OutsideEntries,
   SensorColumn,
 } from './chartQueries';
-import type {Database} from '../database/types';
+import {periodOf, type BatchDates, type ChartRange} from './rangeRules';
 import type {Instant} from '../../utils/dates';
+import type {Batch} from '../batches/batchTables';
+import type {Database} from '../database/types';
 
 /** A column is as wide as the line that is drawn through it, in points. */
 const COLUMN_WIDTH = 2;

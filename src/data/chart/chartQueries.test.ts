@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import {createMemoryRepository} from '../database/memoryRepository';
-import {createSqliteRepository} from '../database/sqliteRepository';
-import {checkRow} from '../database/tables';
 import {NOW, aBatch, anEntry, insertRows} from '../../testing/fixtures';
 import {openTestDatabase} from '../../testing/sqlite';
 import {HOUR} from '../../utils/zone';
+import {createMemoryRepository} from '../database/memoryRepository';
+import {createSqliteRepository} from '../database/sqliteRepository';
+import {checkRow} from '../database/tables';
 
 const KINDS = {
   sqlite: () => createSqliteRepository(async () => openTestDatabase()),

@@ -1,5 +1,5 @@
-import type {AgingEntry} from '../../model/entities';
 import type {Instant} from '../../utils/dates';
+import type {AgingEntry} from '../entries/entryTables';
 
 export const CLIMATE_FIELDS = ['tempC', 'humidityPct'] as const;
 export const CHART_FIELDS = [...CLIMATE_FIELDS, 'weightG'] as const;

@@ -1,6 +1,3 @@
-import type {RowsOf} from '../schema/memoryRows';
-import type {AgingEntry} from '../../model/entities';
-import {HOUR} from '../../utils/zone';
 import type {
   Bounds,
   ChartField,
@@ -10,6 +7,9 @@ import type {
   Period,
   SensorColumn,
 } from './chartQueries';
+import {HOUR} from '../../utils/zone';
+import type {AgingEntry} from '../entries/entryTables';
+import type {RowsOf} from '../schema/memoryRows';
 
 const SENSOR_KEYS = {
   tempC: ['tempMinC', 'tempMeanC', 'tempMaxC'],
@@ -18,13 +18,13 @@ const SENSOR_KEYS = {
 
 const total = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 
-function within<T extends {takenAt: number}>(rows: T[], {from, to}: Period): T[] {
+function inPeriod<T extends {takenAt: number}>(rows: T[], {from, to}: Period): T[] {
   return rows.filter(({takenAt}) => takenAt >= from && takenAt <= to);
 }
 
 function inColumns<T extends {takenAt: number}>(rows: T[], grid: Grid): T[][] {
   const columns: T[][] = [];
-  for (const row of within(rows, grid).sort((a, b) => a.takenAt - b.takenAt)) {
+  for (const row of inPeriod(rows, grid).sort((a, b) => a.takenAt - b.takenAt)) {
     (columns[Math.floor((row.takenAt - grid.from) / grid.step)] ??= []).push(row);
   }
   return columns.filter(Boolean);
@@ -122,7 +122,7 @@ export function memoryChartQueries(rowsOf: RowsOf): ChartQueries {
         if (wish === 'photo') return entry.photoPath ? 0 : 1;
         return Math.abs((entry[wish.field] ?? Number.MAX_VALUE) - wish.value);
       };
-      const latestFirst = within(entriesOf(batchId), period).reverse();
+      const latestFirst = inPeriod(entriesOf(batchId), period).reverse();
       return latestFirst.sort((a, b) => distance(a) - distance(b))[0] ?? null;
     },
   };

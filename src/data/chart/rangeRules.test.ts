@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
+import {CHART_RANGES, describeOutside, periodOf} from './rangeRules';
 import {timeTicks, valueTicks} from '../../features/chart/axisRules';
 import {measureOf} from '../../features/chart/measures';
-import {CHART_RANGES, describeOutside, periodOf} from './rangeRules';
 import {NOW, aBatch} from '../../testing/fixtures';
 import {ZONES, setZone} from '../../testing/zones';
 import {dateOf, daysBetween, instantAt, plusDays, plusMonths, timeOf} from '../../utils/dates';

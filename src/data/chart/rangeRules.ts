@@ -1,4 +1,3 @@
-import type {Batch} from '../../model/entities';
 import type {OutsideEntries, Period} from './chartQueries';
 import {formatDate} from '../../utils/dateFormat';
 import {
@@ -12,6 +11,8 @@ import {
 } from '../../utils/dates';
 import {countOf} from '../../utils/numbers';
 import {fromWall, toWall} from '../../utils/zone';
+import {agingSince} from '../batches/batchRules';
+import type {Batch} from '../batches/batchTables';
 
 export const CHART_RANGES = ['1W', '1M', '3M', 'All'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
@@ -26,7 +27,7 @@ function dateBefore(date: LocalDate, range: Exclude<ChartRange, 'All'>): LocalDa
 export function periodOf(batch: BatchDates, range: ChartRange, now: Instant): Period {
   const lastDay = batch.completedDate ?? dateOf(now);
   if (range === 'All') {
-    const firstDay = batch.agingStartDate ?? batch.makeDate;
+    const firstDay = agingSince(batch);
     // Travelling west can put today before the first day.
     return {from: instantAt(firstDay), to: endOfDate(lastDay < firstDay ? firstDay : lastDay)};
   }

@@ -1,8 +1,8 @@
-import type {SqlConnection} from '../../services/sqlite/connection';
+import type {ChartQueries, OutsideEntries} from './chartQueries';
 import {readEntryColumns} from './sqlEntryColumns';
 import {readSensorColumns} from './sqlSensorColumns';
-import type {AgingEntry} from '../../model/entities';
-import type {ChartQueries, OutsideEntries} from './chartQueries';
+import type {SqlConnection} from '../../services/sqlite/connection';
+import type {AgingEntry} from '../entries/entryTables';
 
 const IN_PERIOD = 'batchId = ? AND takenAt BETWEEN ? AND ?';
 

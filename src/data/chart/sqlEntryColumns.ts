@@ -1,4 +1,3 @@
-import type {SqlConnection} from '../../services/sqlite/connection';
 import {
   CHART_FIELDS,
   CLIMATE_FIELDS,
@@ -6,6 +5,7 @@ import {
   type EntryColumn,
   type Grid,
 } from './chartQueries';
+import type {SqlConnection} from '../../services/sqlite/connection';
 
 type Values = (number | null)[];
 /** A column's first entry, its last, and its totals. Each ends with the fields in order. */

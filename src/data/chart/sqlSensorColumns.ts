@@ -1,6 +1,6 @@
+import type {Bounds, ClimateField, Grid, SensorColumn} from './chartQueries';
 import type {SqlConnection} from '../../services/sqlite/connection';
 import {HOUR} from '../../utils/zone';
-import type {Bounds, ClimateField, Grid, SensorColumn} from './chartQueries';
 
 const TO_MIDDLE = HOUR / 2;
 

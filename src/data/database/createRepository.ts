@@ -1,15 +1,8 @@
 import {Mutex} from 'async-mutex';
 
+import {TABLE_NAMES, TABLES, checkRow, linksTo, type TableName} from './tables';
 import type {CommitListener, Database, Queries, Repository, Table} from './types';
-import {
-  TABLE_NAMES,
-  TABLES,
-  checkRow,
-  childrenOf,
-  columnsOf,
-  type AnyRow,
-  type TableName,
-} from './tables';
+import type {AnyRow} from '../schema/defineTable';
 
 /** What a kind of storage supplies. Queueing, checking and change tracking are added here. */
 export interface Storage {
@@ -23,16 +16,17 @@ export interface Storage {
 
 /** The table and all that a delete from it can reach. */
 function reachOf(table: TableName): TableName[] {
-  const below = childrenOf(table).flatMap(child =>
-    TABLES[child].link?.optional ? [child] : reachOf(child),
-  );
+  const below = linksTo(table).flatMap(({from, onDelete}) => {
+    if (onDelete === 'refuse') return [];
+    return onDelete === 'unlink' ? [from] : reachOf(from);
+  });
   return [table, ...below];
 }
 
 type Touch = (name: TableName, written?: AnyRow) => void;
 
 function tableOver(storage: Storage, name: TableName, touch: Touch): Table {
-  const columns = columnsOf(name);
+  const {columns} = TABLES[name];
   // An undefined value must not turn "this row" into "every row".
   const checked = (match: AnyRow): AnyRow => {
     const bad = Object.keys(match).find(key => !columns.includes(key) || match[key] === undefined);
@@ -75,7 +69,8 @@ export function createRepository(open: () => Promise<Storage>): Repository {
   function touch(name: TableName, written?: AnyRow): void {
     if (!changing) throw new Error(`Writing to ${name} needs a transaction.`);
     const earlier = changing.get(name);
-    changing.set(name, written && earlier !== null ? [...(earlier ?? []), written] : null);
+    if (written && earlier) earlier.push(written);
+    else changing.set(name, written && earlier !== null ? [written] : null);
   }
 
   async function connect(): Promise<{storage: Storage; db: Database}> {

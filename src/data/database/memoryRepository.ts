@@ -1,10 +1,11 @@
-import {memoryChartQueries} from '../chart/memoryChartQueries';
-import {memoryEntryQueries} from '../entries/memoryEntryQueries';
-import type {RowsOf} from '../schema/memoryRows';
-import {TABLE_NAMES, TABLES, childrenOf, type AnyRow, type TableName} from './tables';
 import {createRepository, type Storage} from './createRepository';
+import {memoryQueries} from './memoryQueries';
+import {TABLE_NAMES, TABLES, linksFrom, linksTo, type TableName} from './tables';
 import type {Repository} from './types';
-import {memoryCareQueries} from '../care/memoryCareQueries';
+import type {AnyRow} from '../schema/defineTable';
+import type {RowsOf} from '../schema/memoryRows';
+
+const BROKEN_LINK = 'FOREIGN KEY constraint failed';
 
 function compareKeys(table: TableName, a: AnyRow, b: AnyRow): number {
   const column = TABLES[table].key.find(key => a[key] !== b[key]);
@@ -20,12 +21,12 @@ function memoryStorage(): Storage {
     (tables[table] ?? []).filter(row => Object.keys(match).every(key => row[key] === match[key]));
 
   function upsert(table: TableName, rows: AnyRow[]): void {
-    const {key, link} = TABLES[table];
-    const dangles = (row: AnyRow): boolean =>
-      !!link && row[link.column] !== null && !matching(link.table, {id: row[link.column]}).length;
-    if (rows.some(dangles)) throw new Error('FOREIGN KEY constraint failed');
+    for (const {column, table: parent, target} of linksFrom(table)) {
+      const known = new Set([null, ...matching(parent).map(row => row[target])]);
+      if (rows.some(row => !known.has(row[column]))) throw new Error(BROKEN_LINK);
+    }
     const byKey = new Map(
-      [...matching(table), ...rows].map(row => [key.map(column => row[column]).join(), row]),
+      [...matching(table), ...rows].map(row => [TABLES[table].keyOf(row), row]),
     );
     tables[table] = [...byKey.values()].sort((a, b) => compareKeys(table, a, b));
   }
@@ -33,12 +34,17 @@ function memoryStorage(): Storage {
   function remove(table: TableName, match: AnyRow): void {
     const doomed = new Set(matching(table, match));
     tables[table] = matching(table).filter(row => !doomed.has(row));
-    for (const child of childrenOf(table)) {
-      const {column = '', optional} = TABLES[child].link ?? {};
-      for (const {id} of doomed) {
-        const unlinked = matching(child, {[column]: id}).map(row => ({...row, [column]: null}));
-        if (optional) upsert(child, unlinked);
-        else remove(child, {[column]: id});
+    for (const {from, column, target, onDelete} of linksTo(table)) {
+      for (const parent of doomed) {
+        const linked = {[column]: parent[target]};
+        const children = matching(from, linked);
+        if (onDelete === 'cascade') remove(from, linked);
+        else if (onDelete === 'unlink')
+          upsert(
+            from,
+            children.map(row => ({...row, [column]: null})),
+          );
+        else if (children.length > 0) throw new Error(BROKEN_LINK);
       }
     }
   }
@@ -68,9 +74,7 @@ function memoryStorage(): Storage {
             row => (row[photo] as string | null) ?? [],
           );
         }),
-      ...memoryEntryQueries(rowsOf),
-      ...memoryChartQueries(rowsOf),
-      ...memoryCareQueries(rowsOf),
+      ...memoryQueries(rowsOf),
     },
   };
 }

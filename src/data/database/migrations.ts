@@ -1,8 +1,8 @@
 import {inTransaction, type SqlConnection} from '../../services/sqlite/connection';
-import {SCHEMA_1} from '../formats/format1';
+import {FORMAT_1} from '../formats/format1';
 
 /** Entry n takes the database from version n to n + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [SCHEMA_1];
+export const MIGRATIONS: readonly string[] = [FORMAT_1];
 
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await sql.getAllAsync<{user_version: number}>('PRAGMA user_version', []);

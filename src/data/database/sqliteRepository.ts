@@ -1,11 +1,10 @@
-import {sqlChartQueries} from '../chart/sqlChartQueries';
-import {inTransaction, type SqlConnection, type SqlValue} from '../../services/sqlite/connection';
-import {sqlEntryQueries} from '../entries/sqlEntryQueries';
-import {migrate} from './migrations';
-import {TABLE_NAMES, TABLES, columnsOf, type AnyRow, type TableName} from './tables';
 import {createRepository, type Storage} from './createRepository';
+import {migrate} from './migrations';
+import {sqlQueries} from './sqlQueries';
+import {TABLE_NAMES, TABLES, type TableName} from './tables';
 import type {Repository} from './types';
-import {sqlCareQueries} from '../care/sqlCareQueries';
+import {inTransaction, type SqlConnection, type SqlValue} from '../../services/sqlite/connection';
+import type {AnyRow} from '../schema/defineTable';
 
 // Table and column names in these statements come from `TABLES`; every value is bound.
 const ROWS_PER_INSERT = 200;
@@ -25,13 +24,12 @@ function where(match: AnyRow): [clause: string, params: SqlValue[]] {
 }
 
 function upsertStatement(table: TableName, rowCount: number): string {
-  const {key} = TABLES[table];
-  const columns = columnsOf(table);
+  const {key, columns} = TABLES[table];
   const values = Array(rowCount).fill(`(${columns.map(() => '?').join()})`);
   const updates = columns.filter(c => !key.includes(c)).map(c => `${c} = excluded.${c}`);
   // INSERT OR REPLACE would delete the old row, and its children with it.
   return `INSERT INTO ${table} (${columns.join()}) VALUES ${values.join()}
-          ON CONFLICT (${key.join()}) DO UPDATE SET ${updates.join()}`;
+          ON CONFLICT (${key.join()}) DO ${updates.length ? `UPDATE SET ${updates.join()}` : 'NOTHING'}`;
 }
 
 async function photoPaths(sql: SqlConnection, batchId?: string): Promise<string[]> {
@@ -52,10 +50,10 @@ async function photoPaths(sql: SqlConnection, batchId?: string): Promise<string[
 function sqlStorage(sql: SqlConnection): Storage {
   return {
     async find(table, match) {
-      const {key, booleans = [], json = []} = TABLES[table];
+      const {key, columns, booleans, json} = TABLES[table];
       const [clause, params] = where(match);
       const rows = await sql.getAllAsync<AnyRow>(
-        `SELECT ${columnsOf(table).join()} FROM ${table} ${clause} ORDER BY ${key.join()}`,
+        `SELECT ${columns.join()} FROM ${table} ${clause} ORDER BY ${key.join()}`,
         params,
       );
       for (const column of booleans) for (const row of rows) row[column] = row[column] === 1;
@@ -71,7 +69,7 @@ function sqlStorage(sql: SqlConnection): Storage {
     },
 
     async upsert(table, rows) {
-      const columns = columnsOf(table);
+      const {columns} = TABLES[table];
       for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
         const chunk = rows.slice(start, start + ROWS_PER_INSERT);
         const params: SqlValue[] = [];
@@ -89,9 +87,7 @@ function sqlStorage(sql: SqlConnection): Storage {
 
     queries: {
       photoPaths: batchId => photoPaths(sql, batchId),
-      ...sqlEntryQueries(sql),
-      ...sqlChartQueries(sql),
-      ...sqlCareQueries(sql),
+      ...sqlQueries(sql),
     },
   };
 }

@@ -1,7 +1,6 @@
-import type {CareQueries} from '../care/careQueries';
-import type {ChartQueries} from '../chart/chartQueries';
-import type {EntryQueries} from '../entries/entryQueries';
-import type {AnyRow, Row, TableName} from './tables';
+import type {SubjectQueries} from './subjectQueries';
+import type {Row, TableName} from './tables';
+import type {AnyRow} from '../schema/defineTable';
 
 /** A `match` holds the values that a row must equal. */
 export interface Table<T = AnyRow> {
@@ -19,7 +18,7 @@ export interface Table<T = AnyRow> {
 
 export type Tables = {[Name in TableName]: Table<Row<Name>>};
 
-export interface Queries extends EntryQueries, ChartQueries, CareQueries {
+export interface Queries extends SubjectQueries {
   /** The files that rows own, for one batch or for all. */
   photoPaths(batchId?: string): Promise<string[]>;
 }

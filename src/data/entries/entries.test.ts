@@ -2,6 +2,11 @@ import * as fc from 'fast-check';
 
 import {datesMovedBack, dayLabel, looksLikeFahrenheit, weightChange} from './entryRules';
 import {addEntry, updateEntry} from './entryWrites';
+import {NOW, aBatch, anEntry} from '../../testing/fixtures';
+import {rowsOf, testServices} from '../../testing/services';
+import {ZONES, setZone} from '../../testing/zones';
+import {endOfDate, instantAt, plusDays} from '../../utils/dates';
+import {DAY, MINUTE} from '../../utils/zone';
 import {
   NO_TARGETS,
   checkTargets,
@@ -10,11 +15,6 @@ import {
   suggestedTargets,
   temperatureStanding,
 } from '../batches/targetRules';
-import {NOW, aBatch, anEntry} from '../../testing/fixtures';
-import {rowsOf, testServices} from '../../testing/services';
-import {ZONES, setZone} from '../../testing/zones';
-import {endOfDate, instantAt, plusDays} from '../../utils/dates';
-import {DAY, MINUTE} from '../../utils/zone';
 
 const [batch, brie] = [aBatch(), aBatch({name: 'Brie'})];
 const EMPTY = {

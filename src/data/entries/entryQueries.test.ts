@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import {createMemoryRepository} from '../database/memoryRepository';
-import {createSqliteRepository} from '../database/sqliteRepository';
 import {NOW, aBatch, anEntry, insertRows} from '../../testing/fixtures';
 import {openTestDatabase} from '../../testing/sqlite';
+import {createMemoryRepository} from '../database/memoryRepository';
+import {createSqliteRepository} from '../database/sqliteRepository';
 
 const [batch, other] = [aBatch(), aBatch()];
 

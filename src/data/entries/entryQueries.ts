@@ -1,4 +1,4 @@
-import type {AgingEntry} from '../../model/entities';
+import type {AgingEntry} from './entryTables';
 
 /** An entry's place in the log. Entries with equal times are ordered by id. */
 export type EntryKey = Pick<AgingEntry, 'takenAt' | 'id'>;

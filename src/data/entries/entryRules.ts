@@ -1,10 +1,11 @@
-import type {AgingEntry, Batch} from '../../model/entities';
+import type {AgingEntry} from './entryTables';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf, daysBetween, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {formatNumber} from '../../utils/numbers';
 import {toCelsius} from '../../utils/units';
 import {MINUTE} from '../../utils/zone';
+import type {Batch} from '../batches/batchTables';
 
 export type EntryFields = Omit<AgingEntry, 'id' | 'batchId'>;
 

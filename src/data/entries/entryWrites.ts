@@ -1,8 +1,8 @@
 import {checkNotEmpty, checkNotFuture, hasClimate, type EntryFields} from './entryRules';
 import {discardFiles} from '../../services/files/discardFiles';
-import type {Services} from '../services';
 import {InputError} from '../../utils/errors';
-import {existingBatch} from '../batches/batchWrites';
+import {existingBatch} from '../batches/batchReads';
+import type {Services} from '../services';
 
 /**
  * Adds an entry, and copies its time, temperature and humidity to the `alsoFor` batches: all or

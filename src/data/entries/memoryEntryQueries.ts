@@ -1,6 +1,6 @@
-import {meanOf, type RowsOf} from '../schema/memoryRows';
-import type {AgingEntry} from '../../model/entities';
 import type {EntryKey, EntryQueries} from './entryQueries';
+import type {AgingEntry} from './entryTables';
+import {meanOf, type RowsOf} from '../schema/memoryRows';
 
 const isOlder = (a: EntryKey, b: EntryKey): boolean =>
   a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt;

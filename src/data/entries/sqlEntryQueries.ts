@@ -1,6 +1,6 @@
-import type {SqlConnection} from '../../services/sqlite/connection';
-import {columnsOf} from '../database/tables';
 import type {EntryQueries, Weighing} from './entryQueries';
+import {ENTRY_TABLES} from './entryTables';
+import type {SqlConnection} from '../../services/sqlite/connection';
 
 export function sqlEntryQueries(sql: SqlConnection): EntryQueries {
   const weighing = (batchId: string, order: 'ASC' | 'DESC'): Promise<Weighing[]> =>
@@ -20,7 +20,7 @@ export function sqlEntryQueries(sql: SqlConnection): EntryQueries {
 
     entryPage: ({batchId, after, limit, onlyPhotos}) =>
       sql.getAllAsync(
-        `SELECT ${columnsOf('agingEntries').join()} FROM agingEntries
+        `SELECT ${ENTRY_TABLES.agingEntries.columns.join()} FROM agingEntries
          INDEXED BY ${onlyPhotos ? 'entriesWithPhoto' : 'entriesByTime'}
          WHERE batchId = ? AND (takenAt, id) < (?, ?) ${onlyPhotos ? 'AND photoPath IS NOT NULL' : ''}
          ORDER BY takenAt DESC, id DESC LIMIT ?`,

@@ -1,5 +1,5 @@
 /** Dates are local `YYYY-MM-DD` text, and instants are milliseconds since 1970. */
-export const SCHEMA_1 = `
+export const FORMAT_1 = `
 CREATE TABLE recipes (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),

@@ -1,12 +1,7 @@
-import type {MakeLog} from '../../model/entities';
-import {checkRow} from '../database/tables';
+import {readMakeLog} from './makeLogReads';
+import type {MakeLog} from './makeLogTables';
 import type {Database} from '../database/types';
 import type {Services} from '../services';
-
-/** A batch that has no make log yet reads as an empty one. */
-export async function readMakeLog(db: Database, batchId: string): Promise<MakeLog> {
-  return (await db.makeLogs.one({batchId})) ?? checkRow('makeLogs', {batchId});
-}
 
 export async function changeMakeLog(
   db: Database,

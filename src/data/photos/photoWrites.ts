@@ -1,3 +1,4 @@
+import {unowned} from './photoReads';
 import {discardFiles} from '../../services/files/discardFiles';
 import {PHOTO_FOLDER} from '../../services/files/types';
 import type {Services} from '../services';
@@ -19,13 +20,6 @@ export async function storePhoto(services: Services, pickedUri: string): Promise
   } finally {
     await Promise.allSettled(temporary.map(uri => files.release(uri)));
   }
-}
-
-/** Those of `paths` that no record names. It waits its turn behind a save that is under way. */
-export async function unowned(services: Services, paths: readonly string[]): Promise<string[]> {
-  if (paths.length === 0) return [];
-  const owned = new Set(await services.repository.read(db => db.photoPaths()));
-  return paths.filter(path => !owned.has(path));
 }
 
 /** Never fails: what cannot be checked or deleted now is left to the next launch's sweep. */

@@ -1,4 +1,4 @@
-import type {Recipe} from '../../model/entities';
+import type {Recipe} from './recipeTables';
 import type {Services} from '../services';
 
 export function saveRecipe(services: Services, recipe: Recipe): Promise<void> {

@@ -1,11 +1,11 @@
 import {TEST_ALERT_ID, type PendingReminder, type ReminderPlan} from './reminderPlan';
-import type {TableName} from '../database/tables';
-import {MAX_PENDING} from '../../services/reminders/types';
-import type {Database} from '../database/types';
-import type {Instant} from '../../utils/dates';
-import {existingBatch} from '../batches/batchWrites';
 import {planTasks} from './taskReminders';
 import {planTimer} from './timerReminders';
+import {MAX_PENDING} from '../../services/reminders/types';
+import type {Instant} from '../../utils/dates';
+import {existingBatch} from '../batches/batchReads';
+import type {TableName} from '../database/tables';
+import type {Database} from '../database/types';
 
 /** The tables that the plan depends on. */
 export const REMINDER_TABLES: TableName[] = ['batches', 'timerStates', 'careTasks'];

@@ -8,9 +8,9 @@ import type {
   Reminders,
   ScheduleResult,
 } from '../../services/reminders/types';
-import type {Services} from '../services';
 import type {Instant} from '../../utils/dates';
 import {describeError} from '../../utils/errors';
+import type {Services} from '../services';
 
 export interface Outcome {
   result: ScheduleResult | 'failed';

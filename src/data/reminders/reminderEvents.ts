@@ -1,9 +1,9 @@
-import {rebuildReminders} from './rebuildReminders';
+import {reminderKeeper} from './reminderKeeper';
 import type {ReminderEvent, Subject} from '../../services/reminders/types';
-import type {Services} from '../services';
 import {describeError} from '../../utils/errors';
 import {SECOND, refreshZone} from '../../utils/zone';
 import {completeTask} from '../care/careWrites';
+import type {Services} from '../services';
 import {snoozeTimer} from '../timers/timerWrites';
 
 type Opener = (subject: Subject) => void;
@@ -11,13 +11,20 @@ type Opener = (subject: Subject) => void;
 let opener: Opener | undefined;
 let waiting: Subject | undefined;
 
-async function pressButton(services: Services, {action, subject}: ReminderEvent): Promise<void> {
-  refreshZone(services.now());
-  if (action === 'extend' && subject.kind === 'timer') await snoozeTimer(services, subject);
+/** False if the notification was out of date, and nothing was written. */
+async function carryOut(services: Services, {action, subject}: ReminderEvent): Promise<boolean> {
+  if (action === 'extend' && subject.kind === 'timer') return snoozeTimer(services, subject);
   if (action === 'done' && subject.kind === 'task') {
-    await completeTask(services, subject.taskId, subject.due);
+    return completeTask(services, subject.taskId, subject.due);
   }
-  await rebuildReminders(services);
+  return false;
+}
+
+async function pressButton(services: Services, event: ReminderEvent): Promise<void> {
+  refreshZone(services.now());
+  const keeper = reminderKeeper(services);
+  // With no commit to follow, the notification still has to go.
+  if (!(await carryOut(services, event))) await keeper.rebuild();
 }
 
 /** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */

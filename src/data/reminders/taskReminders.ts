@@ -1,13 +1,11 @@
-import {taskName} from '../care/careRules';
-import type {CareTask} from '../../model/entities';
-import type {DueTask} from '../care/careQueries';
+import type {PlannedAlert, ReminderPlan} from './reminderPlan';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf, instantAt, plusDays, type Instant} from '../../utils/dates';
-import type {PlannedAlert, ReminderPlan} from './reminderPlan';
+import type {DueTask} from '../care/careQueries';
+import {taskName, taskReminderId} from '../care/careRules';
+import type {CareTask} from '../care/careTables';
 
 const REMINDER_TIME = '09:00';
-
-export const taskReminderId = (taskId: string): string => `task:${taskId}`;
 
 /** A task from a backup has no stored id. */
 export const reminderIdOf = (task: Pick<CareTask, 'id' | 'notificationId'>): string =>

@@ -1,9 +1,10 @@
-import type {Batch, TimerState} from '../../model/entities';
+import type {PendingReminder, ReminderPlan} from './reminderPlan';
 import type {TimerSubject} from '../../services/reminders/types';
 import {formatTime} from '../../utils/dateFormat';
 import type {Instant} from '../../utils/dates';
 import {SECOND} from '../../utils/zone';
-import type {PendingReminder, ReminderPlan} from './reminderPlan';
+import type {Batch} from '../batches/batchTables';
+import type {TimerState} from '../timers/timerTables';
 
 export const timerAlertId = (batchId: string): string => `timer:${batchId}`;
 

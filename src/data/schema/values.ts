@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {LENGTHS} from './ranges';
+import {LENGTHS, RANGES} from './ranges';
 import {inRange, rangeMessage, type Range} from '../../utils/numbers';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Not a valid id.');
@@ -13,7 +13,7 @@ export const instant = z
 export const count = z.int().min(0);
 export const photoPath = z.string().regex(/^photos\/[\w-]+\.jpg$/, 'Not a path inside photos/.');
 
-export function within(range: Range): z.ZodNumber {
+export function ranged(range: Range): z.ZodNumber {
   return z.number().refine(value => inRange(value, range), {error: () => rangeMessage(range)});
 }
 
@@ -32,3 +32,8 @@ export const name = text(LENGTHS.name).refine(value => value.trim() !== '', 'Ent
 export function maybe<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
   return schema.nullable().default(null as never);
 }
+
+export const line = maybe(text(LENGTHS.line));
+export const notes = maybe(text(LENGTHS.notes));
+export const tempC = maybe(ranged(RANGES.tempC));
+export const humidityPct = maybe(ranged(RANGES.humidityPct));

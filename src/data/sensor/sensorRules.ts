@@ -1,7 +1,8 @@
 import {addSpan, emptySpan, type Span, type Tally} from './reader/quarters';
-import type {Batch, SensorHour} from '../../model/entities';
+import type {SensorHour} from './sensorTables';
 import {endOfDate, instantAt} from '../../utils/dates';
 import {HOUR} from '../../utils/zone';
+import type {Batch} from '../batches/batchTables';
 
 /** The part of a file that falls within one batch's dates. */
 export interface Portion {

@@ -1,10 +1,10 @@
 import type {Span} from './reader/quarters';
 import {hoursOf, portionFor} from './sensorRules';
-import {LENGTHS} from '../schema/ranges';
-import type {Services} from '../services';
 import {InputError} from '../../utils/errors';
 import type {Pace} from '../../utils/pacing';
-import {existingBatch} from '../batches/batchWrites';
+import {existingBatch} from '../batches/batchReads';
+import {LENGTHS} from '../schema/ranges';
+import type {Services} from '../services';
 
 const HOURS_PER_STEP = 1000;
 

@@ -1,11 +1,12 @@
-import type {Tasting, TastingPhoto} from '../../model/entities';
-import {MAX_TASTING_PHOTOS} from '../schema/ranges';
+import type {Tasting, TastingPhoto} from './tastingTables';
 import {discardFiles} from '../../services/files/discardFiles';
-import type {Database} from '../database/types';
-import type {Services} from '../services';
 import {dateOf} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {existingBatch} from '../batches/batchWrites';
+import {existingBatch} from '../batches/batchReads';
+import {agingSince} from '../batches/batchRules';
+import type {Database} from '../database/types';
+import {MAX_TASTING_PHOTOS} from '../schema/ranges';
+import type {Services} from '../services';
 
 export type TastingFields = Omit<Tasting, 'batchId' | 'tastedAt'>;
 export type TaggedPhoto = Pick<TastingPhoto, 'path' | 'kind'>;
@@ -38,7 +39,7 @@ export async function saveTasting(
     const tastedAt = (await db.tastings.one({batchId}))?.tastedAt ?? now;
     await db.tastings.put({...fields, batchId, tastedAt});
     // After travelling west, today can lie before the batch's own dates.
-    const [today, begun] = [dateOf(now), batch.agingStartDate ?? batch.makeDate];
+    const [today, begun] = [dateOf(now), agingSince(batch)];
     const completedDate = batch.completedDate ?? (today < begun ? begun : today);
     await db.batches.put({...batch, status: 'complete', completedDate, updatedAt: now});
     await db.timerStates.remove({batchId});

@@ -1,9 +1,9 @@
-import type {TimerState} from '../../model/entities';
-import {RANGES} from '../schema/ranges';
+import type {TimerState} from './timerTables';
 import type {Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {inRange} from '../../utils/numbers';
 import {MINUTE, SECOND} from '../../utils/zone';
+import {RANGES} from '../schema/ranges';
 
 export type Phase = 'idle' | 'running' | 'paused' | 'due' | 'cut';
 

@@ -1,11 +1,12 @@
 import {asTimer, nextTimer, type Timer, type TimerAction} from './timerRules';
-import type {MakeLog} from '../../model/entities';
 import {SNOOZE_MINUTES, type TimerSubject} from '../../services/reminders/types';
-import type {Database} from '../database/types';
-import type {Services} from '../services';
 import type {Instant} from '../../utils/dates';
-import {existingBatch} from '../batches/batchWrites';
-import {changeMakeLog, readMakeLog} from '../makeLogs/makeLogWrites';
+import {existingBatch} from '../batches/batchReads';
+import type {Database} from '../database/types';
+import {readMakeLog} from '../makeLogs/makeLogReads';
+import type {MakeLog} from '../makeLogs/makeLogTables';
+import {changeMakeLog} from '../makeLogs/makeLogWrites';
+import type {Services} from '../services';
 
 /** What the make log learns from a change of the timer. */
 function logChanges(before: Timer | null, after: Timer, action: TimerAction): Partial<MakeLog> {
@@ -50,12 +51,12 @@ export function actOnTimer(
 }
 
 /** The alert's own button. It does nothing if the timer has changed since that alert was set. */
-export function snoozeTimer(services: Services, {batchId, endsAt}: TimerSubject): Promise<void> {
+export function snoozeTimer(services: Services, {batchId, endsAt}: TimerSubject): Promise<boolean> {
   const now = services.now();
   return services.repository.transact(async db => {
-    if (await db.timerStates.count({batchId, endsAt})) {
-      await apply(db, batchId, {type: 'extend', minutes: SNOOZE_MINUTES}, now);
-    }
+    if (!(await db.timerStates.count({batchId, endsAt}))) return false;
+    await apply(db, batchId, {type: 'extend', minutes: SNOOZE_MINUTES}, now);
+    return true;
   });
 }
 

@@ -4,10 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {LatestReading} from './LatestReading';
 import {PhotoStrip} from './PhotoStrip';
 import {TargetsRow} from './TargetsRow';
-import {ChartCard} from '../chart/ChartCard';
-import {SPACE} from '../../components/theme';
 import {Heading} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
+import {SPACE} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {ChartCard} from '../chart/ChartCard';
 import {ReadingFilesRow} from '../sensor/ReadingFilesRow';
 
 interface Props {

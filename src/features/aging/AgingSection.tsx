@@ -10,7 +10,8 @@ import {Button} from '../../components/Button';
 import {NO_ANCHOR} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Footer} from '../../components/Screen';
-import type {AgingEntry, Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import type {AgingEntry} from '../../data/entries/entryTables';
 
 export function AgingSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;

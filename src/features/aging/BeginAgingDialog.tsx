@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 
-import {beginAging} from '../../data/batches/batchWrites';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
 import {Notice} from '../../components/Notice';
@@ -9,7 +8,8 @@ import {DateField} from '../../components/form/DateField';
 import {FormDialog} from '../../components/form/FormDialog';
 import {dateCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {useTimerActive} from '../timer/timerSlice';
+import {beginAging} from '../../data/batches/batchWrites';
+import {useTimerActive} from '../timer/timerViews';
 
 interface Props {
   batchId: string;

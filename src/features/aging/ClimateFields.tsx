@@ -3,16 +3,16 @@ import {useWatch} from 'react-hook-form';
 
 import {FieldPair} from './FieldPair';
 import type {Latest} from './agingViews';
-import {looksLikeFahrenheit} from '../../data/entries/entryRules';
 import type {EntryValues} from './useEntryEditor';
 import {useAppSelector} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
 import {Notice} from '../../components/Notice';
 import {Field} from '../../components/form/Field';
 import type {Editor} from '../../components/form/useEditor';
 import {fillField} from '../../components/form/usePickedField';
+import {looksLikeFahrenheit} from '../../data/entries/entryRules';
 import {parseNumber} from '../../utils/numbers';
 import {formatTemperature, toCelsius, withUnit} from '../../utils/units';
-import {selectUnit} from '../../app/settingsSlice';
 
 // The browser's text field knows only the older of these two names.
 const KEEP_KEYBOARD = {submitBehavior: 'submit', blurOnSubmit: false} as const;

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {ComparePane} from './ComparePane';
 import {WheelPhotos} from './WheelPhotos';
 import type {ScreenProps} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {Screen} from '../../components/Screen';
 import {Note} from '../../components/Typography';
+import {SPACE} from '../../components/theme';
 
 export function CompareScreen({route}: ScreenProps<'ComparePhotos'>): ReactElement {
   const {batchId, entryId} = route.params;

@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
 
-import {AlsoLogFor} from '../../components/AlsoLogFor';
 import {ClimateFields, lastHint} from './ClimateFields';
 import {FieldPair} from './FieldPair';
 import {useLatestQuery} from './agingViews';
-import {addEntry, deleteEntry, updateEntry} from '../../data/entries/entryWrites';
-import {useAlsoLogFor} from '../../components/useAlsoLogFor';
 import {useEntryEditor} from './useEntryEditor';
 import {useMoveDatesOffer} from './useMoveDatesOffer';
 import {useServices} from '../../app/hooks';
+import {AlsoLogFor} from '../../components/AlsoLogFor';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {DateField} from '../../components/form/DateField';
@@ -17,7 +15,10 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TimeField} from '../../components/form/TimeField';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {showStatus} from '../../components/messages';
-import type {AgingEntry, Batch} from '../../model/entities';
+import {useAlsoLogFor} from '../../components/useAlsoLogFor';
+import type {Batch} from '../../data/batches/batchTables';
+import type {AgingEntry} from '../../data/entries/entryTables';
+import {addEntry, deleteEntry, updateEntry} from '../../data/entries/entryWrites';
 import {countOf} from '../../utils/numbers';
 import {withUnit} from '../../utils/units';
 import {FormPhotoRow} from '../photos/FormPhotoRow';

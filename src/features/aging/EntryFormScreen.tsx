@@ -3,13 +3,13 @@ import {useState, type ReactElement} from 'react';
 
 import {EntryForm} from './EntryForm';
 import {useEntryQuery} from './agingViews';
+import {useBatch} from '../../app/heldSelectors';
 import type {ScreenProps} from '../../app/routes';
+import {BatchGone} from '../../components/BatchGone';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import type {AgingEntry} from '../../model/entities';
-import {BatchGone} from '../../components/BatchGone';
-import {useBatch} from '../../app/heldTables';
+import type {AgingEntry} from '../../data/entries/entryTables';
 
 export function EntryFormScreen({route}: ScreenProps<'EntryForm'>): ReactElement {
   const {batchId, entryId} = route.params;

@@ -2,17 +2,18 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 
-import {dayLabel, dayOrDate, weightChange} from '../../data/entries/entryRules';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, TOUCH, useColors} from '../../components/theme';
+import {selectUnit} from '../../app/settingsSlice';
 import {Note} from '../../components/Typography';
-import type {AgingEntry, Batch} from '../../model/entities';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
 import type {Weighing} from '../../data/entries/entryQueries';
+import {dayLabel, dayOrDate, weightChange} from '../../data/entries/entryRules';
+import type {AgingEntry} from '../../data/entries/entryTables';
 import {formatDateTime} from '../../utils/dateFormat';
 import {formatTemperature, withUnit} from '../../utils/units';
 import {Photo} from '../photos/Photo';
-import {selectUnit} from '../../app/settingsSlice';
 
 /** More than two lines can show. A screen reader would otherwise read a long memo whole. */
 const MEMO_START = 240;

@@ -3,15 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useLatestQuery} from './agingViews';
-import {weightChange} from '../../data/entries/entryRules';
-import {humidityStanding, temperatureStanding, type Standing} from '../../data/batches/targetRules';
 import {useAppSelector} from '../../app/hooks';
-import {SPACE, useColors} from '../../components/theme';
+import {selectUnit} from '../../app/settingsSlice';
 import {Note} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
+import {SPACE, useColors} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {humidityStanding, temperatureStanding, type Standing} from '../../data/batches/targetRules';
+import {weightChange} from '../../data/entries/entryRules';
 import {formatDateTime} from '../../utils/dateFormat';
 import {formatTemperature, withUnit} from '../../utils/units';
-import {selectUnit} from '../../app/settingsSlice';
 
 interface FigureProps {
   name: string;

@@ -2,12 +2,13 @@ import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {useEntries} from './agingViews';
-import {dayOrDate} from '../../data/entries/entryRules';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, TOUCH} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Heading} from '../../components/Typography';
-import type {AgingEntry, Batch} from '../../model/entities';
+import {SPACE, TOUCH} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {dayOrDate} from '../../data/entries/entryRules';
+import type {AgingEntry} from '../../data/entries/entryTables';
 import {Thumbnail} from '../photos/Thumbnail';
 
 /** The wheel's photos, newest first. */

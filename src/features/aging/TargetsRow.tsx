@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {describeTargets} from '../../data/batches/targetRules';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, useColors} from '../../components/theme';
+import {selectUnit} from '../../app/settingsSlice';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
-import {selectUnit} from '../../app/settingsSlice';
+import {SPACE, useColors} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {describeTargets} from '../../data/batches/targetRules';
 
 export function TargetsRow({batch}: {batch: Batch}): ReactElement {
   const navigation = useAppNavigation();

@@ -1,15 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {
-  NO_TARGETS,
-  TARGET_FIELDS,
-  checkTargets,
-  describeTargets,
-  suggestedTargets,
-  type Targets,
-} from '../../data/batches/targetRules';
+import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
+import {BatchGone} from '../../components/BatchGone';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
@@ -19,12 +14,17 @@ import {numberCodec, temperatureCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {fillField} from '../../components/form/usePickedField';
-import type {Batch} from '../../model/entities';
-import {RANGES} from '../../data/schema/ranges';
-import {BatchGone} from '../../components/BatchGone';
+import type {Batch} from '../../data/batches/batchTables';
 import {updateBatch} from '../../data/batches/batchWrites';
-import {useBatch} from '../../app/heldTables';
-import {selectUnit} from '../../app/settingsSlice';
+import {
+  NO_TARGETS,
+  TARGET_FIELDS,
+  checkTargets,
+  describeTargets,
+  suggestedTargets,
+  type Targets,
+} from '../../data/batches/targetRules';
+import {RANGES} from '../../data/schema/ranges';
 
 function TargetsForm({batch}: {batch: Batch}): ReactElement {
   const services = useServices();

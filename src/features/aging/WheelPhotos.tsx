@@ -1,15 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {useEntryPhotosQuery} from './agingViews';
-import {dayOrDate} from '../../data/entries/entryRules';
+import {useBatch} from '../../app/heldSelectors';
+import {BatchGone} from '../../components/BatchGone';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import type {EntryPhoto} from '../../data/entries/entryQueries';
+import {dayOrDate} from '../../data/entries/entryRules';
 import {formatDateTime} from '../../utils/dateFormat';
-import {BatchGone} from '../../components/BatchGone';
-import {useBatch} from '../../app/heldTables';
-import type {LabelledPhoto} from '../photos/photoRoutes';
+import type {LabelledPhoto} from '../photos/labelledPhoto';
 
 export type DescribePhoto = (photo: EntryPhoto) => LabelledPhoto;
 

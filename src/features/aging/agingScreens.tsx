@@ -5,17 +5,24 @@ import {CompareScreen} from './CompareScreen';
 import {EntryFormScreen} from './EntryFormScreen';
 import {TargetsScreen} from './TargetsScreen';
 import {Stack} from '../../app/Stack';
-import {PhotoViewerScreen} from '../photos/PhotoViewer';
-import {ImportScreen} from '../sensor/ImportScreen';
+
+declare module '../../app/routes' {
+  interface RouteParams {
+    /** Without an `entryId`, a new entry. */
+    EntryForm: {batchId: string; entryId?: string};
+    Targets: {batchId: string};
+    /** Opens on that entry's photo. */
+    AgingPhotos: {batchId: string; entryId: string};
+    /** Sets that entry's photo, or else the first, beside the latest. */
+    ComparePhotos: {batchId: string; entryId?: string};
+  }
+}
 
 export const agingScreens: ReactNode = (
   <>
     <Stack.Screen name="EntryForm" component={EntryFormScreen} />
     <Stack.Screen name="Targets" component={TargetsScreen} />
-    <Stack.Screen name="ImportReadings" component={ImportScreen} />
-
     <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
     <Stack.Screen name="ComparePhotos" component={CompareScreen} />
-    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
   </>
 );

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 
-import {hasClimate} from '../../data/entries/entryRules';
 import {liveQuery, queries} from '../../app/queries';
-import type {AgingEntry} from '../../model/entities';
-import type {EntryKey, EntryPage, Weighing} from '../../data/entries/entryQueries';
 import type {Database} from '../../data/database/types';
+import type {EntryKey, EntryPage, Weighing} from '../../data/entries/entryQueries';
+import {hasClimate} from '../../data/entries/entryRules';
+import type {AgingEntry} from '../../data/entries/entryTables';
 
 const PAGE_SIZE = 30;
 

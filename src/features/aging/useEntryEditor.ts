@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import type {EntryFields} from '../../data/entries/entryRules';
 import {useAppSelector, useServices} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
 import {selectToday} from '../../app/todaySlice';
 import {
   dateCodec,
@@ -11,10 +11,10 @@ import {
   timeCodec,
 } from '../../components/form/codecs';
 import {useEditor, type Editor} from '../../components/form/useEditor';
-import type {AgingEntry} from '../../model/entities';
+import type {EntryFields} from '../../data/entries/entryRules';
+import type {AgingEntry} from '../../data/entries/entryTables';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import {dateOf, instantAt, timeOf, type LocalDate, type LocalTime} from '../../utils/dates';
-import {selectUnit} from '../../app/settingsSlice';
 
 export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath'> & {
   date: LocalDate;

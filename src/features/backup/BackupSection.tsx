@@ -1,9 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
 import {describeMissing, describeReplacement} from './backupWords';
-import {restoreBackup} from '../../data/backup/backupWrites';
-import {exportBackup} from '../../data/backup/exportBackup';
-import {verifyBackup} from '../../data/backup/verifyBackup';
 import {useServices} from '../../app/hooks';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmProvider';
@@ -14,6 +11,9 @@ import {Note} from '../../components/Typography';
 import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {useLongWork} from '../../components/useLongWork';
+import {restoreBackup} from '../../data/backup/backupWrites';
+import {exportBackup} from '../../data/backup/exportBackup';
+import {verifyBackup} from '../../data/backup/verifyBackup';
 import type {IncomingFile} from '../../services/documents/types';
 
 export function BackupSection(): ReactElement {

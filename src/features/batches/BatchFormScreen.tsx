@@ -2,8 +2,7 @@ import {useState, type ReactElement} from 'react';
 
 import {DeleteBatchButton} from './DeleteBatchButton';
 import {RecipeLinkFields} from './RecipeLinkFields';
-import {createBatch, updateBatch, type NewBatch} from '../../data/batches/batchWrites';
-import {useBatch} from '../../app/heldTables';
+import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
@@ -20,7 +19,8 @@ import {
 } from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {createBatch, updateBatch, type NewBatch} from '../../data/batches/batchWrites';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
 
 type Values = NewBatch & Pick<Batch, 'agingStartDate'>;

@@ -2,14 +2,14 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {cheeseTypeLabel, dayCount} from '../../data/batches/batchRules';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import {ListRow} from '../../components/ListRow';
 import {Note} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
+import {SPACE} from '../../components/theme';
+import {cheeseTypeLabel, dayCount} from '../../data/batches/batchRules';
+import type {Batch} from '../../data/batches/batchTables';
 import {DueLine} from '../care/DueLine';
 import {TimerStrip} from '../timer/TimerStrip';
 

@@ -4,17 +4,17 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {BatchRow} from './BatchRow';
-import {STATUS_LABELS} from '../../data/batches/batchRules';
-import {selectBatches} from '../../app/heldTables';
+import {selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, useColors} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {NO_ANCHOR} from '../../components/ListRow';
 import {Footer} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
+import {SPACE, useColors} from '../../components/theme';
+import {STATUS_LABELS} from '../../data/batches/batchRules';
+import type {Batch} from '../../data/batches/batchTables';
 import {selectMayAddBatch} from '../pro/proSlice';
 
 /** A group's title, or a batch. */

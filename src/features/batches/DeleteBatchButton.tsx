@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {deleteBatch} from '../../data/batches/batchWrites';
 import {useServices} from '../../app/hooks';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {deleteBatch} from '../../data/batches/batchWrites';
 import {countOf} from '../../utils/numbers';
 
 interface Props {

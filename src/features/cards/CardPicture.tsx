@@ -2,13 +2,13 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
 import {useAppSelector} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
 import {lightTheme} from '../../components/theme';
-import type {Batch} from '../../model/entities';
-import {AgingChart} from '../chart/AgingChart';
+import type {Batch} from '../../data/batches/batchTables';
 import {hasValues} from '../../data/chart/chartData';
+import {AgingChart} from '../chart/AgingChart';
 import {useChart} from '../chart/chartViews';
 import {usePhotoUri} from '../photos/usePhotoUri';
-import {selectUnit} from '../../app/settingsSlice';
 
 /** Each picture fills its parent, and calls `onReady` once it can be captured. */
 interface Ready {

@@ -8,7 +8,7 @@ import {KIND_LABELS, PIXELS, type CardFacts, type CardKind, type CardSize} from 
 import {lettering, points, units} from './cardStyle';
 import type {Detail} from './detailRules';
 import {CARD_COLORS} from '../../components/theme';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
 import {RANGES} from '../../data/schema/ranges';
 import {outOf} from '../../data/tastings/scores';
 

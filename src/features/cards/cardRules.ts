@@ -1,5 +1,8 @@
-import type {Batch, CardPrefs, MakeLog, Tasting} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import type {CardPrefs} from '../../data/cards/cardTables';
 import type {EntryAverages} from '../../data/entries/entryQueries';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
+import type {Tasting} from '../../data/tastings/tastingTables';
 
 export type CardKind = CardPrefs['kind'];
 export type CardSize = CardPrefs['size'];

@@ -1,9 +1,10 @@
 import type {CardFacts} from './cardRules';
 import {liveQuery, queries} from '../../app/queries';
-import type {Batch, CardPrefs} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import type {CardPrefs} from '../../data/cards/cardTables';
 import type {Database} from '../../data/database/types';
-import {readMakeLog} from '../../data/makeLogs/makeLogWrites';
-import {readTasting} from '../tasting/tastingViews';
+import {readMakeLog} from '../../data/makeLogs/makeLogReads';
+import {readTasting} from '../../data/tastings/tastingReads';
 
 async function readCardFacts(
   db: Database,

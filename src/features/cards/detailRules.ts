@@ -1,14 +1,16 @@
 import type {CardFacts, CardKind} from './cardRules';
-import type {Batch, CardPrefs} from '../../model/entities';
+import {agingSince} from '../../data/batches/batchRules';
+import type {Batch} from '../../data/batches/batchTables';
+import type {CardPrefs} from '../../data/cards/cardTables';
+import {weightChange} from '../../data/entries/entryRules';
 import {MAX_CARD_DETAILS} from '../../data/schema/ranges';
+import {SCORES, outOf} from '../../data/tastings/scores';
 import {formatDate} from '../../utils/dateFormat';
 import {daysBetween, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {countOf} from '../../utils/numbers';
 import {formatTemperature, withUnit, type TemperatureUnit} from '../../utils/units';
-import {weightChange} from '../../data/entries/entryRules';
 import {summarizeMake} from '../makeLog/makeSummary';
-import {SCORES, outOf} from '../../data/tastings/scores';
 
 export interface Detail {
   /** Stored in the card preferences, so it never changes. */
@@ -26,7 +28,7 @@ export function detailsOf(
 ): Detail[] {
   const {averages, weights, tasting} = facts;
   const make = summarizeMake(facts.log, unit);
-  const aged = daysBetween(batch.agingStartDate ?? batch.makeDate, batch.completedDate ?? today);
+  const aged = daysBetween(agingSince(batch), batch.completedDate ?? today);
   const rows: [key: string, label: string, value: string | null][] = [
     ['cheeseType', 'Cheese type', batch.cheeseType.trim() || null],
     ['makeDate', 'Make date', formatDate(batch.makeDate)],

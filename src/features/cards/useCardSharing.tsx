@@ -9,7 +9,7 @@ import {points} from './cardStyle';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
 import {pause} from '../../utils/pause';
-import {within} from '../../utils/timeLimit';
+import {withTimeLimit} from '../../utils/timeLimit';
 import {SECOND} from '../../utils/zone';
 
 async function capture(view: View | null, size: CardSize): Promise<Uint8Array> {
@@ -39,7 +39,10 @@ export function useCardSharing(): CardSharing {
 
   const share = useAction('The card was not shared', async (content: CardContent) => {
     try {
-      await within(20 * SECOND, new Promise<void>(resolve => setJob({content, onReady: resolve})));
+      await withTimeLimit(
+        20 * SECOND,
+        new Promise<void>(resolve => setJob({content, onReady: resolve})),
+      );
       // A loaded picture is on the screen a frame or two later.
       await pause(50);
       const png = await capture(view.current, content.size);

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {dueText, isOverdue, taskName} from '../../data/care/careRules';
 import {useNextTask} from './careViews';
 import {useAppSelector} from '../../app/hooks';
-import {useColors} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
-import type {Batch} from '../../model/entities';
+import {useColors} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {dueText, isOverdue, taskName} from '../../data/care/careRules';
 
 /** A batch's next due task, such as "Flip due today". */
 export function DueLine({batch}: {batch: Batch}): ReactElement | null {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {reminderIdOf} from '../../data/reminders/taskReminders';
 import {useAppSelector} from '../../app/hooks';
 import {Notice} from '../../components/Notice';
-import type {CareTask} from '../../model/entities';
+import type {CareTask} from '../../data/care/careTables';
+import {reminderIdOf} from '../../data/reminders/taskReminders';
 import {selectReminderReport} from '../reminders/remindersSlice';
 import {useReminderFix, type ReminderFix} from '../reminders/useReminderFix';
 

@@ -1,8 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {TASK_TYPES, taskName} from '../../data/care/careRules';
 import {useTasks} from './careViews';
-import {addTask, deleteTask, updateTask, type TaskFields} from '../../data/care/careWrites';
 import {useAppDispatch, useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
@@ -23,6 +21,8 @@ import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {usePickedField} from '../../components/form/usePickedField';
 import {reportFailure} from '../../components/messages';
+import {TASK_TYPES, taskName} from '../../data/care/careRules';
+import {addTask, deleteTask, updateTask, type TaskFields} from '../../data/care/careWrites';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import {askForNotifications} from '../reminders/remindersSlice';
 

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {taskName} from '../../data/care/careRules';
 import {useCompletionsQuery} from './careViews';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Heading} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
-import type {CareTask} from '../../model/entities';
+import {taskName} from '../../data/care/careRules';
+import type {CareTask} from '../../data/care/careTables';
 import {formatDateTime} from '../../utils/dateFormat';
 
 const PAGE = 20;

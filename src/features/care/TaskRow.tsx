@@ -2,17 +2,18 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {dueText, isActive, isOverdue, scheduleText, taskName} from '../../data/care/careRules';
-import {completeTask, updateTask} from '../../data/care/careWrites';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, useColors} from '../../components/theme';
 import {selectToday} from '../../app/todaySlice';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import {successFeedback} from '../../components/haptics';
+import {SPACE, useColors} from '../../components/theme';
 import {useAction} from '../../components/useAction';
-import type {Batch, CareTask} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {dueText, isActive, isOverdue, scheduleText, taskName} from '../../data/care/careRules';
+import type {CareTask} from '../../data/care/careTables';
+import {completeTask, updateTask} from '../../data/care/careWrites';
 
 export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactElement {
   const colors = useColors();

@@ -2,6 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import {addTask, completeTask, deleteTask, updateTask} from '../../data/care/careWrites';
+import {answerReminder} from '../../data/reminders/reminderEvents';
+import {actOnTimer} from '../../data/timers/timerWrites';
 import {resume} from '../../navigation/startup';
 import {NOW, aBatch, aTask} from '../../testing/fixtures';
 import {launchStore} from '../../testing/launchStore';
@@ -10,8 +12,6 @@ import {afterKill, rowsOf, testServices} from '../../testing/services';
 import {ZONES, setZone} from '../../testing/zones';
 import {dateOf, plusDays, timeOf} from '../../utils/dates';
 import {pause} from '../../utils/pause';
-import {answerReminder} from '../../data/reminders/reminderEvents';
-import {actOnTimer} from '../../data/timers/timerWrites';
 
 const batch = aBatch({makeDate: '2026-01-01', status: 'aging'});
 const fireTimes = ({reminders}) =>

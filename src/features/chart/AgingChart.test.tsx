@@ -1,8 +1,8 @@
 import {render, screen} from '@testing-library/react-native';
 
 import {AgingChart} from './AgingChart';
-import {loadChart} from '../../data/chart/chartData';
 import {lightTheme} from '../../components/theme';
+import {loadChart} from '../../data/chart/chartData';
 import {NOW, aBatch, anEntry, aSensorImport} from '../../testing/fixtures';
 import {testServices} from '../../testing/services';
 import {DAY, HOUR} from '../../utils/zone';

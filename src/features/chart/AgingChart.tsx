@@ -6,8 +6,8 @@ import {ChartLabels} from './ChartLabels';
 import {PanelShapes} from './PanelShapes';
 import {SIZES, layOut, type ChartFrame, type ChartLayout} from './chartLayout';
 import {describeSeries} from './measures';
-import {describePeriod} from '../../data/chart/rangeRules';
 import type {AppColors} from '../../components/theme';
+import {describePeriod} from '../../data/chart/rangeRules';
 
 export type ChartColors = Pick<
   AppColors,

@@ -4,17 +4,17 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {OutsideNotice} from './OutsideNotice';
 import {SummaryTable} from './SummaryTable';
 import {TouchChart} from './TouchChart';
-import type {ChartData} from '../../data/chart/chartData';
 import {useChart} from './chartViews';
-import {CHART_RANGES, describePeriod, type ChartRange} from '../../data/chart/rangeRules';
 import {useAppSelector} from '../../app/hooks';
-import {SPACE} from '../../components/theme';
+import {selectUnit} from '../../app/settingsSlice';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
-import type {Batch} from '../../model/entities';
-import {selectUnit} from '../../app/settingsSlice';
+import {SPACE} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import type {ChartData} from '../../data/chart/chartData';
+import {CHART_RANGES, describePeriod, type ChartRange} from '../../data/chart/rangeRules';
 
 const OPTIONS = CHART_RANGES.map(range => ({value: range, label: range}));
 

@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 
-import {describeOutside} from '../../data/chart/rangeRules';
 import {useServices} from '../../app/hooks';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {Notice} from '../../components/Notice';
 import {useAction} from '../../components/useAction';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {updateBatch} from '../../data/batches/batchWrites';
 import type {OutsideEntries} from '../../data/chart/chartQueries';
+import {describeOutside} from '../../data/chart/rangeRules';
+import {datesMovedBack} from '../../data/entries/entryRules';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf} from '../../utils/dates';
-import {updateBatch} from '../../data/batches/batchWrites';
-import {datesMovedBack} from '../../data/entries/entryRules';
 
 /** Says what All leaves out, and offers to start it at the earliest. */
 export function OutsideNotice({

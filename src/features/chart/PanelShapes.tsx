@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 
 import type {ChartColors} from './AgingChart';
-import type {Series} from '../../data/chart/chartData';
 import type {ChartLayout, Plot} from './chartLayout';
 import {UNITS_PER_POINT, panelPaths} from './chartPaths';
+import type {Series} from '../../data/chart/chartData';
 
 interface Props {
   series: Series;

@@ -6,7 +6,7 @@ import type {ChartPoint} from './chartPoint';
 import {measureOf, valueIn} from './measures';
 import {useAppNavigation} from '../../app/routes';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
 import {CHART_FIELDS} from '../../data/chart/chartQueries';
 import {formatDateTime} from '../../utils/dateFormat';
 import {dateOf, daysBetween} from '../../utils/dates';

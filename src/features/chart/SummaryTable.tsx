@@ -2,9 +2,9 @@ import {Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import type {Series, Summary} from '../../data/chart/chartData';
 import {describeHoursInTarget, measureOf, numberIn, type Measure} from './measures';
 import {SPACE, useColors} from '../../components/theme';
+import type {Series, Summary} from '../../data/chart/chartData';
 import type {TemperatureUnit} from '../../utils/units';
 
 interface RowProps {

@@ -7,15 +7,15 @@ import {Text} from 'react-native-paper';
 import {AgingChart} from './AgingChart';
 import {ChartCursor} from './ChartCursor';
 import {Readout} from './Readout';
-import type {ChartData} from '../../data/chart/chartData';
 import {layOut, naturalHeight} from './chartLayout';
 import {entryPoint, sensorPoint, type ChartPoint} from './chartPoint';
 import {useTouchedEntryQuery} from './chartViews';
-import {describePeriod} from '../../data/chart/rangeRules';
 import {touchAt, type Touch} from './touchRules';
-import {SPACE, TOUCH, useColors} from '../../components/theme';
 import {Note} from '../../components/Typography';
-import type {Batch} from '../../model/entities';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import type {ChartData} from '../../data/chart/chartData';
+import {describePeriod} from '../../data/chart/rangeRules';
 import type {TemperatureUnit} from '../../utils/units';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {scaleUtc} from 'd3-scale';
 
-import type {Series} from '../../data/chart/chartData';
 import type {Measure} from './measures';
+import type {Series} from '../../data/chart/chartData';
 import type {Period} from '../../data/chart/chartQueries';
 import {formatTime, wallFormat} from '../../utils/dateFormat';
 import type {Instant} from '../../utils/dates';

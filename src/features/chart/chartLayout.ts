@@ -1,8 +1,8 @@
 import {scaleLinear, type ScaleLinear} from 'd3-scale';
 
 import {timeTicks, valueTicks} from './axisRules';
-import {hasValues, type ChartData, type Series} from '../../data/chart/chartData';
 import {measureOf, type Measure} from './measures';
+import {hasValues, type ChartData, type Series} from '../../data/chart/chartData';
 import {formatNumber} from '../../utils/numbers';
 import type {TemperatureUnit} from '../../utils/units';
 

@@ -1,9 +1,9 @@
 import type {ScaleLinear} from 'd3-scale';
 import {area, line} from 'd3-shape';
 
-import type {Series} from '../../data/chart/chartData';
 import type {ChartLayout, Plot} from './chartLayout';
 import {entryRuns, middleOf, sensorRuns, type Point} from './traceRules';
+import type {Series} from '../../data/chart/chartData';
 import type {SensorColumn} from '../../data/chart/chartQueries';
 
 /** With fewer points of width than this for each column, dots would crowd the line. */

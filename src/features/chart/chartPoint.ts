@@ -1,7 +1,7 @@
-import type {ChartData} from '../../data/chart/chartData';
 import {middleOf} from './traceRules';
-import type {AgingEntry} from '../../model/entities';
+import type {ChartData} from '../../data/chart/chartData';
 import type {ChartField, Period} from '../../data/chart/chartQueries';
+import type {AgingEntry} from '../../data/entries/entryTables';
 import type {Instant} from '../../utils/dates';
 import {HOUR} from '../../utils/zone';
 

@@ -1,13 +1,13 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 
-import {loadChart, type ChartData} from '../../data/chart/chartData';
-import type {ChartRange} from '../../data/chart/rangeRules';
 import type {EntryTouch} from './touchRules';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {liveQuery, queries} from '../../app/queries';
 import {selectToday} from '../../app/todaySlice';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {loadChart, type ChartData} from '../../data/chart/chartData';
+import type {ChartRange} from '../../data/chart/rangeRules';
 
 const {useChartQuery, useTouchedEntryQuery} = queries.injectEndpoints({
   endpoints: build => ({

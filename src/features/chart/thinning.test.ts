@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import {loadChart} from '../../data/chart/chartData';
 import {layOut} from './chartLayout';
 import {touchAt} from './touchRules';
 import {entryRuns, sensorRuns} from './traceRules';
+import {loadChart} from '../../data/chart/chartData';
 import {NOW, aBatch, anEntry, aSensorImport} from '../../testing/fixtures';
 import {testServices} from '../../testing/services';
 import {ZONES, setZone} from '../../testing/zones';

@@ -1,6 +1,6 @@
-import type {ChartData} from '../../data/chart/chartData';
 import type {ChartLayout} from './chartLayout';
 import {middleOf} from './traceRules';
+import type {ChartData} from '../../data/chart/chartData';
 import type {EntryWish, Grid, Period} from '../../data/chart/chartQueries';
 import type {Instant} from '../../utils/dates';
 

@@ -10,7 +10,7 @@ import {
   type Codecs,
 } from '../../components/form/codecs';
 import type {Editor} from '../../components/form/useEditor';
-import {RENNET_UNITS, type MakeFields} from '../../model/entities';
+import {RENNET_UNITS, type MakeFields} from '../../data/makeLogs/makeLogTables';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import type {TemperatureUnit} from '../../utils/units';
 

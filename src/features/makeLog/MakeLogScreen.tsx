@@ -1,10 +1,11 @@
 import {useState, type ReactElement} from 'react';
 
 import {MakeFieldset, makeCodecs} from './MakeFieldset';
-import {useMakeLogQuery} from '../../app/makeLogView';
-import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
+import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
+import {useMakeLogQuery} from '../../app/makeLogView';
 import {useAppNavigation, type ScreenProps} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Field} from '../../components/form/Field';
@@ -12,11 +13,10 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {durationCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import type {MakeLog} from '../../model/entities';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
+import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
 import {RANGES} from '../../data/schema/ranges';
 import {BeginAgingDialog} from '../aging/BeginAgingDialog';
-import {useBatch} from '../../app/heldTables';
-import {selectUnit} from '../../app/settingsSlice';
 
 function MakeLogForm({log}: {log: MakeLog}): ReactElement {
   const {batchId} = log;

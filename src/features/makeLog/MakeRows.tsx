@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 
 import {summarizeMake} from './makeSummary';
 import {useAppSelector} from '../../app/hooks';
-import {ValueRow} from '../../components/ValueRow';
-import type {MakeFields} from '../../model/entities';
-import {formatDuration} from '../../utils/duration';
 import {selectUnit} from '../../app/settingsSlice';
+import {ValueRow} from '../../components/ValueRow';
+import type {MakeFields} from '../../data/makeLogs/makeLogTables';
+import {formatDuration} from '../../utils/duration';
 
 /** A make log, or a recipe's defaults, as label and value rows. */
 export function MakeRows({make}: {make: MakeFields & {flocSeconds?: number | null}}): ReactElement {

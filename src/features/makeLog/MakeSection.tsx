@@ -2,18 +2,18 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {MakeRows} from './MakeRows';
+import {useRecipe} from '../../app/heldSelectors';
 import {useMakeLogQuery} from '../../app/makeLogView';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Footer, Scroll} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
 import {BeginAgingDialog} from '../aging/BeginAgingDialog';
-import {useRecipe} from '../recipes/recipeViews';
-import {useTimer} from '../timer/timerSlice';
+import {useTimer} from '../timer/timerViews';
 
 export function MakeSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;

@@ -1,4 +1,4 @@
-import type {MakeFields} from '../../model/entities';
+import type {MakeFields} from '../../data/makeLogs/makeLogTables';
 import {formatNumber} from '../../utils/numbers';
 import {formatTemperature, withUnit, type TemperatureUnit} from '../../utils/units';
 

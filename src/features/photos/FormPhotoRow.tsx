@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {Thumbnail} from './Thumbnail';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
+import {SPACE} from '../../components/theme';
 
 interface Props {
   path: string;

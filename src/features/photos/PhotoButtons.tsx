@@ -4,10 +4,10 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import type {PhotoState} from './photoSession';
 import type {PhotoForm} from './usePhotoForm';
-import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Note} from '../../components/Typography';
+import {SPACE} from '../../components/theme';
 import {useAction} from '../../components/useAction';
 import {openAppSettings} from '../../services/system/openAppSettings';
 

@@ -5,11 +5,11 @@ import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
 import {Photo} from './Photo';
 import {Stage} from './Stage';
 import {StepButton} from './StepButton';
-import type {LabelledPhoto} from './photoRoutes';
+import type {LabelledPhoto} from './labelledPhoto';
 import type {ScreenProps} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {Screen} from '../../components/Screen';
 import {Note} from '../../components/Typography';
+import {SPACE} from '../../components/theme';
 
 interface Props<T> {
   items: T[];

@@ -1,4 +1,4 @@
-import {unowned} from '../../data/photos/photoWrites';
+import {unowned} from '../../data/photos/photoReads';
 import type {Services} from '../../data/services';
 
 const DRAFT_KEY = 'photoDraft';

@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 
 import {readDraft, takeDraft} from './drafts';
 import {createPhotoSession} from './photoSession';
+import {deleteEntry, updateEntry} from '../../data/entries/entryWrites';
+import {createStore} from '../../navigation/createStore';
 import {launch} from '../../navigation/startup';
-import {createStore} from '../../app/store';
 import {aBatch, anEntry} from '../../testing/fixtures';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
-import {deleteEntry, updateEntry} from '../../data/entries/entryWrites';
 
 const OLD = 'photos/old.jpg';
 const batch = aBatch();

@@ -1,7 +1,7 @@
 import {keepDraft, type Draft, type FormPhoto, type Slot} from './drafts';
 import {discardUnowned, storePhoto} from '../../data/photos/photoWrites';
-import type {PhotoSource, PickResult} from '../../services/photoPicker/types';
 import type {Services} from '../../data/services';
+import type {PhotoSource, PickResult} from '../../services/photoPicker/types';
 import {describeError} from '../../utils/errors';
 
 export interface PhotoState<Tag> {

@@ -1,6 +1,6 @@
 import {readDraft} from './drafts';
-import {discardUnowned} from '../../data/photos/photoWrites';
 import type {AppThunk} from '../../app/store';
+import {discardUnowned} from '../../data/photos/photoWrites';
 import {SECOND} from '../../utils/zone';
 
 /** The sweep's work grows with the photos, so the first screen goes ahead of it. */

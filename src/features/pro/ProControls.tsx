@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
 
-import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 import {selectProStatus} from './proSlice';
 import {usePurchase} from './usePurchase';
 import {useAppSelector, useServices} from '../../app/hooks';
@@ -8,6 +7,7 @@ import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
+import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 
 const STATUSES = {
   free: `Free, up to ${FREE_BATCHES} batches`,

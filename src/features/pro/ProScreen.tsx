@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
 import {ProControls} from './ProControls';
-import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 import {selectProOwned} from './proSlice';
 import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Screen, Scroll} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
+import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
 
 /** Where "New batch" leads at the free limit. */
 export function ProScreen({navigation}: ScreenProps<'Pro'>): ReactElement {

@@ -1,10 +1,10 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction, type WithSlice} from '@reduxjs/toolkit';
 
-import {mayAddBatch} from '../../data/batches/freeLimitRules';
-import type {RootState} from '../../app/rootReducer';
+import {selectBatches} from '../../app/heldSelectors';
+import {rootReducer, type RootState} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
+import {mayAddBatch} from '../../data/batches/freeLimitRules';
 import type {StoreAnswer} from '../../services/billing/types';
-import {selectBatches} from '../../app/heldTables';
 
 export type ProStatus = 'free' | 'pending' | 'owned';
 
@@ -22,10 +22,12 @@ const proSlice = createSlice({
 
 export const {storeAnswered} = proSlice.actions;
 
-export const proReducer = proSlice.reducer;
+declare module '../../app/rootReducer' {
+  interface FeatureSlices extends WithSlice<typeof proSlice> {}
+}
 
-export const selectProStatus = (state: RootState): ProStatus => state.pro;
-export const selectProOwned = (state: RootState): boolean => state.pro === 'owned';
+export const selectProStatus = proSlice.injectInto(rootReducer).selectSlice;
+export const selectProOwned = (state: RootState): boolean => selectProStatus(state) === 'owned';
 export const selectMayAddBatch = (state: RootState): boolean =>
   mayAddBatch(selectBatches(state).length, selectProOwned(state));
 

@@ -5,14 +5,14 @@ import {Text} from 'react-native-paper';
 import type {ComparedBatch} from './recipeViews';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, useColors} from '../../components/theme';
+import {selectUnit} from '../../app/settingsSlice';
 import {ListRow} from '../../components/ListRow';
 import {Note} from '../../components/Typography';
+import {SPACE, useColors} from '../../components/theme';
+import {SCORES} from '../../data/tastings/scores';
 import {formatDate} from '../../utils/dateFormat';
 import {NO_VALUE} from '../../utils/numbers';
 import {formatTemperature} from '../../utils/units';
-import {selectUnit} from '../../app/settingsSlice';
-import {SCORES} from '../../data/tastings/scores';
 
 /** The overall score leads. */
 const COLUMNS = [...SCORES.slice(-1), ...SCORES.slice(0, -1)];

@@ -3,18 +3,18 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ComparisonRow} from './ComparisonRow';
-import {useComparisonQuery, useRecipe, type ComparedBatch} from './recipeViews';
+import {useComparisonQuery, type ComparedBatch} from './recipeViews';
+import {useRecipe, selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {Loaded} from '../../components/Loaded';
 import {BarAction, Screen} from '../../components/Screen';
 import {Heading, Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
-import type {Recipe} from '../../model/entities';
-import {countOf} from '../../utils/numbers';
+import {SPACE} from '../../components/theme';
 import {cheeseTypeLabel} from '../../data/batches/batchRules';
-import {selectBatches} from '../../app/heldTables';
+import type {Recipe} from '../../data/recipes/recipeTables';
+import {countOf} from '../../utils/numbers';
 import {MakeRows} from '../makeLog/MakeRows';
 
 /** Each batch's average takes a pass over its entries, so further ones wait for the scroll. */

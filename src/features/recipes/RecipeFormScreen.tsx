@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 
-import {deleteRecipe, saveRecipe} from '../../data/recipes/recipeWrites';
-import {useRecipe} from './recipeViews';
+import {useRecipe} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Heading} from '../../components/Typography';
@@ -13,10 +13,10 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {optionalTextCodec, textCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {makeFieldsSchema} from '../../model/entities';
+import {makeFieldsSchema} from '../../data/makeLogs/makeLogTables';
+import {deleteRecipe, saveRecipe} from '../../data/recipes/recipeWrites';
 import {LENGTHS} from '../../data/schema/ranges';
 import {MakeFieldset, makeCodecs} from '../makeLog/MakeFieldset';
-import {selectUnit} from '../../app/settingsSlice';
 
 export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>): ReactElement {
   const services = useServices();

@@ -2,7 +2,7 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {selectRecipes} from './recipeViews';
+import {selectRecipes} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
@@ -10,8 +10,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListRow, NO_ANCHOR} from '../../components/ListRow';
 import {Footer} from '../../components/Screen';
 import {Note} from '../../components/Typography';
-import type {Recipe} from '../../model/entities';
 import {cheeseTypeLabel} from '../../data/batches/batchRules';
+import type {Recipe} from '../../data/recipes/recipeTables';
 
 function RecipeRow({recipe}: {recipe: Recipe}): ReactElement {
   const navigation = useAppNavigation();

@@ -1,37 +1,7 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-
-import {currentRows} from '../../app/holdTable';
-import {useAppSelector} from '../../app/hooks';
 import {liveQuery, queries} from '../../app/queries';
-import type {RootState} from '../../app/rootReducer';
-import type {AppThunk} from '../../app/store';
-import type {Batch, Recipe, Tasting} from '../../model/entities';
-import type {Changes, Database} from '../../data/database/types';
-
-const recipesSlice = createSlice({
-  name: 'recipes',
-  initialState: [] as Recipe[],
-  reducers: {recipesLoaded: (_recipes, {payload}: PayloadAction<Recipe[]>) => payload},
-});
-
-export const recipesReducer = recipesSlice.reducer;
-
-/** By name. */
-export const selectRecipes = (state: RootState): Recipe[] => state.recipes;
-
-export function useRecipe(id: string | null | undefined): Recipe | undefined {
-  return useAppSelector(state => selectRecipes(state).find(recipe => recipe.id === id));
-}
-
-export const loadRecipes =
-  (changes?: Changes): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {repository}) => {
-    const recipes = await currentRows(repository, 'recipes', changes, () =>
-      selectRecipes(getState()),
-    );
-    const {compare} = new Intl.Collator();
-    dispatch(recipesSlice.actions.recipesLoaded(recipes.sort((a, b) => compare(a.name, b.name))));
-  };
+import type {Batch} from '../../data/batches/batchTables';
+import type {Database} from '../../data/database/types';
+import type {Tasting} from '../../data/tastings/tastingTables';
 
 export interface ComparedBatch {
   batch: Batch;

@@ -1,10 +1,11 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction, type WithSlice} from '@reduxjs/toolkit';
 
-import {rebuildReminders, type ReminderReport} from '../../data/reminders/rebuildReminders';
-import {TEST_ALERT_ID} from '../../data/reminders/reminderPlan';
-import type {RootState} from '../../app/rootReducer';
+import {rootReducer} from '../../app/rootReducer';
 import type {AppThunk} from '../../app/store';
 import {reportFailure} from '../../components/messages';
+import type {ReminderReport} from '../../data/reminders/rebuildReminders';
+import {reminderKeeper} from '../../data/reminders/reminderKeeper';
+import {TEST_ALERT_ID} from '../../data/reminders/reminderPlan';
 import {InputError} from '../../utils/errors';
 import {SECOND} from '../../utils/zone';
 
@@ -16,19 +17,25 @@ const remindersSlice = createSlice({
   reducers: {remindersRebuilt: (_report, {payload}: PayloadAction<ReminderReport>) => payload},
 });
 
-export const remindersReducer = remindersSlice.reducer;
+declare module '../../app/rootReducer' {
+  interface FeatureSlices extends WithSlice<typeof remindersSlice> {}
+}
 
-export const selectReminderReport = (state: RootState): ReminderReport => state.reminders;
+export const selectReminderReport = remindersSlice.injectInto(rootReducer).selectSlice;
 
-/** Shows its own failure, so nobody has to wait for it. */
-export const refreshReminders =
-  (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+export const showRebuild =
+  (report: Promise<ReminderReport>): AppThunk<Promise<void>> =>
+  async dispatch => {
     try {
-      dispatch(remindersSlice.actions.remindersRebuilt(await rebuildReminders(services)));
+      dispatch(remindersSlice.actions.remindersRebuilt(await report));
     } catch (error) {
       reportFailure('Reminders could not be set')(error);
     }
   };
+
+/** Shows its own failure, so nobody has to wait for it. */
+export const refreshReminders = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
+  reminderKeeper(services).rebuild();
 
 /** Shows the system's question, unless it has been answered. */
 export const askForNotifications =

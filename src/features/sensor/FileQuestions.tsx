@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {quoted} from '../../data/sensor/reader/csvRows';
-import type {Answers, SensorFile} from '../../data/sensor/reader/readSensorFile';
 import {Choices, optionsOf} from '../../components/Choices';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';
+import {quoted} from '../../data/sensor/reader/csvRows';
+import type {Answers, SensorFile} from '../../data/sensor/reader/readSensorFile';
 import {formatDate} from '../../utils/dateFormat';
 
 const UNITS = optionsOf({C: '°C', F: '°F'});

@@ -3,19 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useSensorImportsQuery} from './sensorViews';
-import {removeImport} from '../../data/sensor/sensorWrites';
 import {useServices} from '../../app/hooks';
-import {SPACE, useColors} from '../../components/theme';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {Loaded} from '../../components/Loaded';
 import {BarAction} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';
 import {showStatus} from '../../components/messages';
+import {SPACE, useColors} from '../../components/theme';
 import {useAction} from '../../components/useAction';
-import type {SensorImport} from '../../model/entities';
-import {countOf} from '../../utils/numbers';
 import {describePeriod} from '../../data/chart/rangeRules';
+import type {SensorImport} from '../../data/sensor/sensorTables';
+import {removeImport} from '../../data/sensor/sensorWrites';
+import {countOf} from '../../utils/numbers';
 
 function ImportedFile({id, fileName, firstAt, lastAt, rowCount}: SensorImport): ReactElement {
   const services = useServices();

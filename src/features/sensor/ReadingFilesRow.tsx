@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {exportReadings} from './exportReadings';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE, useColors} from '../../components/theme';
-import {Button} from '../../components/Button';
-import {useAction} from '../../components/useAction';
-import type {Batch} from '../../model/entities';
 import {selectUnit} from '../../app/settingsSlice';
+import {Button} from '../../components/Button';
+import {SPACE, useColors} from '../../components/theme';
+import {useAction} from '../../components/useAction';
+import type {Batch} from '../../data/batches/batchTables';
 
 interface Props {
   batch: Batch;

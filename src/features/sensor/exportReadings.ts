@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import type {AgingEntry, Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
 import type {EntryKey} from '../../data/entries/entryQueries';
+import type {AgingEntry} from '../../data/entries/entryTables';
 import type {Services} from '../../data/services';
 import {formatNumber} from '../../utils/numbers';
 import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';

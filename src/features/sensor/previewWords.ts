@@ -1,9 +1,9 @@
+import type {Batch} from '../../data/batches/batchTables';
+import {RANGES} from '../../data/schema/ranges';
 import {quoted} from '../../data/sensor/reader/csvRows';
 import type {Span, Tally} from '../../data/sensor/reader/quarters';
 import type {Fault, Readings} from '../../data/sensor/reader/readRows';
 import {figuresOf, type Portion} from '../../data/sensor/sensorRules';
-import type {Batch} from '../../model/entities';
-import {RANGES} from '../../data/schema/ranges';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf} from '../../utils/dates';
 import {countOf, formatNumber} from '../../utils/numbers';

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {exportReadings} from './exportReadings';
+import {loadChart} from '../../data/chart/chartData';
 import {importReadings, removeImport} from '../../data/sensor/sensorWrites';
 import {NOW, aBatch, anEntry} from '../../testing/fixtures';
 import {press, renderApp} from '../../testing/renderApp';
@@ -9,7 +10,6 @@ import {rowsOf, testServices} from '../../testing/services';
 import {setZone} from '../../testing/zones';
 import {Cancelled} from '../../utils/pacing';
 import {MINUTE} from '../../utils/zone';
-import {loadChart} from '../../data/chart/chartData';
 
 const batch = aBatch({status: 'aging'});
 const csv = (...rows: string[]) => ['Time,Temperature (°C)', ...rows].join('\n');

@@ -1,9 +1,13 @@
 import {useEffect, useState} from 'react';
 
-import {readSensorFile, type Answers, type SensorFile} from '../../data/sensor/reader/readSensorFile';
 import {useServices} from '../../app/hooks';
 import {useAction} from '../../components/useAction';
 import type {LongWork} from '../../components/useLongWork';
+import {
+  readSensorFile,
+  type Answers,
+  type SensorFile,
+} from '../../data/sensor/reader/readSensorFile';
 import type {IncomingFile} from '../../services/documents/types';
 import {describeError} from '../../utils/errors';
 import {Cancelled, createPace} from '../../utils/pacing';

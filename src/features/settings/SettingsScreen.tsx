@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 
 import {NotificationSettings} from './NotificationSettings';
-import {chooseUnit, selectUnit} from '../../app/settingsSlice';
 import {version} from '../../../package.json';
 import {useAppDispatch, useAppSelector} from '../../app/hooks';
+import {chooseUnit, selectUnit} from '../../app/settingsSlice';
 import {Choices, optionsOf} from '../../components/Choices';
 import {Screen, Scroll} from '../../components/Screen';
 import {Section} from '../../components/Section';

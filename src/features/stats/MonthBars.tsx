@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import type {Tally} from './statsRules';
+import type {BatchCount} from './statsRules';
 import {SPACE, useColors} from '../../components/theme';
 import {formatMonth} from '../../utils/dateFormat';
 
-export function MonthBars({months}: {months: Tally[]}): ReactElement {
+export function MonthBars({months}: {months: BatchCount[]}): ReactElement {
   const colors = useColors();
   const most = Math.max(1, ...months.map(month => month.count));
   return (

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {MonthBars} from './MonthBars';
 import {averageScore, batchesPerMonth, batchesPerType} from './statsRules';
 import {useAllTastingsQuery} from './statsViews';
+import {selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
 import {EmptyState} from '../../components/EmptyState';
@@ -11,9 +12,8 @@ import {Loaded} from '../../components/Loaded';
 import {Scroll} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {ValueRow} from '../../components/ValueRow';
-import {NO_VALUE} from '../../utils/numbers';
-import {selectBatches} from '../../app/heldTables';
 import {SCORES, outOf} from '../../data/tastings/scores';
+import {NO_VALUE} from '../../utils/numbers';
 
 export function StatsTab(): ReactElement {
   const batches = useAppSelector(selectBatches);

@@ -1,5 +1,5 @@
 import {liveQuery, queries} from '../../app/queries';
-import type {Tasting} from '../../model/entities';
+import type {Tasting} from '../../data/tastings/tastingTables';
 
 export const {useAllTastingsQuery} = queries.injectEndpoints({
   endpoints: build => ({

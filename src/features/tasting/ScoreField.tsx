@@ -3,10 +3,10 @@ import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {SPACE} from '../../components/theme';
 import {Choices} from '../../components/Choices';
 import type {FieldProps} from '../../components/form/Field';
 import {FieldMessage} from '../../components/form/FieldMessage';
+import {SPACE} from '../../components/theme';
 
 /** A whole number from 1 to `max`, chosen with one tap. */
 export function ScoreField<Values>({

@@ -2,9 +2,7 @@ import {useState, type ReactElement} from 'react';
 
 import {ScoreField} from './ScoreField';
 import {TastingPhotoFields} from './TastingPhotoFields';
-import {SCORES, type ScoreKey} from '../../data/tastings/scores';
-import {useTastingQuery, type TastingView} from './tastingViews';
-import {deleteTasting, saveTasting, type TastingFields} from '../../data/tastings/tastingWrites';
+import {useTastingQuery} from './tastingViews';
 import {useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {useConfirm} from '../../components/ConfirmProvider';
@@ -17,8 +15,11 @@ import {numberCodec, optionalTextCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {LENGTHS} from '../../data/schema/ranges';
+import {SCORES, type ScoreKey} from '../../data/tastings/scores';
+import type {TastingView} from '../../data/tastings/tastingReads';
+import {deleteTasting, saveTasting, type TastingFields} from '../../data/tastings/tastingWrites';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
-import {useTimerActive} from '../timer/timerSlice';
+import {useTimerActive} from '../timer/timerViews';
 
 function perScore<T>(make: (max: number) => T): Record<ScoreKey, T> {
   return Object.fromEntries(SCORES.map(({key, max}) => [key, make(max)])) as Record<ScoreKey, T>;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {PHOTO_KINDS} from '../../data/tastings/scores';
 import {Choices, optionsOf} from '../../components/Choices';
 import {Heading, Note} from '../../components/Typography';
-import type {TastingPhoto} from '../../model/entities';
 import {MAX_TASTING_PHOTOS} from '../../data/schema/ranges';
+import {PHOTO_KINDS} from '../../data/tastings/scores';
+import type {TastingPhoto} from '../../data/tastings/tastingTables';
 import {FormPhotoRow} from '../photos/FormPhotoRow';
 import {PhotoButtons} from '../photos/PhotoButtons';
 import type {PhotoForm} from '../photos/usePhotoForm';

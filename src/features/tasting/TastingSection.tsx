@@ -1,16 +1,17 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {PHOTO_KINDS, SCORES, outOf} from '../../data/tastings/scores';
-import {useTastingQuery, type TastingView} from './tastingViews';
+import {useTastingQuery} from './tastingViews';
 import {useAppNavigation} from '../../app/routes';
-import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Footer, Scroll} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';
-import type {Batch} from '../../model/entities';
+import {SPACE} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {PHOTO_KINDS, SCORES, outOf} from '../../data/tastings/scores';
+import type {TastingView} from '../../data/tastings/tastingReads';
 import {formatDate} from '../../utils/dateFormat';
 import {Thumbnail} from '../photos/Thumbnail';
 

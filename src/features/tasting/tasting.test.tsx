@@ -1,12 +1,12 @@
 import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 
 import {deleteTasting, saveTasting} from '../../data/tastings/tastingWrites';
+import {actOnTimer} from '../../data/timers/timerWrites';
 import {aBatch, aTask} from '../../testing/fixtures';
 import {launchStore} from '../../testing/launchStore';
 import {press, renderApp} from '../../testing/renderApp';
 import {rowsOf, testServices} from '../../testing/services';
 import {pause} from '../../utils/pause';
-import {actOnTimer} from '../../data/timers/timerWrites';
 
 const SCORES = {salt: 3, acidity: 2, flavor: 5, texture: 4, overall: 8, notes: null};
 const batch = aBatch();

@@ -8,13 +8,13 @@ import {Flocculation} from './Flocculation';
 import {MoveStartDialog} from './MoveStartDialog';
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
-import {actualMinutes, type Phase, type Timer} from '../../data/timers/timerRules';
 import {endedAgo} from './timerWords';
 import {useClock} from './useClock';
 import type {TimerControls} from './useTimerControls';
 import {Button} from '../../components/Button';
 import {Footer, Scroll} from '../../components/Screen';
-import type {MakeLog} from '../../model/entities';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
+import {actualMinutes, type Phase, type Timer} from '../../data/timers/timerRules';
 
 const EXTRA_MINUTES = [2, 5];
 

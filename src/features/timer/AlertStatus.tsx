@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 
 import {alertProblem} from './alertRules';
+import {useAppSelector} from '../../app/hooks';
+import {Notice} from '../../components/Notice';
+import {SPACE, useColors} from '../../components/theme';
 import {timerAlertId} from '../../data/reminders/timerReminders';
 import type {Timer} from '../../data/timers/timerRules';
-import {useAppSelector} from '../../app/hooks';
-import {SPACE, useColors} from '../../components/theme';
-import {Notice} from '../../components/Notice';
 import {formatTime} from '../../utils/dateFormat';
 import {selectReminderReport} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';

@@ -2,8 +2,6 @@ import type {ReactElement} from 'react';
 
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
-import {actualMinutes, type Timer} from '../../data/timers/timerRules';
-import {storeActualMinutes} from '../../data/timers/timerWrites';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
@@ -17,6 +15,8 @@ import {usePickedField} from '../../components/form/usePickedField';
 import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {RANGES} from '../../data/schema/ranges';
+import {actualMinutes, type Timer} from '../../data/timers/timerRules';
+import {storeActualMinutes} from '../../data/timers/timerWrites';
 import {inRange} from '../../utils/numbers';
 import {withUnit} from '../../utils/units';
 

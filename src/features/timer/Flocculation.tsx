@@ -4,15 +4,15 @@ import {Text} from 'react-native-paper';
 
 import {FlocculationDialog} from './FlocculationDialog';
 import {ButtonRow, VatButton} from './VatButton';
-import type {Timer} from '../../data/timers/timerRules';
 import {flocculationSum, timesText} from './timerWords';
 import type {TimerControls} from './useTimerControls';
-import {SPACE, useColors} from '../../components/theme';
+import {useBatch} from '../../app/heldSelectors';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
+import {SPACE, useColors} from '../../components/theme';
 import {familyOf} from '../../data/batches/cheeseFamilies';
-import type {MakeLog} from '../../model/entities';
-import {useBatch} from '../../app/heldTables';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
+import type {Timer} from '../../data/timers/timerRules';
 
 /** The commonest, for a cheese type that we do not know. */
 const USUAL_MULTIPLIER = 3;

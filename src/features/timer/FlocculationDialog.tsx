@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 
-import type {Timer} from '../../data/timers/timerRules';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {Note} from '../../components/Typography';
@@ -8,8 +7,9 @@ import {Field} from '../../components/form/Field';
 import {FormDialog} from '../../components/form/FormDialog';
 import {durationCodec, numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {RANGES} from '../../data/schema/ranges';
 import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
+import {RANGES} from '../../data/schema/ranges';
+import type {Timer} from '../../data/timers/timerRules';
 
 interface Props {
   timer: Timer;

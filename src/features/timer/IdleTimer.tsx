@@ -12,7 +12,7 @@ import {Field} from '../../components/form/Field';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {reportFailure} from '../../components/messages';
-import type {MakeLog} from '../../model/entities';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
 import {RANGES} from '../../data/schema/ranges';
 import {askForNotifications} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 
-import type {Timer} from '../../data/timers/timerRules';
 import type {TimerControls} from './useTimerControls';
 import {Note} from '../../components/Typography';
 import {Field} from '../../components/form/Field';
@@ -8,6 +7,7 @@ import {FormDialog} from '../../components/form/FormDialog';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {RANGES} from '../../data/schema/ranges';
+import type {Timer} from '../../data/timers/timerRules';
 import {formatTime} from '../../utils/dateFormat';
 
 interface Props {

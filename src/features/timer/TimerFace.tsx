@@ -3,10 +3,10 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {ProgressRing} from './ProgressRing';
-import {secondsElapsed, secondsLeft, type Phase, type Timer} from '../../data/timers/timerRules';
 import {PHASE_LABELS, digitsOf} from './timerWords';
 import {useClock} from './useClock';
 import {FONTS, SPACE, useColors} from '../../components/theme';
+import {secondsElapsed, secondsLeft, type Phase, type Timer} from '../../data/timers/timerRules';
 import {formatDuration} from '../../utils/duration';
 
 function shareLeft(timer: Timer, now: number): number {

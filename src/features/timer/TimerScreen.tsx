@@ -5,19 +5,19 @@ import {AccessibilityInfo} from 'react-native';
 import {ActiveTimer} from './ActiveTimer';
 import {CutTimer} from './CutTimer';
 import {IdleTimer} from './IdleTimer';
-import {phaseOf, type Phase} from '../../data/timers/timerRules';
-import {useTimer} from './timerSlice';
+import {useTimer} from './timerViews';
 import {PHASE_LABELS} from './timerWords';
 import {useClock} from './useClock';
 import {useTimerControls} from './useTimerControls';
+import {useBatch} from '../../app/heldSelectors';
+import {useMakeLogQuery} from '../../app/makeLogView';
 import type {ScreenProps} from '../../app/routes';
+import {BatchGone} from '../../components/BatchGone';
 import {KeepAwake} from '../../components/KeepAwake';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {warningFeedback} from '../../components/haptics';
-import {BatchGone} from '../../components/BatchGone';
-import {useBatch} from '../../app/heldTables';
-import {useMakeLogQuery} from '../../app/makeLogView';
+import {phaseOf, type Phase} from '../../data/timers/timerRules';
 
 /** A screen reader hears each change of phase, and never the seconds. */
 function useAnnouncedPhase(phase: Phase): void {

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
-import {phaseOf, type Timer} from '../../data/timers/timerRules';
-import {useTimer} from './timerSlice';
+import {useTimer} from './timerViews';
 import {PHASE_LABELS, digitsOf} from './timerWords';
 import {useClock} from './useClock';
 import {useAppNavigation} from '../../app/routes';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
-import type {Batch} from '../../model/entities';
+import type {Batch} from '../../data/batches/batchTables';
+import {phaseOf, type Timer} from '../../data/timers/timerRules';
 
 function Strip({batch, timer}: {batch: Batch; timer: Timer}): ReactElement {
   const colors = useColors();

@@ -2,8 +2,8 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ButtonProps} from 'react-native-paper';
 
-import {SPACE} from '../../components/theme';
 import {Button} from '../../components/Button';
+import {SPACE} from '../../components/theme';
 
 /** A button for wet hands. It belongs in a `ButtonRow`. */
 export function VatButton(props: ButtonProps): ReactElement {

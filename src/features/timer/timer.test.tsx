@@ -1,13 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, AppState} from 'react-native';
 
-import {nextTimer, secondsLeft} from '../../data/timers/timerRules';
 import {flocculationSum} from './timerWords';
+import {answerReminder} from '../../data/reminders/reminderEvents';
+import {nextTimer, secondsLeft} from '../../data/timers/timerRules';
 import {actOnTimer} from '../../data/timers/timerWrites';
 import {NOW, aBatch, aMakeLog} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
-import {answerReminder} from '../../data/reminders/reminderEvents';
 
 const mockRenders = {screen: 0, actions: 0};
 jest.mock('./ActiveTimer', () => {
@@ -21,12 +21,11 @@ jest.mock('./ActiveTimer', () => {
 });
 jest.mock('../../app/rootReducer', () => {
   const {rootReducer} = jest.requireActual('../../app/rootReducer');
-  return {
-    rootReducer(state, action) {
-      if (!action.type.startsWith('queries/')) mockRenders.actions++;
-      return rootReducer(state, action);
-    },
-  };
+  function counting(state, action) {
+    if (!action.type.startsWith('queries/')) mockRenders.actions++;
+    return rootReducer(state, action);
+  }
+  return {rootReducer: Object.assign(counting, rootReducer)};
 });
 
 const MINUTE = 60_000;

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 
-import type {Timer, TimerAction} from '../../data/timers/timerRules';
-import {actOnTimer} from '../../data/timers/timerWrites';
 import {useServices} from '../../app/hooks';
 import {tapFeedback} from '../../components/haptics';
 import {reportFailure} from '../../components/messages';
+import type {Timer, TimerAction} from '../../data/timers/timerRules';
+import {actOnTimer} from '../../data/timers/timerWrites';
 
 export interface TimerControls {
   /** For a form, which shows the failure itself. */

@@ -2,7 +2,7 @@ import * as iap from 'expo-iap';
 
 import {createEntitlementCache} from './entitlementCache';
 import type {Billing, StoreAnswer} from './types';
-import {within} from '../../utils/timeLimit';
+import {withTimeLimit} from '../../utils/timeLimit';
 import {MINUTE, SECOND} from '../../utils/zone';
 
 /** The same non-consumable product in both stores. */
@@ -33,7 +33,7 @@ export function createBilling(): Billing {
   }
 
   async function heldPurchases(): Promise<StoreAnswer> {
-    const purchases = await within(QUERY_TIME, iap.getAvailablePurchases());
+    const purchases = await withTimeLimit(QUERY_TIME, iap.getAvailablePurchases());
     const answers = await Promise.all(purchases.map(takeUp));
     return (['owned', 'pending'] as const).find(answer => answers.includes(answer)) ?? 'none';
   }
@@ -62,7 +62,7 @@ export function createBilling(): Billing {
       iap.purchaseErrorListener(async error => answerBuy?.(await answerTo(error)));
       listening = true;
     }
-    if (!(await within(QUERY_TIME, iap.initConnection()))) throw new Error('No store.');
+    if (!(await withTimeLimit(QUERY_TIME, iap.initConnection()))) throw new Error('No store.');
   }
 
   const ask = (question: () => Promise<StoreAnswer>): Promise<StoreAnswer> =>
@@ -81,7 +81,7 @@ export function createBilling(): Billing {
     async getPrice() {
       try {
         await connect();
-        const products = await within(
+        const products = await withTimeLimit(
           QUERY_TIME,
           iap.fetchProducts({skus: [PRO_PRODUCT], type: 'in-app'}),
         );
@@ -90,8 +90,8 @@ export function createBilling(): Billing {
         return null;
       }
     },
-    buy: () => ask(() => within(SHEET_TIME, purchase())),
-    restore: () => ask(() => within(SHEET_TIME, iap.restorePurchases()).then(heldPurchases)),
+    buy: () => ask(() => withTimeLimit(SHEET_TIME, purchase())),
+    restore: () => ask(() => withTimeLimit(SHEET_TIME, iap.restorePurchases()).then(heldPurchases)),
     catchUp: () => ask(heldPurchases),
     cachedEntitlement: cache.read,
     onOwned: listener => listeners.push(listener),

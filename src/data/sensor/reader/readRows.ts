@@ -5,12 +5,12 @@ import {createQuarters, type Span} from './quarters';
 import type {DateOrder} from './timeParts';
 import {createTimeReader} from './timeReader';
 import {parseValue} from './values';
-import {RANGES} from '../../schema/ranges';
 import type {IncomingFile} from '../../../services/documents/types';
 import type {Instant} from '../../../utils/dates';
 import {inRange} from '../../../utils/numbers';
 import type {Pace} from '../../../utils/pacing';
 import {toCelsius, type TemperatureUnit} from '../../../utils/units';
+import {RANGES} from '../../schema/ranges';
 
 export type Fault =
   | 'extraCells'

@@ -2,12 +2,12 @@ import {TextDecoder as PhoneDecoder} from 'expo/src/winter/TextDecoder';
 import * as fc from 'fast-check';
 
 import {readSensorFile} from './readSensorFile';
-import {checkRow} from '../../database/tables';
 import {NOW} from '../../../testing/fixtures';
 import {noPace, readCsv} from '../../../testing/sensorFiles';
 import {ZONES, setZone} from '../../../testing/zones';
 import {InputError} from '../../../utils/errors';
 import {DAY, HOUR, MINUTE} from '../../../utils/zone';
+import {checkRow} from '../../database/tables';
 
 const HEADER = 'Time,Temperature (°C),Humidity (%)';
 

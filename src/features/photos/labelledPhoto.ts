@@ -4,7 +4,3 @@ export interface LabelledPhoto {
   label: string;
   detail?: string;
 }
-
-export type PhotoRoutes = {
-  PhotoViewer: {photos: LabelledPhoto[]; index?: number};
-};

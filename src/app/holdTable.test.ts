@@ -1,0 +1,13 @@
+import {holdTable} from './holdTable';
+import {checkRow} from '../data/database/tables';
+
+test('rows that share part of a composite key are held apart, and unchanged ones stay the same', async () => {
+  const held = holdTable('sensorHours', rows => rows);
+  const hour = (hourAt, rowCount) => checkRow('sensorHours', {importId: 'a', hourAt, rowCount});
+  const written = async (state, rows) =>
+    held.reducer(state, await held.refresh(null, new Map([['sensorHours', rows]])));
+  const before = await written([], [hour(1, 1), hour(2, 1)]);
+  const after = await written(before, [hour(1, 1), hour(2, 9)]);
+  expect(after).toEqual([hour(1, 1), hour(2, 9)]);
+  expect(after[0]).toBe(before[0]);
+});

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import {defineTable} from '../schema/defineTable';
+import {LENGTHS, RANGES} from '../schema/ranges';
+import {id, name, text, maybe, date, tempC, humidityPct, instant, ranged} from '../schema/values';
+
+const batchSchema = z.object({
+  id,
+  name,
+  cheeseType: text(LENGTHS.name),
+  recipeId: maybe(id),
+  makeDate: date,
+  milkLitres: maybe(ranged(RANGES.milkLitres)),
+  status: z.enum(['making', 'aging', 'complete']),
+  agingStartDate: maybe(date),
+  completedDate: maybe(date),
+  targetTempMinC: tempC,
+  targetTempMaxC: tempC,
+  targetHumidityMinPct: humidityPct,
+  targetHumidityMaxPct: humidityPct,
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Batch = z.infer<typeof batchSchema>;
+
+export const BATCH_TABLES = {
+  batches: defineTable(batchSchema, {
+    key: ['id'],
+    links: [{column: 'recipeId', table: 'recipes', onDelete: 'unlink'}],
+  }),
+};

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+import {defineTable, OF_BATCH} from '../schema/defineTable';
+import {LENGTHS, RANGES} from '../schema/ranges';
+import {id, maybe, text, date, line, instant, ranged} from '../schema/values';
+
+const careTaskSchema = z.object({
+  id,
+  batchId: id,
+  type: z.enum(['flip', 'wash', 'wax', 'custom']),
+  label: maybe(text(LENGTHS.name)),
+  intervalDays: ranged(RANGES.intervalDays),
+  nextDue: date,
+  paused: z.boolean(),
+  notificationId: line,
+});
+export type CareTask = z.infer<typeof careTaskSchema>;
+
+const taskCompletionSchema = z.object({id, taskId: id, doneAt: instant});
+export type TaskCompletion = z.infer<typeof taskCompletionSchema>;
+
+export const CARE_TABLES = {
+  careTasks: defineTable(careTaskSchema, {key: ['id'], links: [OF_BATCH]}),
+  taskCompletions: defineTable(taskCompletionSchema, {
+    key: ['id'],
+    links: [{column: 'taskId', table: 'careTasks', onDelete: 'cascade'}],
+  }),
+};

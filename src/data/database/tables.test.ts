@@ -1,0 +1,29 @@
+import {createSqliteRepository} from './sqliteRepository';
+import {TABLE_NAMES, TABLES, linksFrom} from './tables';
+import {openTestDatabase} from '../../testing/sqlite';
+
+const ON_DELETE = {cascade: 'CASCADE', unlink: 'SET NULL', refuse: 'NO ACTION'};
+
+const sql = openTestDatabase();
+beforeAll(() => createSqliteRepository(async () => sql).read(db => db.batches.count()));
+
+test('the migrations make the tables that are defined, and no others', () => {
+  const made = sql.database.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck();
+  expect(made.all().sort()).toEqual([...TABLE_NAMES].sort());
+});
+
+test.each(TABLE_NAMES)('%s has the columns, key and links of its definition', table => {
+  const columns = sql.database.pragma(`table_info(${table})`);
+  const key = columns.filter(({pk}) => pk).sort((a, b) => a.pk - b.pk);
+  const links = sql.database.pragma(`foreign_key_list(${table})`);
+  expect(columns.map(({name}) => name).sort()).toEqual([...TABLES[table].columns].sort());
+  expect(key.map(({name}) => name)).toEqual(TABLES[table].key);
+  expect(links.map(link => [link.from, link.table, link.to, link.on_delete]).sort()).toEqual(
+    linksFrom(table)
+      .map(link => [link.column, link.table, link.target, ON_DELETE[link.onDelete]])
+      .sort(),
+  );
+  for (const link of linksFrom(table)) {
+    expect(TABLE_NAMES.indexOf(link.table)).toBeLessThan(TABLE_NAMES.indexOf(table));
+  }
+});

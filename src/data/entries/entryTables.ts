@@ -1,0 +1,21 @@
+import * as z from 'zod';
+
+import {defineTable, OF_BATCH} from '../schema/defineTable';
+import {RANGES} from '../schema/ranges';
+import {id, instant, tempC, humidityPct, maybe, photoPath, notes, ranged} from '../schema/values';
+
+const agingEntrySchema = z.object({
+  id,
+  batchId: id,
+  takenAt: instant,
+  tempC,
+  humidityPct,
+  weightG: maybe(ranged(RANGES.weightG)),
+  photoPath: maybe(photoPath),
+  memo: notes,
+});
+export type AgingEntry = z.infer<typeof agingEntrySchema>;
+
+export const ENTRY_TABLES = {
+  agingEntries: defineTable(agingEntrySchema, {key: ['id'], links: [OF_BATCH]}),
+};

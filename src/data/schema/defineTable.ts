@@ -1,0 +1,65 @@
+import * as z from 'zod';
+
+import {instant, photoPath} from './values';
+import {InputError} from '../../utils/errors';
+
+export type AnyRow = Record<string, unknown>;
+
+/** A column that holds the key of a row in another table, or null. */
+export interface Link<Column = string> {
+  column: Column;
+  table: string;
+  /** What deleting that row does to this one. With "refuse", it cannot be deleted. */
+  onDelete: 'cascade' | 'unlink' | 'refuse';
+}
+
+export const OF_BATCH = {column: 'batchId', table: 'batches', onDelete: 'cascade'} as const;
+
+export interface TableDefinition<Row = AnyRow> {
+  columns: string[];
+  key: string[];
+  links: Link[];
+  /** The column that names a file which the row owns. */
+  photo: string | undefined;
+  /** The columns that SQLite or a backup holds in another form. */
+  instants: string[];
+  booleans: string[];
+  json: string[];
+  /** The row with absent optional fields filled in, or an `InputError` that names the first bad field. */
+  check(row: unknown): Row;
+  /** Equal for two rows exactly if their keys are. */
+  keyOf(row: AnyRow): string;
+}
+
+function bare(field: z.core.$ZodType): z.core.$ZodType {
+  const wraps = field instanceof z.ZodDefault || field instanceof z.ZodNullable;
+  return wraps ? bare(field.unwrap()) : field;
+}
+
+/** All that the repositories, the store and the backup know of a table. */
+export function defineTable<Schema extends z.ZodObject>(
+  schema: Schema,
+  {key, links = []}: {key: ColumnOf<Schema>[]; links?: Link<ColumnOf<Schema>>[]},
+): TableDefinition<z.infer<Schema>> {
+  const columns = Object.keys(schema.shape);
+  const those = (test: (field: z.core.$ZodType) => boolean): string[] =>
+    columns.filter(column => test(bare(schema.shape[column])));
+  return {
+    columns,
+    key,
+    links,
+    photo: those(field => field === photoPath)[0],
+    instants: those(field => field === instant),
+    booleans: those(field => field instanceof z.ZodBoolean),
+    json: those(field => field instanceof z.ZodObject || field instanceof z.ZodArray),
+    check(row) {
+      const result = schema.safeParse(row);
+      if (result.success) return result.data;
+      const {message, path} = result.error.issues[0]!;
+      throw new InputError(message, path.at(-1)?.toString());
+    },
+    keyOf: row => JSON.stringify(key.map(column => row[column])),
+  };
+}
+
+type ColumnOf<Schema extends z.ZodObject> = keyof Schema['shape'] & string;

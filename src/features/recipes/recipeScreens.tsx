@@ -1,0 +1,19 @@
+import type {ReactNode} from 'react';
+
+import {RecipeDetailScreen} from './RecipeDetailScreen';
+import {RecipeFormScreen} from './RecipeFormScreen';
+import {Stack} from '../../app/Stack';
+
+declare module '../../app/routes' {
+  interface RouteParams {
+    RecipeForm: {recipeId?: string};
+    RecipeDetail: {recipeId: string};
+  }
+}
+
+export const recipeScreens: ReactNode = (
+  <>
+    <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
+    <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+  </>
+);
