@@ -1,7 +1,12 @@
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+
 import {useAppSelector} from './hooks';
 import type {RootState} from './rootReducer';
 import type {Batch} from '../data/batches/batchTables';
 import type {CareTask} from '../data/care/careTables';
+import type {Cave, Stay} from '../data/caves/caveTables';
+import {wheelLog, type Log} from '../data/log/logRules';
 import type {Recipe} from '../data/recipes/recipeTables';
 
 /** Newest make first. */
@@ -19,4 +24,27 @@ export const selectRecipes = (state: RootState): Recipe[] => state.recipes;
 
 export function useRecipe(id: string | null | undefined): Recipe | undefined {
   return useAppSelector(state => selectRecipes(state).find(recipe => recipe.id === id));
+}
+
+/** By name, retired ones included. */
+export const selectCaves = (state: RootState): Cave[] => state.caves;
+
+export function useCave(id: string | null | undefined): Cave | undefined {
+  return useAppSelector(state => selectCaves(state).find(cave => cave.id === id));
+}
+
+/** Earliest first. */
+export const selectStays = (state: RootState): Stay[] => state.stays;
+
+export function useStays(batchId: string): Stay[] {
+  return useAppSelector(
+    state => selectStays(state).filter(stay => stay.batchId === batchId),
+    shallowEqual,
+  );
+}
+
+/** Keeps its identity until the wheel or its stays change. */
+export function useWheelLog(batch: Batch): Log {
+  const stays = useStays(batch.id);
+  return useMemo(() => wheelLog(batch, stays), [batch, stays]);
 }

@@ -13,6 +13,8 @@ export const HELD_TABLES = {
   batches: holdTable('batches', rows => rows.sort(newestFirst)),
   timers: holdTable('timerStates', rows => rows.flatMap(row => asTimer(row) ?? [])),
   tasks: holdTable('careTasks', rows => rows.sort(soonestFirst)),
+  caves: holdTable('caves', byName),
+  stays: holdTable('stays', rows => rows.sort((a, b) => a.since - b.since)),
   recipes: holdTable('recipes', byName),
 };
 

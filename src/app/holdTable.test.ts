@@ -3,7 +3,8 @@ import {checkRow} from '../data/database/tables';
 
 test('rows that share part of a composite key are held apart, and unchanged ones stay the same', async () => {
   const held = holdTable('sensorHours', rows => rows);
-  const hour = (hourAt, rowCount) => checkRow('sensorHours', {importId: 'a', hourAt, rowCount});
+  const hour = (hourAt, tempCount) =>
+    checkRow('sensorHours', {ownerId: 'b', importId: 'a', hourAt, tempCount});
   const written = async (state, rows) =>
     held.reducer(state, await held.refresh(null, new Map([['sensorHours', rows]])));
   const before = await written([], [hour(1, 1), hour(2, 1)]);

@@ -4,6 +4,8 @@ import {agingScreens} from '../features/aging/agingScreens';
 import {batchScreens} from '../features/batches/batchScreens';
 import {cardScreens} from '../features/cards/cardScreens';
 import {careScreens} from '../features/care/careScreens';
+import {caveScreens} from '../features/caves/caveScreens';
+import {chartScreens} from '../features/chart/chartScreens';
 import {makeLogScreens} from '../features/makeLog/makeLogScreens';
 import {photoScreens} from '../features/photos/photoScreens';
 import {proScreens} from '../features/pro/proScreens';
@@ -19,6 +21,8 @@ export const featureScreens: ReactNode = (
     {batchScreens}
     {cardScreens}
     {careScreens}
+    {caveScreens}
+    {chartScreens}
     {makeLogScreens}
     {photoScreens}
     {proScreens}

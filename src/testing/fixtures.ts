@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {TABLE_NAMES, checkRow} from '../data/database/tables';
+import {ALL_TIME} from '../utils/dates';
 
 /** Noon on 15 June 2026 in Berlin. */
 export const NOW = Date.parse('2026-06-15T10:00:00Z');
@@ -62,15 +63,41 @@ export const aRecipe = (fields = {}) =>
     ...fields,
   });
 
-export const aSensorImport = (batch, fields = {}) =>
+export const aCave = (fields = {}) =>
+  checkRow('caves', {id: randomUUID(), name: 'Wine fridge', createdAt: NOW, ...fields});
+
+/** With no `since`, it has no beginning. `cave` may be null. */
+export const aStay = (batch, cave, fields = {}) =>
+  checkRow('stays', {batchId: batch.id, caveId: cave?.id, since: ALL_TIME.from, ...fields});
+
+export const aCaveReading = (cave, fields = {}) =>
+  checkRow('caveReadings', {
+    id: randomUUID(),
+    caveId: cave.id,
+    takenAt: NOW,
+    tempC: 12,
+    humidityPct: 85,
+    ...fields,
+  });
+
+/** `owner` is a batch or a cave. */
+export const aSensorImport = (owner, fields = {}) =>
   checkRow('sensorImports', {
     id: 's',
-    batchId: batch.id,
+    ['retired' in owner ? 'caveId' : 'batchId']: owner.id,
     fileName: 'a.csv',
     importedAt: NOW,
     firstAt: 0,
     lastAt: NOW,
     rowCount: 1,
+    ...fields,
+  });
+
+export const aSensorHour = (source, hourAt, fields = {}) =>
+  checkRow('sensorHours', {
+    ownerId: source.batchId ?? source.caveId,
+    importId: source.id,
+    hourAt,
     ...fields,
   });
 

@@ -19,6 +19,6 @@ export async function readCsv(content: string | Uint8Array, answers = {}) {
   const file = await readSensorFile(aFile(content), answers, NOW, noPace);
   const {quarters = [], faults} = file.readings ?? {};
   const {total} = portionFor({makeDate: '1900-01-01', completedDate: null}, quarters);
-  const hours = hoursOf('import', quarters).sort((a, b) => a.hourAt - b.hourAt);
+  const hours = hoursOf('owner', 'import', quarters).sort((a, b) => a.hourAt - b.hourAt);
   return {...file, quarters, faults, total, hours};
 }

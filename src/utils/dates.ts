@@ -13,6 +13,15 @@ export type LocalTime = string;
 /** Milliseconds since 1970, UTC. */
 export type Instant = number;
 
+/** Both ends are included. */
+export interface Period {
+  from: Instant;
+  to: Instant;
+}
+
+/** Every instant that can be stored. */
+export const ALL_TIME: Period = {from: Date.UTC(1899, 11, 31), to: Date.UTC(3000, 0, 2)};
+
 export const calendarDate = (date: Date): LocalDate => lightFormat(date, 'yyyy-MM-dd');
 
 export function dateOf(instant: Instant): LocalDate {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {defineTable} from '../schema/defineTable';
 import {LENGTHS, RANGES} from '../schema/ranges';
-import {id, name, text, maybe, date, tempC, humidityPct, instant, ranged} from '../schema/values';
+import {id, name, text, maybe, date, instant, ranged} from '../schema/values';
 
 const batchSchema = z.object({
   id,
@@ -14,10 +14,6 @@ const batchSchema = z.object({
   status: z.enum(['making', 'aging', 'complete']),
   agingStartDate: maybe(date),
   completedDate: maybe(date),
-  targetTempMinC: tempC,
-  targetTempMaxC: tempC,
-  targetHumidityMinPct: humidityPct,
-  targetHumidityMaxPct: humidityPct,
   createdAt: instant,
   updatedAt: instant,
 });

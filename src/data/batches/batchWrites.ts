@@ -2,11 +2,12 @@ import {existingBatch} from './batchReads';
 import {checkDates} from './batchRules';
 import {BATCH_TABLES, type Batch} from './batchTables';
 import {FREE_BATCHES, mayAddBatch} from './freeLimitRules';
-import {suggestedTargets} from './targetRules';
 import {discardFiles} from '../../services/files/discardFiles';
-import {dateOf, type LocalDate} from '../../utils/dates';
+import {dateOf} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
+import {firstStay} from '../caves/stayRules';
 import type {Database} from '../database/types';
+import {prefillMake} from '../makeLogs/makeLogWrites';
 import type {Services} from '../services';
 
 export type NewBatch = Pick<Batch, 'name' | 'cheeseType' | 'makeDate' | 'milkLitres' | 'recipeId'>;
@@ -29,20 +30,21 @@ export async function createBatch(
       ...fields,
       id: services.newId(),
       status: 'making',
-      ...suggestedTargets(fields.cheeseType),
       createdAt: now,
       updatedAt: now,
     });
     checkDates(batch, fields, dateOf(now));
     await db.batches.put(batch);
+    const stay = firstStay(batch);
+    if (stay) await db.stays.put(stay);
     const recipe = prefill && batch.recipeId ? await db.recipes.one({id: batch.recipeId}) : null;
-    if (recipe) await db.makeLogs.put({...recipe.defaults, batchId: batch.id, flocSeconds: null});
+    if (recipe) await prefillMake(db, batch.id, recipe);
     return batch;
   });
 }
 
 /** Changes a batch inside a transaction that is already open. */
-async function changeBatch(
+export async function changeBatch(
   db: Database,
   id: string,
   changes: Partial<Batch>,
@@ -59,19 +61,6 @@ export function updateBatch(
   changes: Partial<Batch>,
 ): Promise<void> {
   return services.repository.transact(db => changeBatch(db, id, changes, services.now()));
-}
-
-/** Also stops the batch's timer. */
-export function beginAging(
-  services: Services,
-  id: string,
-  agingStartDate: LocalDate,
-): Promise<void> {
-  return services.repository.transact(async db => {
-    if ((await existingBatch(db, id)).status !== 'making') return;
-    await changeBatch(db, id, {status: 'aging', agingStartDate}, services.now());
-    await db.timerStates.remove({batchId: id});
-  });
 }
 
 export async function deleteBatch(services: Services, id: string): Promise<void> {

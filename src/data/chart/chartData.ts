@@ -9,6 +9,7 @@ import type {
 import {periodOf, type BatchDates, type ChartRange} from './rangeRules';
 import type {Instant} from '../../utils/dates';
 import type {Batch} from '../batches/batchTables';
+import {targetsAt} from '../caves/stayRules';
 import type {Database} from '../database/types';
 
 /** A column is as wide as the line that is drawn through it, in points. */
@@ -17,7 +18,7 @@ const COLUMN_WIDTH = 2;
 const AXIS_WIDTH = 32;
 
 export interface ChartRequest {
-  batch: BatchDates & Pick<Batch, 'id' | Extract<keyof Batch, `target${string}`>>;
+  batch: BatchDates & Pick<Batch, 'id'>;
   range: ChartRange;
   now: Instant;
   /** The chart's width in points, divided by its `scale`. */
@@ -85,9 +86,10 @@ export async function loadChart(db: Database, request: ChartRequest): Promise<Ch
   const {from, to} = periodOf(batch, range, now);
   const columns = Math.max(1, Math.floor((width - AXIS_WIDTH) / COLUMN_WIDTH));
   const grid = {from, to, step: Math.ceil((to - from + 1) / columns)};
+  const stay = targetsAt(await db.stays.find({batchId: batch.id}), to);
   const targets = {
-    tempC: {min: batch.targetTempMinC, max: batch.targetTempMaxC},
-    humidityPct: {min: batch.targetHumidityMinPct, max: batch.targetHumidityMaxPct},
+    tempC: {min: stay.targetTempMinC, max: stay.targetTempMaxC},
+    humidityPct: {min: stay.targetHumidityMinPct, max: stay.targetHumidityMaxPct},
   };
 
   const entries = await db.entryColumns(batch.id, grid);

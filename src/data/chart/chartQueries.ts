@@ -1,16 +1,9 @@
-import type {Instant} from '../../utils/dates';
+import type {Instant, Period} from '../../utils/dates';
 import type {AgingEntry} from '../entries/entryTables';
+import {CLIMATE_FIELDS, type ClimateField} from '../log/logRules';
 
-export const CLIMATE_FIELDS = ['tempC', 'humidityPct'] as const;
 export const CHART_FIELDS = [...CLIMATE_FIELDS, 'weightG'] as const;
-export type ClimateField = (typeof CLIMATE_FIELDS)[number];
 export type ChartField = (typeof CHART_FIELDS)[number];
-
-/** Both ends are included. */
-export interface Period {
-  from: Instant;
-  to: Instant;
-}
 
 /** A period cut into columns of `step` whole milliseconds, from its start. */
 export interface Grid extends Period {

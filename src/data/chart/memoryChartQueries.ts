@@ -4,17 +4,13 @@ import type {
   ChartQueries,
   EntryColumn,
   Grid,
-  Period,
   SensorColumn,
 } from './chartQueries';
-import {HOUR} from '../../utils/zone';
+import type {Period} from '../../utils/dates';
 import type {AgingEntry} from '../entries/entryTables';
+import type {ClimateField} from '../log/logRules';
+import {hoursIn} from '../log/memorySources';
 import type {RowsOf} from '../schema/memoryRows';
-
-const SENSOR_KEYS = {
-  tempC: ['tempMinC', 'tempMeanC', 'tempMaxC'],
-  humidityPct: ['humidityMinPct', 'humidityMeanPct', 'humidityMaxPct'],
-} as const;
 
 const total = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 
@@ -56,26 +52,22 @@ export function memoryChartQueries(rowsOf: RowsOf): ChartQueries {
   function sensorColumnsOf(
     batchId: string,
     grid: Grid,
-    [low, mean, high]: (typeof SENSOR_KEYS)[keyof typeof SENSOR_KEYS],
+    field: ClimateField,
     {min, max}: Bounds,
   ): SensorColumn[] {
-    const weakestFirst = rowsOf('sensorImports')
-      .filter(source => source.batchId === batchId)
-      .sort((a, b) => a.importedAt - b.importedAt)
-      .flatMap(source => rowsOf('sensorHours').filter(hour => hour.importId === source.id))
-      .filter(hour => hour[mean] !== null)
-      .sort((a, b) => a.rowCount - b.rowCount);
-    const winners = [...new Map(weakestFirst.map(hour => [hour.hourAt, hour])).values()];
-    const placed = winners.map(hour => ({...hour, takenAt: hour.hourAt + HOUR / 2}));
+    const placed = hoursIn(rowsOf, {batchId, caves: [], targets: []}, field).map(hour => ({
+      ...hour,
+      takenAt: hour.at,
+    }));
     return inColumns(placed, grid).map(hours => {
-      const means = hours.map(hour => hour[mean]!);
+      const means = hours.map(hour => hour.mean);
       return {
         at: hours[0]!.takenAt,
         lastAt: hours.at(-1)!.takenAt,
         count: hours.length,
         sum: total(means),
-        min: Math.min(...hours.map(hour => hour[low] ?? hour[mean]!)),
-        max: Math.max(...hours.map(hour => hour[high] ?? hour[mean]!)),
+        min: Math.min(...hours.map(hour => hour.low)),
+        max: Math.max(...hours.map(hour => hour.high)),
         hoursInTarget: means.filter(v => v >= (min ?? v) && v <= (max ?? v)).length,
       };
     });
@@ -97,8 +89,8 @@ export function memoryChartQueries(rowsOf: RowsOf): ChartQueries {
     },
 
     sensorColumns: async (batchId, grid, targets) => ({
-      tempC: sensorColumnsOf(batchId, grid, SENSOR_KEYS.tempC, targets.tempC),
-      humidityPct: sensorColumnsOf(batchId, grid, SENSOR_KEYS.humidityPct, targets.humidityPct),
+      tempC: sensorColumnsOf(batchId, grid, 'tempC', targets.tempC),
+      humidityPct: sensorColumnsOf(batchId, grid, 'humidityPct', targets.humidityPct),
     }),
 
     async entriesOutside(batchId, {from, to}) {

@@ -1,4 +1,4 @@
-import type {OutsideEntries, Period} from './chartQueries';
+import type {OutsideEntries} from './chartQueries';
 import {formatDate} from '../../utils/dateFormat';
 import {
   dateOf,
@@ -6,6 +6,7 @@ import {
   instantAt,
   plusDays,
   plusMonths,
+  type Period,
   type Instant,
   type LocalDate,
 } from '../../utils/dates';

@@ -2,7 +2,8 @@ import type {ChartQueries, OutsideEntries} from './chartQueries';
 import {readEntryColumns} from './sqlEntryColumns';
 import {readSensorColumns} from './sqlSensorColumns';
 import type {SqlConnection} from '../../services/sqlite/connection';
-import type {AgingEntry} from '../entries/entryTables';
+import {ENTRY_TABLES} from '../entries/entryTables';
+import type {AnyRow} from '../schema/defineTable';
 
 const IN_PERIOD = 'batchId = ? AND takenAt BETWEEN ? AND ?';
 
@@ -53,12 +54,12 @@ export function sqlChartQueries(sql: SqlConnection): ChartQueries {
         wish === 'photo'
           ? ['photoPath IS NULL', []]
           : [`abs(${wish.field} - ?) NULLS LAST`, [wish.value]];
-      const [entry] = await sql.getAllAsync<AgingEntry>(
+      const rows = await sql.getAllAsync<AnyRow>(
         `SELECT * FROM agingEntries WHERE ${IN_PERIOD}
          ORDER BY ${order}, takenAt DESC, id DESC LIMIT 1`,
         [batchId, from, to, ...params],
       );
-      return entry ?? null;
+      return ENTRY_TABLES.agingEntries.fromSql(rows)[0] ?? null;
     },
   };
 }

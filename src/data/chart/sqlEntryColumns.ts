@@ -1,11 +1,6 @@
-import {
-  CHART_FIELDS,
-  CLIMATE_FIELDS,
-  type ChartField,
-  type EntryColumn,
-  type Grid,
-} from './chartQueries';
+import {CHART_FIELDS, type ChartField, type EntryColumn, type Grid} from './chartQueries';
 import type {SqlConnection} from '../../services/sqlite/connection';
+import {CLIMATE_FIELDS} from '../log/logRules';
 
 type Values = (number | null)[];
 /** A column's first entry, its last, and its totals. Each ends with the fields in order. */

@@ -1,25 +1,15 @@
-import type {Bounds, ClimateField, Grid, SensorColumn} from './chartQueries';
+import type {Bounds, Grid, SensorColumn} from './chartQueries';
 import type {SqlConnection} from '../../services/sqlite/connection';
-import {HOUR} from '../../utils/zone';
+import type {ClimateField} from '../log/logRules';
+import {WITH_SOURCE, sourceHours, sourcesParam} from '../log/sqlSources';
 
-const TO_MIDDLE = HOUR / 2;
-
-const statementFor = (name: string, unit: string): string => `
-  WITH hours AS (
-    SELECT hourAt + ${TO_MIDDLE} AS middle, ${name}Mean${unit} AS mean,
-      ${name}Min${unit} AS low, ${name}Max${unit} AS high
-    FROM sensorImports AS source JOIN sensorHours AS hour ON hour.importId = source.id
-    WHERE source.batchId = ? AND hourAt BETWEEN ? AND ? AND mean IS NOT NULL AND NOT EXISTS (
-      SELECT 1 FROM sensorImports AS other JOIN sensorHours AS rival ON rival.importId = other.id
-      WHERE other.batchId = source.batchId AND other.id != source.id
-        AND rival.hourAt = hour.hourAt AND rival.${name}Mean${unit} IS NOT NULL
-        AND (rival.rowCount, other.importedAt, other.id) > (hour.rowCount, source.importedAt, source.id)
-    )
-  )
+const statementFor = (field: ClimateField): string => `${WITH_SOURCE}
   SELECT min(middle) AS at, max(middle) AS lastAt, count(*) AS count, total(mean) AS sum,
     min(coalesce(low, mean)) AS min, max(coalesce(high, mean)) AS max,
     sum(mean BETWEEN coalesce(?, mean) AND coalesce(?, mean)) AS hoursInTarget
-  FROM hours GROUP BY CAST((middle - ?) / ? AS INTEGER) ORDER BY at`;
+  FROM (SELECT value ->> 0 AS middle, value ->> 1 AS mean, value ->> 2 AS low, value ->> 3 AS high
+    FROM source, json_each((SELECT json_group_array(json_array(at, mean, low, high)) FROM ${sourceHours(field)})))
+  GROUP BY CAST((middle - ?) / ? AS INTEGER) ORDER BY at`;
 
 export async function readSensorColumns(
   sql: SqlConnection,
@@ -31,9 +21,15 @@ export async function readSensorColumns(
   const imports = await sql.getAllAsync('SELECT 1 FROM sensorImports WHERE batchId = ?', [batchId]);
   if (imports.length === 0) return {tempC: [], humidityPct: []};
   const read = (statement: string, {min, max}: Bounds): Promise<SensorColumn[]> =>
-    sql.getAllAsync(statement, [batchId, from - TO_MIDDLE, to - TO_MIDDLE, min, max, from, step]);
+    sql.getAllAsync(statement, [
+      sourcesParam([{ownerId: batchId, from, to, yieldsTo: null}]),
+      min,
+      max,
+      from,
+      step,
+    ]);
   return {
-    tempC: await read(statementFor('temp', 'C'), targets.tempC),
-    humidityPct: await read(statementFor('humidity', 'Pct'), targets.humidityPct),
+    tempC: await read(statementFor('tempC'), targets.tempC),
+    humidityPct: await read(statementFor('humidityPct'), targets.humidityPct),
   };
 }

@@ -1,8 +1,9 @@
 import {inTransaction, type SqlConnection} from '../../services/sqlite/connection';
 import {FORMAT_1} from '../formats/format1';
+import {FORMAT_2} from '../formats/format2/format2';
 
 /** Entry n takes the database from version n to n + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [FORMAT_1];
+export const MIGRATIONS: readonly string[] = [FORMAT_1, FORMAT_2];
 
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await sql.getAllAsync<{user_version: number}>('PRAGMA user_version', []);

@@ -50,15 +50,13 @@ async function photoPaths(sql: SqlConnection, batchId?: string): Promise<string[
 function sqlStorage(sql: SqlConnection): Storage {
   return {
     async find(table, match) {
-      const {key, columns, booleans, json} = TABLES[table];
+      const {key, columns, fromSql} = TABLES[table];
       const [clause, params] = where(match);
       const rows = await sql.getAllAsync<AnyRow>(
         `SELECT ${columns.join()} FROM ${table} ${clause} ORDER BY ${key.join()}`,
         params,
       );
-      for (const column of booleans) for (const row of rows) row[column] = row[column] === 1;
-      for (const column of json) for (const row of rows) row[column] = JSON.parse(`${row[column]}`);
-      return rows;
+      return fromSql(rows);
     },
 
     async count(table, match) {

@@ -1,6 +1,7 @@
 import {BATCH_TABLES} from '../batches/batchTables';
 import {CARD_TABLES} from '../cards/cardTables';
 import {CARE_TABLES} from '../care/careTables';
+import {CAVE_TABLES} from '../caves/caveTables';
 import {ENTRY_TABLES} from '../entries/entryTables';
 import {MAKE_LOG_TABLES} from '../makeLogs/makeLogTables';
 import {RECIPE_TABLES} from '../recipes/recipeTables';
@@ -13,6 +14,7 @@ import {TIMER_TABLES} from '../timers/timerTables';
 const DEFINITIONS = {
   ...RECIPE_TABLES,
   ...BATCH_TABLES,
+  ...CAVE_TABLES,
   ...MAKE_LOG_TABLES,
   ...ENTRY_TABLES,
   ...CARE_TABLES,

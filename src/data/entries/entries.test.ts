@@ -14,7 +14,7 @@ import {
   humidityStanding,
   suggestedTargets,
   temperatureStanding,
-} from '../batches/targetRules';
+} from '../caves/targetRules';
 
 const [batch, brie] = [aBatch(), aBatch({name: 'Brie'})];
 const EMPTY = {

@@ -14,16 +14,8 @@ export interface EntryPage {
 export type EntryPhoto = EntryKey & {photoPath: string};
 export type Weighing = EntryKey & {weightG: number};
 
-export interface EntryAverages {
-  batchId: string;
-  tempC: number | null;
-  humidityPct: number | null;
-}
-
 /** Questions about typed aging entries, which are never loaded whole. */
 export interface EntryQueries {
-  /** The plain mean of each field's non-empty entries. A batch with no entries has no row. */
-  entryAverages(batchIds: readonly string[]): Promise<EntryAverages[]>;
   /** Newest first. */
   entryPage(page: EntryPage): Promise<AgingEntry[]>;
   /** Newest first. */

@@ -7,7 +7,7 @@ import {toCelsius} from '../../utils/units';
 import {MINUTE} from '../../utils/zone';
 import type {Batch} from '../batches/batchTables';
 
-export type EntryFields = Omit<AgingEntry, 'id' | 'batchId'>;
+export type EntryFields = Omit<AgingEntry, 'id' | 'batchId' | 'cut'>;
 
 export const CLOCK_GRACE = 5 * MINUTE;
 const WARMEST_CAVE_C = 30;

@@ -13,6 +13,8 @@ const agingEntrySchema = z.object({
   weightG: maybe(ranged(RANGES.weightG)),
   photoPath: maybe(photoPath),
   memo: notes,
+  /** A piece was cut off, so this entry's weight, or else the next one, is a new start. */
+  cut: z.boolean().default(false),
 });
 export type AgingEntry = z.infer<typeof agingEntrySchema>;
 

@@ -21,6 +21,7 @@ export async function addEntry(
   const entries = [{...fields, batchId}, ...copies].map(entry => ({
     ...entry,
     id: services.newId(),
+    cut: false,
   }));
   await services.repository.transact(async db => {
     for (const entry of entries) await existingBatch(db, entry.batchId);

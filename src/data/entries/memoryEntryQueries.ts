@@ -1,6 +1,6 @@
 import type {EntryKey, EntryQueries} from './entryQueries';
 import type {AgingEntry} from './entryTables';
-import {meanOf, type RowsOf} from '../schema/memoryRows';
+import type {RowsOf} from '../schema/memoryRows';
 
 const isOlder = (a: EntryKey, b: EntryKey): boolean =>
   a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt;
@@ -12,17 +12,6 @@ export function memoryEntryQueries(rowsOf: RowsOf): EntryQueries {
       .sort((a, b) => (isOlder(a, b) ? 1 : -1));
 
   return {
-    entryAverages: async batchIds =>
-      [...batchIds].sort().flatMap(batchId => {
-        const entries = rowsOf('agingEntries').filter(entry => entry.batchId === batchId);
-        if (entries.length === 0) return [];
-        return {
-          batchId,
-          tempC: meanOf(entries.map(entry => entry.tempC)),
-          humidityPct: meanOf(entries.map(entry => entry.humidityPct)),
-        };
-      }),
-
     entryPage: async ({batchId, after, limit, onlyPhotos}) =>
       newestFirst(batchId)
         .filter(entry => (!after || isOlder(entry, after)) && (!onlyPhotos || entry.photoPath))

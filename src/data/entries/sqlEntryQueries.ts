@@ -11,20 +11,15 @@ export function sqlEntryQueries(sql: SqlConnection): EntryQueries {
     );
 
   return {
-    entryAverages: batchIds =>
-      sql.getAllAsync(
-        `SELECT batchId, avg(tempC) AS tempC, avg(humidityPct) AS humidityPct FROM agingEntries
-         WHERE batchId IN (SELECT value FROM json_each(?)) GROUP BY batchId ORDER BY batchId`,
-        [JSON.stringify(batchIds)],
-      ),
-
-    entryPage: ({batchId, after, limit, onlyPhotos}) =>
-      sql.getAllAsync(
-        `SELECT ${ENTRY_TABLES.agingEntries.columns.join()} FROM agingEntries
+    entryPage: async ({batchId, after, limit, onlyPhotos}) =>
+      ENTRY_TABLES.agingEntries.fromSql(
+        await sql.getAllAsync(
+          `SELECT ${ENTRY_TABLES.agingEntries.columns.join()} FROM agingEntries
          INDEXED BY ${onlyPhotos ? 'entriesWithPhoto' : 'entriesByTime'}
          WHERE batchId = ? AND (takenAt, id) < (?, ?) ${onlyPhotos ? 'AND photoPath IS NOT NULL' : ''}
          ORDER BY takenAt DESC, id DESC LIMIT ?`,
-        [batchId, after?.takenAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+          [batchId, after?.takenAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+        ),
       ),
 
     entryPhotos: batchId =>

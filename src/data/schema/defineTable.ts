@@ -27,6 +27,8 @@ export interface TableDefinition<Row = AnyRow> {
   json: string[];
   /** The row with absent optional fields filled in, or an `InputError` that names the first bad field. */
   check(row: unknown): Row;
+  /** Whole rows as SQLite gave them, with their booleans and JSON read in place. */
+  fromSql(rows: AnyRow[]): Row[];
   /** Equal for two rows exactly if their keys are. */
   keyOf(row: AnyRow): string;
 }
@@ -44,19 +46,26 @@ export function defineTable<Schema extends z.ZodObject>(
   const columns = Object.keys(schema.shape);
   const those = (test: (field: z.core.$ZodType) => boolean): string[] =>
     columns.filter(column => test(bare(schema.shape[column])));
+  const booleans = those(field => field instanceof z.ZodBoolean);
+  const json = those(field => field instanceof z.ZodObject || field instanceof z.ZodArray);
   return {
     columns,
     key,
     links,
     photo: those(field => field === photoPath)[0],
     instants: those(field => field === instant),
-    booleans: those(field => field instanceof z.ZodBoolean),
-    json: those(field => field instanceof z.ZodObject || field instanceof z.ZodArray),
+    booleans,
+    json,
     check(row) {
       const result = schema.safeParse(row);
       if (result.success) return result.data;
       const {message, path} = result.error.issues[0]!;
       throw new InputError(message, path.at(-1)?.toString());
+    },
+    fromSql(rows) {
+      for (const column of booleans) for (const row of rows) row[column] = row[column] === 1;
+      for (const column of json) for (const row of rows) row[column] = JSON.parse(`${row[column]}`);
+      return rows as z.infer<Schema>[];
     },
     keyOf: row => JSON.stringify(key.map(column => row[column])),
   };

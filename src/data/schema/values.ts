@@ -1,15 +1,13 @@
 import * as z from 'zod';
 
 import {LENGTHS, RANGES} from './ranges';
+import {ALL_TIME} from '../../utils/dates';
 import {inRange, rangeMessage, type Range} from '../../utils/numbers';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Not a valid id.');
 export const date = z.iso.date('Enter a real date.');
 /** Milliseconds since 1970, within the years 1900 to 2999. */
-export const instant = z
-  .int()
-  .min(Date.UTC(1899, 11, 31))
-  .max(Date.UTC(3000, 0, 2));
+export const instant = z.int().min(ALL_TIME.from).max(ALL_TIME.to);
 export const count = z.int().min(0);
 export const photoPath = z.string().regex(/^photos\/[\w-]+\.jpg$/, 'Not a path inside photos/.');
 

@@ -37,20 +37,26 @@ export function figuresOf({count, sum, min, max}: Tally): [number, number, numbe
 
 const NO_FIGURES = [null, null, null] as const;
 
-export function hoursOf(importId: string, quarters: Span[]): SensorHour[] {
+export function hoursOf(ownerId: string, importId: string, quarters: Span[]): SensorHour[] {
   const hours = new Map<number, Span>();
   for (const quarter of quarters) {
     const index = Math.floor(quarter.firstAt / HOUR);
     if (!hours.has(index)) hours.set(index, emptySpan());
     addSpan(hours.get(index)!, quarter);
   }
-  return Array.from(hours, ([index, {rowCount, tempC, humidityPct}]) => {
+  return Array.from(hours, ([index, {tempC, humidityPct}]) => {
     const [tempMinC, tempMeanC, tempMaxC] = figuresOf(tempC) ?? NO_FIGURES;
     const [humidityMinPct, humidityMeanPct, humidityMaxPct] = figuresOf(humidityPct) ?? NO_FIGURES;
     return {
       importId,
       hourAt: index * HOUR,
-      rowCount,
+      ownerId,
+      tempCount: tempC.count,
+      tempFirstSec: 0,
+      tempLastSec: 3599,
+      humidityCount: humidityPct.count,
+      humidityFirstSec: 0,
+      humidityLastSec: 3599,
       tempMinC,
       tempMeanC,
       tempMaxC,

@@ -28,8 +28,17 @@ export async function importReadings(
       const {firstAt, lastAt, rowCount} = portion.total;
       if (rowCount === 0) continue;
       const id = services.newId();
-      await db.sensorImports.put({id, batchId, fileName, importedAt, firstAt, lastAt, rowCount});
-      const hours = hoursOf(id, portion.quarters);
+      await db.sensorImports.put({
+        id,
+        batchId,
+        caveId: null,
+        fileName,
+        importedAt,
+        firstAt,
+        lastAt,
+        rowCount,
+      });
+      const hours = hoursOf(batchId, id, portion.quarters);
       for (let start = 0; start < hours.length; start += HOURS_PER_STEP) {
         await pace((done + start / hours.length) / batchIds.length);
         await db.sensorHours.putAll(hours.slice(start, start + HOURS_PER_STEP));

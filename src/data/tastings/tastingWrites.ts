@@ -7,6 +7,7 @@ import {agingSince} from '../batches/batchRules';
 import type {Database} from '../database/types';
 import {MAX_TASTING_PHOTOS} from '../schema/ranges';
 import type {Services} from '../services';
+import {stopTimer} from '../timers/timerWrites';
 
 export type TastingFields = Omit<Tasting, 'batchId' | 'tastedAt'>;
 export type TaggedPhoto = Pick<TastingPhoto, 'path' | 'kind'>;
@@ -42,7 +43,7 @@ export async function saveTasting(
     const [today, begun] = [dateOf(now), agingSince(batch)];
     const completedDate = batch.completedDate ?? (today < begun ? begun : today);
     await db.batches.put({...batch, status: 'complete', completedDate, updatedAt: now});
-    await db.timerStates.remove({batchId});
+    await stopTimer(db, batchId);
     const rows = photos.map((photo, position) => ({
       ...photo,
       id: services.newId(),

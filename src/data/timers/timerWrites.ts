@@ -76,3 +76,8 @@ export function storeActualMinutes(
     await db.timerStates.remove({batchId});
   });
 }
+
+/** For a batch that leaves the vat. */
+export async function stopTimer(db: Database, batchId: string): Promise<void> {
+  await db.timerStates.remove({batchId});
+}

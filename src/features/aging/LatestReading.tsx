@@ -3,12 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useLatestQuery} from './agingViews';
+import {useStays} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {selectUnit} from '../../app/settingsSlice';
 import {Note} from '../../components/Typography';
 import {SPACE, useColors} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
-import {humidityStanding, temperatureStanding, type Standing} from '../../data/batches/targetRules';
+import {targetsAt} from '../../data/caves/stayRules';
+import {humidityStanding, temperatureStanding, type Standing} from '../../data/caves/targetRules';
 import {weightChange} from '../../data/entries/entryRules';
 import {formatDateTime} from '../../utils/dateFormat';
 import {formatTemperature, withUnit} from '../../utils/units';
@@ -40,9 +42,11 @@ function Figure({name, value, remark}: FigureProps): ReactElement {
 export function LatestReading({batch}: {batch: Batch}): ReactElement | null {
   const unit = useAppSelector(selectUnit);
   const {reading, weighings} = useLatestQuery(batch.id).data ?? {};
+  const stays = useStays(batch.id);
   const newest = reading ?? weighings?.last;
   if (!newest) return null;
   const {tempC = null, humidityPct = null} = reading ?? {};
+  const targets = targetsAt(stays, newest.takenAt);
   return (
     <View style={styles.box}>
       <Note>Latest reading, {formatDateTime(newest.takenAt)}</Note>
@@ -51,14 +55,14 @@ export function LatestReading({batch}: {batch: Batch}): ReactElement | null {
           <Figure
             name="Temperature"
             value={formatTemperature(tempC, unit)}
-            remark={temperatureStanding(tempC, batch, unit)}
+            remark={temperatureStanding(tempC, targets, unit)}
           />
         )}
         {humidityPct !== null && (
           <Figure
             name="Humidity"
             value={withUnit(humidityPct, '%')}
-            remark={humidityStanding(humidityPct, batch)}
+            remark={humidityStanding(humidityPct, targets)}
           />
         )}
         {weighings && (

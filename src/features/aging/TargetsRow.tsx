@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useStays} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
@@ -8,11 +9,14 @@ import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import {SPACE, useColors} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
-import {describeTargets} from '../../data/batches/targetRules';
+import {describeTargets, NO_TARGETS} from '../../data/caves/targetRules';
 
 export function TargetsRow({batch}: {batch: Batch}): ReactElement {
   const navigation = useAppNavigation();
-  const targets = describeTargets(batch, useAppSelector(selectUnit));
+  const targets = describeTargets(
+    useStays(batch.id).at(-1) ?? NO_TARGETS,
+    useAppSelector(selectUnit),
+  );
   return (
     <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
       <Note style={styles.text}>{targets ? `Target ${targets}` : 'No targets'}</Note>

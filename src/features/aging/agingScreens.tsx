@@ -3,14 +3,12 @@ import type {ReactNode} from 'react';
 import {AgingPhotosScreen} from './AgingPhotosScreen';
 import {CompareScreen} from './CompareScreen';
 import {EntryFormScreen} from './EntryFormScreen';
-import {TargetsScreen} from './TargetsScreen';
 import {Stack} from '../../app/Stack';
 
 declare module '../../app/routes' {
   interface RouteParams {
     /** Without an `entryId`, a new entry. */
     EntryForm: {batchId: string; entryId?: string};
-    Targets: {batchId: string};
     /** Opens on that entry's photo. */
     AgingPhotos: {batchId: string; entryId: string};
     /** Sets that entry's photo, or else the first, beside the latest. */
@@ -21,7 +19,6 @@ declare module '../../app/routes' {
 export const agingScreens: ReactNode = (
   <>
     <Stack.Screen name="EntryForm" component={EntryFormScreen} />
-    <Stack.Screen name="Targets" component={TargetsScreen} />
     <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
     <Stack.Screen name="ComparePhotos" component={CompareScreen} />
   </>

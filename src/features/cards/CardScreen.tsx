@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -108,7 +109,7 @@ function Composer({
 export function CardScreen({route}: ScreenProps<'Card'>): ReactElement {
   const {batchId} = route.params;
   const batch = useBatch(batchId);
-  const factsQuery = useCardFactsQuery({id: batchId, recipeId: batch?.recipeId ?? null});
+  const factsQuery = useCardFactsQuery(batch ?? skipToken);
   const prefsQuery = useCardPrefsQuery();
   if (!batch) return <BatchGone />;
   return (

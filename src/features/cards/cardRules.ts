@@ -1,6 +1,6 @@
 import type {Batch} from '../../data/batches/batchTables';
 import type {CardPrefs} from '../../data/cards/cardTables';
-import type {EntryAverages} from '../../data/entries/entryQueries';
+import type {Averages} from '../../data/log/logReads';
 import type {MakeLog} from '../../data/makeLogs/makeLogTables';
 import type {Tasting} from '../../data/tastings/tastingTables';
 
@@ -30,8 +30,9 @@ export const PIXELS: Record<CardSize, {width: number; height: number}> = {
 /** What the database knows about a batch that a card can show. */
 export interface CardFacts {
   log: MakeLog;
-  /** Undefined with no entries. */
-  averages: EntryAverages | undefined;
+  averages: Averages;
+  /** Whether the aging log has any entry or reading. */
+  logged: boolean;
   /** The first and the last weight, once there are two. */
   weights: [first: number, last: number] | null;
   tasting: Tasting | null;
@@ -40,8 +41,8 @@ export interface CardFacts {
   recipeName: string | null;
 }
 
-export function availableKinds(batch: Batch, {averages, tasting}: CardFacts): CardKind[] {
-  const aged = batch.status === 'aging' || batch.agingStartDate !== null || averages !== undefined;
+export function availableKinds(batch: Batch, {logged, tasting}: CardFacts): CardKind[] {
+  const aged = batch.status === 'aging' || batch.agingStartDate !== null || logged;
   const offered = {new: true, aging: aged, complete: tasting !== null};
   return (Object.keys(offered) as CardKind[]).filter(kind => offered[kind]);
 }

@@ -3,18 +3,22 @@ import {liveQuery, queries} from '../../app/queries';
 import type {Batch} from '../../data/batches/batchTables';
 import type {CardPrefs} from '../../data/cards/cardTables';
 import type {Database} from '../../data/database/types';
+import {readAverages} from '../../data/log/logReads';
+import {LOG_TABLES} from '../../data/log/logRules';
 import {readMakeLog} from '../../data/makeLogs/makeLogReads';
 import {readTasting} from '../../data/tastings/tastingReads';
 
-async function readCardFacts(
-  db: Database,
-  {id, recipeId}: Pick<Batch, 'id' | 'recipeId'>,
-): Promise<CardFacts> {
+async function readCardFacts(db: Database, batch: Batch): Promise<CardFacts> {
+  const {id, recipeId} = batch;
+  const averages = (await readAverages(db, [batch]))[0]!;
   const {tasting, photos} = await readTasting(db, id);
   const weighed = await db.weighings(id);
   return {
     log: await readMakeLog(db, id),
-    averages: (await db.entryAverages([id]))[0],
+    averages,
+    logged:
+      (averages.tempC ?? averages.humidityPct) !== null ||
+      (await db.agingEntries.count({batchId: id})) > 0,
     weights:
       weighed && weighed.first.id !== weighed.last.id
         ? [weighed.first.weightG, weighed.last.weightG]
@@ -28,10 +32,7 @@ async function readCardFacts(
 export const {useCardFactsQuery, useCardPrefsQuery} = queries.injectEndpoints({
   endpoints: build => ({
     cardFacts: build.query(
-      liveQuery(
-        ['makeLogs', 'agingEntries', 'tastings', 'tastingPhotos', 'recipes'],
-        readCardFacts,
-      ),
+      liveQuery(['makeLogs', ...LOG_TABLES, 'tastings', 'tastingPhotos', 'recipes'], readCardFacts),
     ),
     cardPrefs: build.query(liveQuery<CardPrefs[], void>(['cardPrefs'], db => db.cardPrefs.find())),
   }),

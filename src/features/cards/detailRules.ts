@@ -39,8 +39,8 @@ export function detailsOf(
     ['coagTime', 'Coagulation time', make.coagTime],
     ['press', 'Press', make.press],
     ['daysAged', 'Days aged', batch.status === 'making' ? null : countOf(Math.max(0, aged), 'day')],
-    ['avgTemp', 'Average temperature', formatTemperature(averages?.tempC ?? null, unit)],
-    ['avgHumidity', 'Average humidity', withUnit(averages?.humidityPct ?? null, '%')],
+    ['avgTemp', 'Average temperature', formatTemperature(averages.tempC, unit)],
+    ['avgHumidity', 'Average humidity', withUnit(averages.humidityPct, '%')],
     ['weightLost', 'Weight lost', weights && weightChange(...weights).replace(/ lost$/, '')],
     ...SCORES.map(({key, label, max}): [string, string, string | null] => [
       key,

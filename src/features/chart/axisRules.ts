@@ -2,9 +2,8 @@ import {scaleUtc} from 'd3-scale';
 
 import type {Measure} from './measures';
 import type {Series} from '../../data/chart/chartData';
-import type {Period} from '../../data/chart/chartQueries';
 import {formatTime, wallFormat} from '../../utils/dateFormat';
-import type {Instant} from '../../utils/dates';
+import type {Period, Instant} from '../../utils/dates';
 import {DAY, fromWall, toWall} from '../../utils/zone';
 
 const dayLabel = wallFormat({day: 'numeric', month: 'short'});

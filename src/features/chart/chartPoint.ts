@@ -1,8 +1,8 @@
 import {middleOf} from './traceRules';
 import type {ChartData} from '../../data/chart/chartData';
-import type {ChartField, Period} from '../../data/chart/chartQueries';
+import type {ChartField} from '../../data/chart/chartQueries';
 import type {AgingEntry} from '../../data/entries/entryTables';
-import type {Instant} from '../../utils/dates';
+import type {Period, Instant} from '../../utils/dates';
 import {HOUR} from '../../utils/zone';
 
 /** What the cursor stands on: an entry, or the sensor's means over some hours. */

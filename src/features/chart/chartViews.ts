@@ -8,10 +8,11 @@ import {selectToday} from '../../app/todaySlice';
 import type {Batch} from '../../data/batches/batchTables';
 import {loadChart, type ChartData} from '../../data/chart/chartData';
 import type {ChartRange} from '../../data/chart/rangeRules';
+import {LOG_TABLES} from '../../data/log/logRules';
 
 const {useChartQuery, useTouchedEntryQuery} = queries.injectEndpoints({
   endpoints: build => ({
-    chart: build.query(liveQuery(['agingEntries', 'sensorImports', 'sensorHours'], loadChart)),
+    chart: build.query(liveQuery(LOG_TABLES, loadChart)),
     touchedEntry: build.query({
       ...liveQuery(['agingEntries'], (db, {batchId, touch}: {batchId: string; touch: EntryTouch}) =>
         db.pickEntry(batchId, touch.period, touch.wish),

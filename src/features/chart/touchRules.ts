@@ -1,8 +1,8 @@
 import type {ChartLayout} from './chartLayout';
 import {middleOf} from './traceRules';
 import type {ChartData} from '../../data/chart/chartData';
-import type {EntryWish, Grid, Period} from '../../data/chart/chartQueries';
-import type {Instant} from '../../utils/dates';
+import type {EntryWish, Grid} from '../../data/chart/chartQueries';
+import type {Period, Instant} from '../../utils/dates';
 
 /** Over sensor data, a typed reading wins when the finger is within this many points of it. */
 const ENTRY_REACH = 8;

@@ -16,7 +16,7 @@ import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import type {MakeLog} from '../../data/makeLogs/makeLogTables';
 import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
 import {RANGES} from '../../data/schema/ranges';
-import {BeginAgingDialog} from '../aging/BeginAgingDialog';
+import {BeginAgingDialog} from '../caves/BeginAgingDialog';
 
 function MakeLogForm({log}: {log: MakeLog}): ReactElement {
   const {batchId} = log;

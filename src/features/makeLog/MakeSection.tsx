@@ -12,7 +12,7 @@ import {ValueRow} from '../../components/ValueRow';
 import type {Batch} from '../../data/batches/batchTables';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
-import {BeginAgingDialog} from '../aging/BeginAgingDialog';
+import {BeginAgingDialog} from '../caves/BeginAgingDialog';
 import {useTimer} from '../timer/timerViews';
 
 export function MakeSection({batch}: {batch: Batch}): ReactElement {

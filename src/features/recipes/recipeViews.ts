@@ -1,6 +1,8 @@
 import {liveQuery, queries} from '../../app/queries';
 import type {Batch} from '../../data/batches/batchTables';
 import type {Database} from '../../data/database/types';
+import {readAverages} from '../../data/log/logReads';
+import {LOG_TABLES} from '../../data/log/logRules';
 import type {Tasting} from '../../data/tastings/tastingTables';
 
 export interface ComparedBatch {
@@ -9,20 +11,19 @@ export interface ComparedBatch {
   averageTempC: number | null;
 }
 
-/** Two queries, however many batches there are. */
+/** Three queries, however many batches there are. */
 async function readComparison(db: Database, batches: Batch[]): Promise<ComparedBatch[]> {
   const tastings = new Map((await db.tastings.find()).map(tasting => [tasting.batchId, tasting]));
-  const averages = await db.entryAverages(batches.map(batch => batch.id));
-  const temperatures = new Map(averages.map(({batchId, tempC}) => [batchId, tempC]));
-  return batches.map(batch => ({
+  const averages = await readAverages(db, batches);
+  return batches.map((batch, index) => ({
     batch,
     tasting: tastings.get(batch.id),
-    averageTempC: temperatures.get(batch.id) ?? null,
+    averageTempC: averages[index]!.tempC,
   }));
 }
 
 export const {useComparisonQuery} = queries.injectEndpoints({
   endpoints: build => ({
-    comparison: build.query(liveQuery(['tastings', 'agingEntries'], readComparison)),
+    comparison: build.query(liveQuery(['tastings', ...LOG_TABLES], readComparison)),
   }),
 });

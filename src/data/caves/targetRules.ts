@@ -1,15 +1,15 @@
-import type {Batch} from './batchTables';
-import {familyOf} from './cheeseFamilies';
+import type {Stay} from './caveTables';
 import {InputError} from '../../utils/errors';
 import {formatNumber} from '../../utils/numbers';
 import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
+import {familyOf} from '../batches/cheeseFamilies';
 
 const TEMPERATURE = ['targetTempMinC', 'targetTempMaxC'] as const;
 const HUMIDITY = ['targetHumidityMinPct', 'targetHumidityMaxPct'] as const;
 
 export const TARGET_FIELDS = [...TEMPERATURE, ...HUMIDITY];
 
-export type Targets = Pick<Batch, (typeof TARGET_FIELDS)[number]>;
+export type Targets = Pick<Stay, (typeof TARGET_FIELDS)[number]>;
 
 export const NO_TARGETS: Targets = {
   targetTempMinC: null,
@@ -17,6 +17,11 @@ export const NO_TARGETS: Targets = {
   targetHumidityMinPct: null,
   targetHumidityMaxPct: null,
 };
+
+/** The targets alone, of a stay or a cave. */
+export function targetsOf(holder: Targets): Targets {
+  return Object.fromEntries(TARGET_FIELDS.map(field => [field, holder[field]])) as Targets;
+}
 
 export function suggestedTargets(cheeseType: string): Targets | null {
   const family = familyOf(cheeseType);

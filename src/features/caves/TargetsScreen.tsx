@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {useBatch} from '../../app/heldSelectors';
+import {useBatch, useStays} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
@@ -15,7 +15,6 @@ import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {fillField} from '../../components/form/usePickedField';
 import type {Batch} from '../../data/batches/batchTables';
-import {updateBatch} from '../../data/batches/batchWrites';
 import {
   NO_TARGETS,
   TARGET_FIELDS,
@@ -23,13 +22,15 @@ import {
   describeTargets,
   suggestedTargets,
   type Targets,
-} from '../../data/batches/targetRules';
+} from '../../data/caves/targetRules';
 import {RANGES} from '../../data/schema/ranges';
+import {ALL_TIME} from '../../utils/dates';
 
 function TargetsForm({batch}: {batch: Batch}): ReactElement {
   const services = useServices();
   const unit = useAppSelector(selectUnit);
   const [temperature, humidity] = [temperatureCodec(unit), numberCodec(RANGES.humidityPct, '%')];
+  const [stay] = useStays(batch.id).slice(-1);
   const editor = useEditor<Targets>({
     codecs: {
       targetTempMinC: temperature,
@@ -37,7 +38,7 @@ function TargetsForm({batch}: {batch: Batch}): ReactElement {
       targetHumidityMinPct: humidity,
       targetHumidityMaxPct: humidity,
     },
-    initial: batch,
+    initial: stay ?? NO_TARGETS,
   });
   const {leave, leaving} = useLeaveGuard(editor.edited);
   const suggested = suggestedTargets(batch.cheeseType);
@@ -45,9 +46,11 @@ function TargetsForm({batch}: {batch: Batch}): ReactElement {
   const fill = (targets: Targets): void =>
     TARGET_FIELDS.forEach(name => fillField(editor, name, targets[name]));
 
-  const save = editor.submit(async (targets, changes) => {
+  const save = editor.submit(async targets => {
     checkTargets(targets);
-    await updateBatch(services, batch.id, changes);
+    await services.repository.transact(db =>
+      db.stays.put({batchId: batch.id, since: ALL_TIME.from, caveId: null, ...stay, ...targets}),
+    );
     leave();
   });
 

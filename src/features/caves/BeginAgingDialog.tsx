@@ -8,7 +8,7 @@ import {DateField} from '../../components/form/DateField';
 import {FormDialog} from '../../components/form/FormDialog';
 import {dateCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {beginAging} from '../../data/batches/batchWrites';
+import {beginAging} from '../../data/caves/beginAging';
 import {useTimerActive} from '../timer/timerViews';
 
 interface Props {

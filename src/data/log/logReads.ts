@@ -1,0 +1,45 @@
+import type {FieldTotals} from './logQueries';
+import {caveLog, wheelLog, type Owner, type Log, type ClimateField} from './logRules';
+import type {Batch} from '../batches/batchTables';
+import type {Database} from '../database/types';
+
+/** Null if that wheel or cave no longer exists. */
+export async function readLog(db: Database, owner: Owner): Promise<Log | null> {
+  if ('caveId' in owner) {
+    const cave = await db.caves.one({id: owner.caveId});
+    return cave && caveLog(cave);
+  }
+  const batch = await db.batches.one({id: owner.batchId});
+  return batch && wheelLog(batch, await db.stays.find({batchId: batch.id}));
+}
+
+/** Null where the log has no such reading. */
+export type Averages = Record<ClimateField, number | null>;
+
+const HOURS_PER_READING = 24;
+
+function meanOf({typed, hours}: FieldTotals): number | null {
+  const count = typed.count + hours.count / HOURS_PER_READING;
+  return count === 0 ? null : (typed.sum + hours.sum / HOURS_PER_READING) / count;
+}
+
+/**
+ * The plain mean of the readings that each wheel's log shows, in the order of `batches`. A full day
+ * of sensor data counts as one reading. Two queries, however many wheels there are.
+ */
+export async function readAverages(
+  db: Database,
+  batches: readonly Pick<Batch, 'id' | 'makeDate' | 'completedDate'>[],
+): Promise<Averages[]> {
+  const stays = await db.stays.find(batches.length === 1 ? {batchId: batches[0]!.id} : {});
+  const logs = batches.map(batch =>
+    wheelLog(
+      batch,
+      stays.filter(stay => stay.batchId === batch.id),
+    ),
+  );
+  return (await db.logTotals(logs)).map(({tempC, humidityPct}) => ({
+    tempC: meanOf(tempC),
+    humidityPct: meanOf(humidityPct),
+  }));
+}

@@ -1,0 +1,92 @@
+import {instantAt, endOfDate, ALL_TIME, type Period} from '../../utils/dates';
+import {HOUR} from '../../utils/zone';
+import type {Batch} from '../batches/batchTables';
+import type {Stay, Cave} from '../caves/caveTables';
+import type {TargetStep} from '../caves/stayRules';
+import {targetsOf} from '../caves/targetRules';
+import type {TableName} from '../database/tables';
+
+export const CLIMATE_FIELDS = ['tempC', 'humidityPct'] as const;
+export type ClimateField = (typeof CLIMATE_FIELDS)[number];
+
+/** A wheel or a cave. */
+export type Owner = {batchId: string} | {caveId: string};
+
+export type CaveSpan = Period & {caveId: string};
+
+/** Which records a wheel's or a cave's log shows. Every question about readings starts from one. */
+export interface Log {
+  /** The wheel whose own entries and sensor hours all count. Null in a cave's log. */
+  batchId: string | null;
+  /** In time order, and never overlapping. */
+  caves: CaveSpan[];
+  /** In time order. */
+  targets: TargetStep[];
+}
+
+/** The tables that a log's content depends on. */
+export const LOG_TABLES: TableName[] = [
+  'batches',
+  'caves',
+  'stays',
+  'agingEntries',
+  'caveReadings',
+  'sensorImports',
+  'sensorHours',
+];
+
+/** From the make date through the completion date. */
+export function lifeOf({
+  makeDate,
+  completedDate,
+}: Pick<Batch, 'makeDate' | 'completedDate'>): Period {
+  return {from: instantAt(makeDate), to: completedDate ? endOfDate(completedDate) : ALL_TIME.to};
+}
+
+/** `stays` are the wheel's own, in time order. */
+export function wheelLog(
+  batch: Pick<Batch, 'id' | 'makeDate' | 'completedDate'>,
+  stays: readonly Stay[],
+): Log {
+  const life = lifeOf(batch);
+  const caves = stays.flatMap(({caveId, since}, index) => {
+    const from = Math.max(since, life.from);
+    const to = Math.min((stays[index + 1]?.since ?? Infinity) - 1, life.to);
+    return caveId !== null && from <= to ? {caveId, from, to} : [];
+  });
+  return {
+    batchId: batch.id,
+    caves,
+    targets: stays.map(stay => ({...targetsOf(stay), since: stay.since})),
+  };
+}
+
+export function caveLog(cave: Cave): Log {
+  return {
+    batchId: null,
+    caves: [{caveId: cave.id, ...ALL_TIME}],
+    targets: [{...targetsOf(cave), since: ALL_TIME.from}],
+  };
+}
+
+/** One owner's part in a log. */
+export interface Source extends Period {
+  ownerId: string;
+  /** The wheel whose own sensor hours count instead of this cave's. Null if there is none. */
+  yieldsTo: string | null;
+}
+
+/** The wheel's own part first, then its caves'. None is empty, and none reaches beyond `period`. */
+export function sourcesOf({batchId, caves}: Log, period: Period = ALL_TIME): Source[] {
+  const own = batchId === null ? [] : [{ownerId: batchId, yieldsTo: null, ...period}];
+  const stayed = caves.map(({caveId, from, to}) => ({
+    ownerId: caveId,
+    yieldsTo: batchId,
+    from: Math.max(from, period.from),
+    to: Math.min(to, period.to),
+  }));
+  return [...own, ...stayed.filter(({from, to}) => from <= to)];
+}
+
+/** A sensor hour is placed at its middle. */
+export const TO_MIDDLE = HOUR / 2;

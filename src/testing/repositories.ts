@@ -1,0 +1,9 @@
+import {openTestDatabase} from './sqlite';
+import {createMemoryRepository} from '../data/database/memoryRepository';
+import {createSqliteRepository} from '../data/database/sqliteRepository';
+
+/** For `describe.each`: both repositories must give the same answers. */
+export const REPOSITORIES = [
+  ['SQLite', () => createSqliteRepository(async () => openTestDatabase())],
+  ['memory', createMemoryRepository],
+];
