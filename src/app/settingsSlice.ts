@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import * as z from 'zod';
 
 import type {RootState} from './rootReducer';
 import type {AppThunk} from './store';
@@ -24,7 +25,8 @@ export const selectUnit = (state: RootState): TemperatureUnit => state.settings.
 
 export const loadSettings =
   (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
-    if ((await services.preferences.get(UNIT_KEY)) === 'F') dispatch(unitChosen('F'));
+    const unit = await services.preferences.get(UNIT_KEY, z.enum(['C', 'F']));
+    if (unit) dispatch(unitChosen(unit));
   };
 
 export const chooseUnit =

@@ -1,5 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 
+import {keepFoundPhotos} from '../data/backup/foundPhotos';
 import {createSqliteRepository} from '../data/database/sqliteRepository';
 import type {Services} from '../data/services';
 import {createBilling} from '../services/billing/billing';
@@ -19,9 +20,10 @@ export function deviceServices(): Services {
 
 function createServices(): Services {
   const preferences = createPreferences();
+  const files = createFileStore();
   return {
-    repository: createSqliteRepository(openDatabase),
-    files: createFileStore(),
+    repository: createSqliteRepository(async () => keepFoundPhotos(await openDatabase(), files)),
+    files,
     documents: createDocuments(),
     photoPicker: createPhotoPicker(),
     preferences,

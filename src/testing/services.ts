@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {NOW, insertRows} from './fixtures';
 import {openTestDatabase} from './sqlite';
+import {keepFoundPhotos} from '../data/backup/foundPhotos';
 import {createSqliteRepository} from '../data/database/sqliteRepository';
 import {createFakeBilling} from '../services/billing/fakeBilling';
 import {createFakeDocuments} from '../services/documents/fakeDocuments';
@@ -19,7 +20,7 @@ export async function testServices(rows = {}) {
   const services = {
     sql,
     clock,
-    repository: createSqliteRepository(async () => sql),
+    repository: createSqliteRepository(() => keepFoundPhotos(sql, files)),
     files,
     documents: createFakeDocuments(),
     photoPicker: createFakePhotoPicker(files),
@@ -37,8 +38,12 @@ export async function testServices(rows = {}) {
 export function afterKill(services) {
   services.sql.onStatement = undefined;
   if (services.sql.database.inTransaction) services.sql.database.exec('ROLLBACK');
-  return {...services, repository: createSqliteRepository(async () => services.sql)};
+  const connect = () => keepFoundPhotos(services.sql, services.files);
+  return {...services, repository: createSqliteRepository(connect)};
 }
+
+/** The same device after its database file was emptied or removed. */
+export const withNewDatabase = services => afterKill({...services, sql: openTestDatabase()});
 
 export const rowsOf = (services, table, match = {}) =>
   services.repository.read(db => db[table].find(match));

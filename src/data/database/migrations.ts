@@ -11,10 +11,27 @@ export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Prom
   if (stored > migrations.length) {
     throw new Error('Your log was saved by a newer version. Update the app to open it.');
   }
-  for (const [index, statements] of migrations.entries()) {
-    if (index < stored) continue;
-    await inTransaction(sql, () =>
-      sql.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`),
-    );
+  if (stored === migrations.length) return;
+  // With foreign keys on, dropping a table to rebuild it would delete the rows that link to it.
+  // The pragma does nothing inside a transaction.
+  await sql.execAsync('PRAGMA foreign_keys = OFF');
+  try {
+    for (const [index, statements] of migrations.entries()) {
+      if (index < stored) continue;
+      await inTransaction(sql, async () => {
+        await sql.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`);
+        await refuseDanglingLinks(sql);
+      });
+    }
+  } finally {
+    await sql.execAsync('PRAGMA foreign_keys = ON');
   }
+}
+
+async function refuseDanglingLinks(sql: SqlConnection): Promise<void> {
+  const [link] = await sql.getAllAsync<{table: string; parent: string}>(
+    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
+    [],
+  );
+  if (link) throw new Error(`The upgrade would leave ${link.table} without their ${link.parent}.`);
 }

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {describeMissing, describeReplacement} from './backupWords';
+import {handOver} from './handOver';
 import {useServices} from '../../app/hooks';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmProvider';
@@ -32,12 +33,7 @@ export function BackupSection(): ReactElement {
 
   async function exportFile(): Promise<void> {
     const exported = await run('Creating the backup', watch => exportBackup(services, watch));
-    try {
-      await exported.file.share();
-    } catch (error) {
-      await exported.file.discard();
-      throw error;
-    }
+    await handOver(exported.file);
     setMissingCount(exported.missingPhotos.length);
     showStatus('Backup file created');
   }

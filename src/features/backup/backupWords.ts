@@ -41,3 +41,6 @@ export async function describeReplacement(
 
 export const describeMissing = (count: number): string =>
   `${countOf(count, 'photo')} could not be read on this device. The backup file holds everything else.`;
+
+export const describeFound = (count: number): string =>
+  `This device holds ${countOf(count, 'photo')} from an earlier log whose records are gone.`;

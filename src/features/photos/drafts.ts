@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {unowned} from '../../data/photos/photoReads';
 import type {Services} from '../../data/services';
 
@@ -28,8 +30,17 @@ export interface Draft<Tag = unknown, Fields = unknown> {
   pickedUri?: string;
 }
 
+const draftSchema: z.ZodType<Draft> = z.object({
+  routes: z.array(z.object({name: z.string(), params: z.looseObject({}).optional()})),
+  fields: z.looseObject({texts: z.looseObject({}).optional()}),
+  photos: z.array(z.object({path: z.string(), tag: z.unknown()})),
+  added: z.array(z.string()),
+  slot: z.object({tag: z.unknown(), replaces: z.string().optional()}),
+  pickedUri: z.string().optional(),
+});
+
 export const readDraft = ({preferences}: Services): Promise<Draft | null> =>
-  preferences.get<Draft>(DRAFT_KEY);
+  preferences.get(DRAFT_KEY, draftSchema);
 
 /** Null forgets it. A draft is only a precaution, so failing to store one stops nothing. */
 export const keepDraft = ({preferences}: Services, draft: Draft | null): Promise<void> =>

@@ -4,7 +4,7 @@ import {discardUnowned} from '../../data/photos/photoWrites';
 import {SECOND} from '../../utils/zone';
 
 /** The sweep's work grows with the photos, so the first screen goes ahead of it. */
-const SWEEP_DELAY = SECOND;
+export const SWEEP_DELAY = SECOND;
 
 /**
  * Runs once at launch, after the database has opened, and starts the sweep of files that no row
@@ -13,10 +13,7 @@ const SWEEP_DELAY = SECOND;
  */
 export const recoverPhotos =
   (): AppThunk<Promise<void>> => async (_dispatch, _getState, services) => {
-    // With a draft that cannot be read, there is no telling which files are its own.
-    const draft = await readDraft(services).catch(() => undefined);
-    if (draft === undefined) return;
-    const spared = new Set(draft?.added);
+    const spared = new Set((await readDraft(services))?.added);
     const stopListening = services.files.onWrite(path => spared.add(path));
 
     async function sweep(): Promise<void> {

@@ -12,6 +12,7 @@ import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
 import {reportFailure} from '../../components/messages';
 import {BackupSection} from '../backup/BackupSection';
+import {FoundPhotosSection} from '../backup/FoundPhotosSection';
 import {ProControls} from '../pro/ProControls';
 
 const UNITS = optionsOf({C: '°C', F: '°F'});
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <Scroll>
+        <FoundPhotosSection />
         <Section title="Temperature unit">
           <Choices
             label="Temperature unit"

@@ -5,18 +5,16 @@ import {PHOTO_FOLDER, type FileStore} from './types';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 
-function photoFolder(): Directory {
-  const folder = new Directory(Paths.document, PHOTO_FOLDER);
-  folder.create({idempotent: true});
-  return folder;
+async function moveIn(file: File, path: string, overwrite: boolean): Promise<void> {
+  const target = fileAt(path);
+  target.parentDirectory.create({idempotent: true});
+  await file.move(target, {overwrite});
 }
 
 export function createFileStore(): FileStore {
   return announceWrites({
-    async adopt(temporaryUri, path) {
-      photoFolder();
-      await new File(temporaryUri).move(fileAt(path));
-    },
+    adopt: async (temporaryUri, path) => moveIn(new File(temporaryUri), path, false),
+    move: async (from, to) => moveIn(fileAt(from), to, true),
     async write(path, bytes) {
       const file = fileAt(path);
       file.create({intermediates: true});
@@ -32,10 +30,10 @@ export function createFileStore(): FileStore {
       const file = fileAt(path);
       return file.exists ? file.uri : null;
     },
-    list: async () =>
-      photoFolder()
-        .list()
-        .map(entry => `${PHOTO_FOLDER}/${entry.name}`),
+    async list(name = PHOTO_FOLDER) {
+      const folder = new Directory(Paths.document, name);
+      return folder.exists ? folder.list().map(entry => `${name}/${entry.name}`) : [];
+    },
     async release(temporaryUri) {
       if (!temporaryUri.startsWith(Paths.cache.uri)) return;
       const file = new File(temporaryUri);

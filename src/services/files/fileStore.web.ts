@@ -1,7 +1,7 @@
 import {createStore, del, get, keys, promisifyRequest} from 'idb-keyval';
 
 import {announceWrites} from './announceWrites';
-import type {FileStore} from './types';
+import {PHOTO_FOLDER, type FileStore} from './types';
 
 /** Keeps the photos as blobs in IndexedDB. */
 export function createFileStore(): FileStore {
@@ -41,7 +41,16 @@ export function createFileStore(): FileStore {
       if (blob && !addresses.has(path)) addresses.set(path, URL.createObjectURL(blob));
       return addresses.get(path) ?? null;
     },
-    list: () => keys<string>(store),
+    list: async (folder = PHOTO_FOLDER) =>
+      (await keys<string>(store)).filter(path => path.startsWith(`${folder}/`)),
+    async move(from, to) {
+      const blob = await existing(from);
+      await store('readwrite', files => {
+        files.put(blob, to);
+        files.delete(from);
+        return promisifyRequest(files.transaction);
+      });
+    },
     release: async temporaryUri => URL.revokeObjectURL(temporaryUri),
   });
 }
