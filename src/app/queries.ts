@@ -1,7 +1,7 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 
 import {TABLE_NAMES, type TableName} from '../data/database/tables';
-import type {Database} from '../data/database/types';
+import type {Database, Repository} from '../data/database/types';
 import type {Services} from '../data/services';
 import {describeError} from '../utils/errors';
 
@@ -14,9 +14,38 @@ export const queries = createApi({
   endpoints: () => ({}),
 });
 
+/**
+ * Views that are slow to read, such as a chart. They follow each commit too, but it does not wait
+ * for them. They are apart from `queries`, which reload only once all of their number have settled.
+ */
+export const backgroundQueries = createApi({
+  reducerPath: 'backgroundQueries',
+  baseQuery: fakeBaseQuery<string>(),
+  tagTypes: TABLE_NAMES,
+  keepUnusedDataFor: 0,
+  endpoints: () => ({}),
+});
+
 interface LiveQuery<Result, Arg> {
   providesTags: TableName[];
   queryFn(arg: Arg, api: {extra: unknown}): Promise<{data: Result} | {error: string}>;
+}
+
+/** A `liveQuery` that takes several short turns at the database, so that a write can pass it. */
+export function liveQueryInTurns<Result, Arg>(
+  tables: TableName[],
+  read: (repository: Pick<Repository, 'read'>, arg: Arg) => Promise<Result>,
+): LiveQuery<Result, Arg> {
+  return {
+    providesTags: tables,
+    async queryFn(arg, {extra}) {
+      try {
+        return {data: await read((extra as Services).repository, arg)};
+      } catch (error) {
+        return {error: describeError(error)};
+      }
+    },
+  };
 }
 
 /** An endpoint that reads again after each commit to one of `tables`. */
@@ -24,14 +53,5 @@ export function liveQuery<Result, Arg>(
   tables: TableName[],
   read: (db: Database, arg: Arg) => Promise<Result>,
 ): LiveQuery<Result, Arg> {
-  return {
-    providesTags: tables,
-    async queryFn(arg, {extra}) {
-      try {
-        return {data: await (extra as Services).repository.read(db => read(db, arg))};
-      } catch (error) {
-        return {error: describeError(error)};
-      }
-    },
-  };
+  return liveQueryInTurns(tables, (repository, arg) => repository.read(db => read(db, arg)));
 }

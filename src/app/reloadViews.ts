@@ -1,10 +1,10 @@
 import {HELD_TABLES} from './heldTables';
-import {queries} from './queries';
+import {backgroundQueries, queries} from './queries';
 import type {AppThunk} from './store';
 import {TABLE_NAMES} from '../data/database/tables';
 import type {Changes} from '../data/database/types';
 
-/** Brings up to date what those changes touch, or with none given everything. */
+/** Brings up to date what those changes touch, or with none given everything. Background views follow later. */
 export const reloadViews =
   (changes?: Changes): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {repository}) => {
@@ -13,5 +13,6 @@ export const reloadViews =
       .filter(({table}) => tables.includes(table))
       .map(async held => dispatch(await held.refresh(repository, changes)));
     dispatch(queries.util.invalidateTags(tables));
+    dispatch(backgroundQueries.util.invalidateTags(tables));
     await Promise.all([...loads, ...dispatch(queries.util.getRunningQueriesThunk())]);
   };
