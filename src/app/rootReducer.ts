@@ -1,7 +1,7 @@
 import {combineSlices} from '@reduxjs/toolkit';
 
 import {heldReducers} from './heldTables';
-import {queries} from './queries';
+import {queries, backgroundQueries} from './queries';
 import {settingsReducer} from './settingsSlice';
 import {todayReducer} from './todaySlice';
 
@@ -9,7 +9,7 @@ import {todayReducer} from './todaySlice';
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface FeatureSlices {}
 
-export const rootReducer = combineSlices(queries, {
+export const rootReducer = combineSlices(queries, backgroundQueries, {
   ...heldReducers,
   today: todayReducer,
   settings: settingsReducer,

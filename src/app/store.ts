@@ -6,7 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import {queries} from './queries';
+import {queries, backgroundQueries} from './queries';
 import {rootReducer, type RootState} from './rootReducer';
 import type {Services} from '../data/services';
 
@@ -23,6 +23,6 @@ export function configureAppStore(services: Services): AppStore {
         // These development checks walk the whole state on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(queries.middleware),
+      }).concat(queries.middleware, backgroundQueries.middleware),
   });
 }
