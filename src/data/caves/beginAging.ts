@@ -1,18 +1,29 @@
-import type {LocalDate} from '../../utils/dates';
+import {putMove, type Move} from './stayWrites';
+import {dateOf, instantAt, type LocalDate, type LocalTime} from '../../utils/dates';
 import {existingBatch} from '../batches/batchReads';
 import {changeBatch} from '../batches/batchWrites';
 import type {Services} from '../services';
 import {stopTimer} from '../timers/timerWrites';
+
+/** A move on the day that aging starts. With no `time`: now, or the start of an earlier day. */
+export type Placing = Omit<Move, 'since'> & {time: LocalTime | null};
 
 /** Also stops the batch's timer. */
 export function beginAging(
   services: Services,
   id: string,
   agingStartDate: LocalDate,
+  placing?: Placing,
 ): Promise<void> {
+  const now = services.now();
   return services.repository.transact(async db => {
     if ((await existingBatch(db, id)).status !== 'making') return;
-    await changeBatch(db, id, {status: 'aging', agingStartDate}, services.now());
+    await changeBatch(db, id, {status: 'aging', agingStartDate}, now);
     await stopTimer(db, id);
+    if (!placing) return;
+    const {time, ...move} = placing;
+    const since =
+      !time && agingStartDate === dateOf(now) ? now : instantAt(agingStartDate, time ?? undefined);
+    await putMove(db, id, {...move, since}, now, {date: 'agingStartDate', time: 'time'});
   });
 }

@@ -23,6 +23,11 @@ export function targetsOf(holder: Targets): Targets {
   return Object.fromEntries(TARGET_FIELDS.map(field => [field, holder[field]])) as Targets;
 }
 
+export const sameTargets = (a: Targets, b: Targets): boolean =>
+  TARGET_FIELDS.every(field => a[field] === b[field]);
+
+export const hasTargets = (targets: Targets): boolean => !sameTargets(targets, NO_TARGETS);
+
 export function suggestedTargets(cheeseType: string): Targets | null {
   const family = familyOf(cheeseType);
   if (!family) return null;

@@ -1,0 +1,115 @@
+import {existingCave, readCaveUse} from './caveReads';
+import {fieldOf, wheelsIn} from './caveRules';
+import type {Cave} from './caveTables';
+import {moveAfter, withStay, withoutCave} from './moveRules';
+import {
+  changeStays,
+  putMove,
+  stayFor,
+  takeBackStays,
+  type Move,
+  type StayChange,
+} from './stayWrites';
+import {checkTargets, type Targets} from './targetRules';
+import {formatDateTime} from '../../utils/dateFormat';
+import type {Instant} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import type {Database} from '../database/types';
+import type {Services} from '../services';
+
+export type CaveFields = Targets & Pick<Cave, 'name'>;
+
+/** A wheel that is in the cave now, and since when. */
+export type Arrival = Omit<Move, 'caveId'> & {batchId: string};
+
+async function checkName(db: Database, {id, name}: Cave): Promise<void> {
+  const twin = (await db.caves.find()).find(
+    other => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+  );
+  if (!twin) return;
+  throw new InputError(`${twin.retired ? 'A retired' : 'Another'} cave has this name.`, 'name');
+}
+
+async function admit(db: Database, caveId: string, arrival: Arrival, now: Instant): Promise<void> {
+  const {batchId, ...move} = arrival;
+  const fields = {date: fieldOf('date', batchId), time: fieldOf('time', batchId)};
+  const {after} = await putMove(db, batchId, {...move, caveId}, now, fields);
+  const left = moveAfter(after, move.since);
+  if (!left) return;
+  const moved = `This wheel was moved on ${formatDateTime(left.since)}.`;
+  throw new InputError(`${moved} Give a later time.`, fields.date);
+}
+
+async function putCave(db: Database, cave: Cave, arrivals: Arrival[], now: Instant): Promise<void> {
+  checkTargets(cave);
+  await db.caves.put(cave);
+  for (const arrival of arrivals) await admit(db, cave.id, arrival, now);
+}
+
+/** Resolves to the new cave's id. */
+export function createCave(
+  services: Services,
+  fields: CaveFields,
+  arrivals: Arrival[] = [],
+): Promise<string> {
+  const cave = {...fields, id: services.newId(), retired: false, createdAt: services.now()};
+  return services.repository.transact(async db => {
+    await checkName(db, cave);
+    await putCave(db, cave, arrivals, cave.createdAt);
+    return cave.id;
+  });
+}
+
+/** The wheels that are already in it keep their own targets. */
+export function updateCave(
+  services: Services,
+  id: string,
+  changes: Partial<CaveFields & Pick<Cave, 'retired'>>,
+  arrivals: Arrival[] = [],
+): Promise<void> {
+  return services.repository.transact(async db => {
+    const cave = {...(await existingCave(db, id)), ...changes};
+    if (changes.name) await checkName(db, cave);
+    await putCave(db, cave, arrivals, services.now());
+  });
+}
+
+/** Its wheels are in no cave from now on, with the targets that they had. */
+export function retireCave(services: Services, id: string): Promise<StayChange[]> {
+  return services.repository.transact(async db => {
+    await db.caves.put({...(await existingCave(db, id)), retired: true});
+    const changes: StayChange[] = [];
+    for (const {id: batchId} of wheelsIn(id, await db.batches.find(), await db.stays.find())) {
+      const moveOut = changeStays(db, batchId, stays => {
+        // The clock may have been put back since the wheel went in.
+        const since = Math.max(services.now(), stays.at(-1)!.since);
+        return withStay(stays, stayFor(batchId, stays, {caveId: null, since, targets: null}));
+      });
+      changes.push(await moveOut);
+    }
+    return changes;
+  });
+}
+
+export function undoRetirement(
+  services: Services,
+  id: string,
+  changes: readonly StayChange[],
+): Promise<void> {
+  return services.repository.transact(async db => {
+    await db.caves.put({...(await existingCave(db, id)), retired: false});
+    for (const change of changes) await takeBackStays(db, change);
+  });
+}
+
+/** Takes its readings and imports with it, so it refuses while any wheel shows one. */
+export function deleteCave(services: Services, id: string): Promise<void> {
+  return services.repository.transact(async db => {
+    if ((await readCaveUse(db, id)).shownBy.length > 0) {
+      throw new InputError('A wheel shows this cave’s readings. Retire the cave instead.');
+    }
+    const visitors = new Set((await db.stays.find({caveId: id})).map(stay => stay.batchId));
+    for (const batchId of visitors) await changeStays(db, batchId, stays => withoutCave(stays, id));
+    await db.caves.remove({id});
+  });
+}

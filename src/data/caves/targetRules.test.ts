@@ -1,0 +1,23 @@
+import {
+  NO_TARGETS,
+  checkTargets,
+  describeTargets,
+  humidityStanding,
+  suggestedTargets,
+  temperatureStanding,
+} from './targetRules';
+
+test('a reading is set against its target in the chosen unit, ends included', () => {
+  const tomme = suggestedTargets('Tomme');
+  expect(describeTargets(tomme, 'F')).toBe('50–55.4 °F, 80–90 %');
+  expect(describeTargets(suggestedTargets('Chèvre'), 'C')).toBe('2–4 °C');
+  expect([9, 9.99, 13, 15].map(tempC => temperatureStanding(tempC, tomme, 'F').words)).toEqual([
+    '1.8 °F too cold',
+    'On target',
+    'On target',
+    '3.6 °F too warm',
+  ]);
+  expect(humidityStanding(74, tomme)).toEqual({onTarget: false, words: '6 points too dry'});
+  expect(humidityStanding(74, NO_TARGETS)).toBeNull();
+  expect(() => checkTargets({...tomme, targetHumidityMaxPct: null})).toThrow('Enter both ends');
+});
