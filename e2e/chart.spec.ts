@@ -3,26 +3,27 @@ import {readFileSync} from 'node:fs';
 import {START, button, dialog, expect, field, openBatch, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
 import {openAppWith} from './support/seed';
-import {aBatch, anEntry, aSensorImport} from '../src/testing/fixtures';
-import {DAY, HOUR} from '../src/utils/zone';
+import {sensorHoursOf, tempTarget} from '../src/testing/charts';
+import {aBatch, aCave, aCaveReading, aSensorImport, aStay, anEntry} from '../src/testing/fixtures';
+import {DAY} from '../src/utils/zone';
 
 const batch = aBatch({
   status: 'aging',
   agingStartDate: '2026-06-02',
-  targetTempMinC: 10,
-  targetTempMaxC: 13,
 });
+const stay = aStay(batch, null, tempTarget(10, 13));
 const daysAgo = (days: number, fields = {}) =>
   anEntry(batch, {takenAt: START - days * DAY, ...fields});
 
 const chart = page => page.getByRole('img', {name: /^Aging chart/});
 const range = (page, name: string) => page.getByRole('radio', {name, exact: true});
 const readout = page => button(page, /^Open entry:/);
+const readoutBox = page => page.getByTestId('readout').filter({visible: true});
 const dots = async (page, name: string) =>
   (await page.getByTestId(`${name}-dots`).getAttribute('d')).split('M').length - 1;
 
 async function openChart(page, rows, photos = {}) {
-  await openAppWith(page, {batches: [batch], ...rows}, photos);
+  await openAppWith(page, {batches: [batch], stays: [stay], ...rows}, photos);
   await openBatch(page, 'Tomme 1', 'Aging');
 }
 
@@ -99,7 +100,7 @@ test('a drag reads each point, and the readout opens its entry', async ({page}) 
   const photoPath = 'photos/rind.jpg';
   const agingEntries = [
     daysAgo(12, {tempC: 11}),
-    daysAgo(1, {tempC: 12.5, weightG: 1420, memo: 'Grey patch', photoPath}),
+    daysAgo(1, {tempC: 12.5, weightG: 1380.5, memo: 'Grey patch', photoPath}),
   ];
   await openChart(page, {agingEntries}, {[photoPath]: readFileSync('assets/icon.png')});
   await expect(page.getByTestId('photo-marks')).toBeVisible();
@@ -116,7 +117,9 @@ test('a drag reads each point, and the readout opens its entry', async ({page}) 
   );
   await page.mouse.move(end.x, end.y, {steps: 5});
   await page.mouse.up();
-  await expect(readout(page)).toHaveAccessibleName(/Day 13 .* 12.5 °C, 85 %, 1420 g, Grey patch$/);
+  await expect(readout(page)).toHaveAccessibleName(
+    /Day 13 .* 12.5 °C, 85 %, 1380.5 g, Grey patch$/,
+  );
   await expect(readout(page).locator('img')).toBeVisible();
   await expectAccessible(page);
 
@@ -124,54 +127,165 @@ test('a drag reads each point, and the readout opens its entry', async ({page}) 
   await expect(field(page, 'Temperature')).toHaveValue('12.5');
   await button(page, 'Back').click();
   await button(page, 'Close the reading').click();
-  await expect(text(page, 'Touch or drag to read a point.')).toBeVisible();
+  await expect(readout(page)).toBeHidden();
 });
 
 test('sensor data is drawn and read without any typed entry', async ({page}) => {
-  const hours = Array.from({length: 100}, (_, hour) => hour);
+  const source = aSensorImport(batch);
   await openChart(page, {
-    sensorImports: [
-      aSensorImport(batch, {
-        fileName: 'cave.csv',
-        importedAt: START,
-        firstAt: START - 99 * HOUR,
-        lastAt: START,
-        rowCount: 6000,
-      }),
-    ],
-    sensorHours: hours.map(hour => ({
-      importId: 's',
-      hourAt: START - hour * HOUR,
-      rowCount: 60,
+    sensorImports: [source],
+    sensorHours: sensorHoursOf(source, 100, ago => ({
       tempMinC: 11,
-      tempMeanC: hour < 25 ? 15 : 12,
+      tempMeanC: ago < 25 ? 15 : 12,
       tempMaxC: 16,
     })),
   });
-  await expect(text(page, '75 % of 100 hours within target')).toBeVisible();
   const {x, y} = await spot(page, 0.75);
   await page.mouse.click(x, y);
   await expect(text(page, /^Sensor, mean of \d hours?$/)).toBeVisible();
-  await expect(text(page, '12 °C')).toBeVisible();
+  await expect(readoutBox(page)).toContainText('12 °C(11–16)');
+  await button(page, 'Full-screen chart').click();
+  await expect(text(page, '75 % of 100 hours within target')).toBeVisible();
+});
+
+test('a cave’s reading is judged by the target of its time, beside the finger', async ({page}) => {
+  const [cellar, fridge] = [aCave({name: 'Cellar'}), aCave({name: 'Fridge'})];
+  await openChart(page, {
+    caves: [cellar, fridge],
+    stays: [
+      {...stay, caveId: cellar.id},
+      aStay(batch, fridge, {since: START - 5 * DAY, ...tempTarget(2, 5)}),
+    ],
+    caveReadings: [
+      aCaveReading(cellar, {takenAt: START - 11 * DAY}),
+      aCaveReading(fridge, {takenAt: START - 2 * DAY}),
+    ],
+  });
+  await expect(text(chart(page), 'To Fridge')).toBeVisible();
+  const reading = button(page, /^Open reading:/);
+  for (const [across, down, words] of [
+    [0.25, 0.2, /12 °C, 85 %, Cellar$/],
+    [0.85, 0.8, /12 °C, 85 %, 7 °C too warm, Fridge$/],
+  ]) {
+    const finger = await spot(page, across, down);
+    await page.mouse.click(finger.x, finger.y);
+    await expect(reading).toHaveAccessibleName(words);
+    await expect(readoutBox(page)).toBeInViewport({ratio: 1});
+    const box = await readoutBox(page).boundingBox();
+    expect(finger.y > box.y && finger.y < box.y + box.height).toBe(true);
+    expect(finger.x < box.x || finger.x > box.x + box.width).toBe(true);
+    await button(page, 'Close the reading').click();
+  }
+});
+
+/** A wheel of 200 days with a sensor, whose door stood open for an hour on 6 April. */
+async function openFullScreen(page) {
+  const old = {...batch, makeDate: '2025-11-27', agingStartDate: '2025-11-28'};
+  const source = aSensorImport(old);
+  await openChart(page, {
+    batches: [old],
+    agingEntries: [150, 1].map(days =>
+      daysAgo(days, {tempC: null, humidityPct: null, weightG: 900 + days}),
+    ),
+    sensorImports: [source],
+    sensorHours: sensorHoursOf(source, 199 * 24, ago => ({tempMeanC: ago === 70 * 24 ? 21 : 12})),
+  });
+  await expect(chart(page)).not.toHaveAccessibleName(/Weight/);
+  await button(page, 'Full-screen chart').click();
+  await expect(chart(page)).toHaveAccessibleName(/28 Nov 2025 – 15 Jun 2026.*4776 hours.*Weight/);
+}
+
+test('buttons zoom from the whole period to a touched day, which is read hour by hour', async ({
+  page,
+}) => {
+  await openFullScreen(page);
+  await expect(button(page, 'Zoom out')).toBeDisabled();
+  await expectAccessible(page);
+  const line = await page.getByTestId('tempC-sensor-line').last().boundingBox();
+  await page.mouse.click(line.x + (line.width * 129) / 199, line.y);
+  await expect(readoutBox(page)).toContainText('(12–21)');
+  for (let step = 0; step < 8; step++) await button(page, 'Zoom in').click();
+  await expect(button(page, 'Zoom in')).toBeDisabled();
+  await expect(range(page, '1D')).toBeChecked();
+  await expect(chart(page)).toHaveAccessibleName(/^Aging chart, [56] Apr 2026\. .* of 24 hours/);
+
+  if (await text(page, '5 Apr 2026').isVisible()) await button(page, 'Later').click();
+  await expect(chart(page)).toHaveAccessibleName(/6 Apr 2026.*maximum 21 °C, 96 % of 24 hours/);
+  await button(page, 'Earlier').click();
+  await expect(chart(page)).toHaveAccessibleName(/5 Apr 2026.*100 % of 24 hours/);
+  for (let step = 0; step < 8; step++) await button(page, 'Zoom out').click();
+  await expect(range(page, 'All')).toBeChecked();
 });
 
 test.describe('with a finger', () => {
   test.use({hasTouch: true});
 
+  /** Moves fingers together, each from its first point to its second, after resting for `hold` ms. */
+  async function swipe(page, fingers, hold = 0) {
+    const input = await page.context().newCDPSession(page);
+    const send = (type, touchPoints) => input.send('Input.dispatchTouchEvent', {type, touchPoints});
+    const at = share =>
+      fingers.map(([from, to], id) => ({
+        id,
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+      }));
+    await send('touchStart', at(0));
+    await page.waitForTimeout(hold);
+    for (let step = 1; step <= 10; step++) await send('touchMove', at(step / 10));
+    await send('touchEnd', []);
+  }
+
+  test('a pinch zooms, a drag then moves the period, and a held finger reads', async ({page}) => {
+    await openFullScreen(page);
+    const [far, near, middle, next, last] = [
+      await spot(page, 0.15),
+      await spot(page, 0.45),
+      await spot(page, 0.55),
+      await spot(page, 0.65),
+      await spot(page, 0.95),
+    ];
+    const dates = page.getByTestId('period').last();
+    /** Once the data of the printed dates has been read. */
+    async function shown() {
+      await expect(async () =>
+        expect(await chart(page).getAttribute('aria-label')).toContain(await dates.textContent()),
+      ).toPass();
+      const [from, to] = (await dates.textContent()).split(' – ').map(Date.parse);
+      return {from, days: (to - from) / DAY};
+    }
+
+    await swipe(page, [
+      [near, far],
+      [next, last],
+    ]);
+    const pinched = await shown();
+    expect(pinched.days).toBeLessThan(100);
+    await expect(readoutBox(page)).toBeHidden();
+
+    await swipe(page, [[near, last]]);
+    const dragged = await shown();
+    expect(Math.abs(dragged.days - pinched.days)).toBeLessThan(1.1);
+    expect((pinched.from - dragged.from) / DAY / pinched.days).toBeGreaterThan(0.4);
+
+    await swipe(page, [[middle, far]], 600);
+    await expect(readoutBox(page)).toContainText('Sensor, mean of');
+    expect(await shown()).toEqual(dragged);
+
+    for (let time = 0; time < 2; time++)
+      await swipe(page, [
+        [far, near],
+        [last, next],
+      ]);
+    await expect(range(page, 'All')).toBeChecked();
+  });
+
   test('an upright drag on the chart scrolls the log, and a sideways one reads it', async ({
     page,
   }) => {
     await openChart(page, {agingEntries: Array.from({length: 13}, (_, days) => daysAgo(days))});
-    const input = await page.context().newCDPSession(page);
-    async function drag({x, y}, across: number, down: number) {
-      const send = (type, touchPoints) =>
-        input.send('Input.dispatchTouchEvent', {type, touchPoints});
-      await send('touchStart', [{x, y}]);
-      for (let step = 1; step <= 10; step++) {
-        await send('touchMove', [{x: x + (across * step) / 10, y: y + (down * step) / 10}]);
-      }
-      await send('touchEnd', []);
-    }
+    const drag = (from, across, down) =>
+      swipe(page, [[from, {x: from.x + across, y: from.y + down}]]);
     const middle = await spot(page, 0.5);
     const top = async () => (await chart(page).boundingBox()).y;
     const before = await top();

@@ -1,114 +1,94 @@
-import type {
-  Bounds,
-  ChartField,
-  EntryColumn,
-  Grid,
-  OutsideEntries,
-  SensorColumn,
-} from './chartQueries';
-import {periodOf, type BatchDates, type ChartRange} from './rangeRules';
-import type {Instant} from '../../utils/dates';
-import type {Batch} from '../batches/batchTables';
-import {targetsAt} from '../caves/stayRules';
-import type {Database} from '../database/types';
+import type {Grid} from './chartQueries';
+import {readSubject, type Mark, type Subject} from './chartSubject';
+import {periodOf, type ChartRange, type OutsideEntries} from './rangeRules';
+import {readClimate, readWeight} from './seriesReads';
+import {hasValues, isPlotted, type Series} from './seriesRules';
+import {ALL_TIME, type Instant, type Period} from '../../utils/dates';
+import type {Database, Repository} from '../database/types';
+import {sourcesOf, type Log, type Owner} from '../log/logRules';
+
+export {hasValues};
 
 /** A column is as wide as the line that is drawn through it, in points. */
 const COLUMN_WIDTH = 2;
 /** The least that the value labels and margins take from the width. */
 const AXIS_WIDTH = 32;
 
+/** One of the four ranges, or a period that was zoomed to. */
+export type ChartView = ChartRange | Period;
+
 export interface ChartRequest {
-  batch: BatchDates & Pick<Batch, 'id'>;
-  range: ChartRange;
+  owner: Owner;
+  range: ChartView;
   now: Instant;
   /** The chart's width in points, divided by its `scale`. */
   width: number;
-}
-
-export interface Summary {
-  count: number;
-  min: number;
-  mean: number;
-  max: number;
-}
-
-/** One panel's worth of data, in the units that are stored. */
-export interface Series {
-  field: ChartField;
-  target: Bounds;
-  entries: EntryColumn[];
-  entrySummary: Summary | null;
-  sensor: SensorColumn[];
-  sensorSummary: Summary | null;
+  withWeight?: boolean;
 }
 
 export interface ChartData {
+  log: Log;
   grid: Grid;
-  /** Temperature and humidity, then weight if there is any. */
+  /** What All covers. */
+  whole: Period;
+  /** Temperature and humidity, then weight if it was asked for and there is any. */
   series: Series[];
   photos: Instant[];
+  /** Of all time. */
+  marks: Mark[];
   /** `blank`: this range has no value to draw. `unused`: nothing was ever logged. */
   state: 'drawn' | 'blank' | 'unused';
   /** What All leaves out. Null for other ranges, and when it leaves out nothing. */
   outside: OutsideEntries | null;
 }
 
-function summarize(columns: (EntryColumn | SensorColumn)[]): Summary | null {
-  if (columns.length === 0) return null;
-  let count = 0;
-  let sum = 0;
-  let min = Infinity;
-  let max = -Infinity;
-  for (const column of columns) {
-    count += column.count;
-    sum += column.sum;
-    if (column.min !== null && column.min < min) min = column.min;
-    if (column.max !== null && column.max > max) max = column.max;
-  }
-  return {count, min, mean: sum / count, max};
+async function readOutside(
+  db: Database,
+  {log, sources}: Subject,
+  {from, to}: Period,
+): Promise<OutsideEntries | null> {
+  const firstOf = (kind: 'typed' | 'hours'): Instant =>
+    Math.min(...sources.map(source => source[kind]?.from ?? Infinity));
+  const earliest = Math.min(firstOf('typed'), firstOf('hours'));
+  if (earliest >= from && !sources.some(({typed}) => typed && typed.to > to)) return null;
+  return {
+    before: await db.typedCount(sourcesOf(log, {from: ALL_TIME.from, to: from - 1})),
+    after: await db.typedCount(sourcesOf(log, {from: to + 1, to: ALL_TIME.to})),
+    sensorBefore: firstOf('hours') < from,
+    earliest: earliest < from ? earliest : null,
+  };
 }
 
-function seriesOf(
-  field: ChartField,
-  target: Bounds,
-  entries: EntryColumn[],
-  sensor: SensorColumn[],
-): Series {
-  const [entrySummary, sensorSummary] = [summarize(entries), summarize(sensor)];
-  return {field, target, entries, entrySummary, sensor, sensorSummary};
-}
-
-export const hasValues = (series: Series): boolean =>
-  series.entrySummary !== null || series.sensorSummary !== null;
-
-export async function loadChart(db: Database, request: ChartRequest): Promise<ChartData> {
-  const {batch, range, now, width} = request;
-  const {from, to} = periodOf(batch, range, now);
+/**
+ * Takes several short turns at the database, so that no write waits for the whole of it. A write
+ * between two turns has the chart read again, like any other.
+ */
+export async function loadChart(
+  reader: Pick<Repository, 'read'>,
+  {owner, range, now, width, withWeight}: ChartRequest,
+): Promise<ChartData> {
+  const subject = await reader.read(db => readSubject(db, owner));
+  const {log, dates, marks, sources} = subject;
+  const {batchId} = log;
+  const whole = periodOf(dates, 'All', now);
+  const zoomed = typeof range !== 'string';
+  const {from, to} = zoomed ? range : range === 'All' ? whole : periodOf(dates, range, now);
   const columns = Math.max(1, Math.floor((width - AXIS_WIDTH) / COLUMN_WIDTH));
   const grid = {from, to, step: Math.ceil((to - from + 1) / columns)};
-  const stay = targetsAt(await db.stays.find({batchId: batch.id}), to);
-  const targets = {
-    tempC: {min: stay.targetTempMinC, max: stay.targetTempMaxC},
-    humidityPct: {min: stay.targetHumidityMinPct, max: stay.targetHumidityMaxPct},
-  };
+  const frame = {grid, reach: zoomed ? whole : grid};
 
-  const entries = await db.entryColumns(batch.id, grid);
-  const sensor = await db.sensorColumns(batch.id, grid, targets);
-  const series = [
-    seriesOf('tempC', targets.tempC, entries.tempC, sensor.tempC),
-    seriesOf('humidityPct', targets.humidityPct, entries.humidityPct, sensor.humidityPct),
-  ];
-  if (entries.weightG.length > 0) {
-    series.push(seriesOf('weightG', {min: null, max: null}, entries.weightG, []));
+  const series = await readClimate(reader, subject, frame);
+  if (withWeight && batchId !== null) {
+    series.push(...[await readWeight(reader, subject, frame)].filter(isPlotted));
   }
-
-  const drawn = series.some(hasValues);
-  const outside = range === 'All' ? await db.entriesOutside(batch.id, grid) : null;
-  return {
-    grid,
-    series,
-    photos: await db.photoColumns(batch.id, grid),
-    state: drawn ? 'drawn' : (await db.hasAgingData(batch.id)) ? 'blank' : 'unused',
-    outside: outside && (outside.earliest !== null || outside.after > 0) ? outside : null,
-  };
+  const [photos, outside] = await reader.read(
+    async db =>
+      [
+        batchId === null ? [] : await db.photoColumns(batchId, grid),
+        range === 'All' ? await readOutside(db, subject, whole) : null,
+      ] as const,
+  );
+  const used = sources.some(({typed, hours}) => typed ?? hours);
+  const state = series.some(hasValues) ? 'drawn' : used ? 'blank' : 'unused';
+  return {log, grid, whole, series, photos, marks, state, outside};
 }

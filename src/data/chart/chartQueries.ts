@@ -1,6 +1,7 @@
 import type {Instant, Period} from '../../utils/dates';
+import type {CaveReading} from '../caves/caveTables';
 import type {AgingEntry} from '../entries/entryTables';
-import {CLIMATE_FIELDS, type ClimateField} from '../log/logRules';
+import {CLIMATE_FIELDS, type ClimateField, type Source} from '../log/logRules';
 
 export const CHART_FIELDS = [...CLIMATE_FIELDS, 'weightG'] as const;
 export type ChartField = (typeof CHART_FIELDS)[number];
@@ -16,12 +17,16 @@ export interface Bounds {
   max: number | null;
 }
 
-/** What the entries in one column say about one field. */
+export type TypedTable = 'agingEntries' | 'caveReadings';
+export type TypedRow = AgingEntry | CaveReading;
+
+/** What the typed rows in one column say about one field. */
 export interface EntryColumn {
-  /** The time of its first entry. */
+  /** The times of its first and last row. */
   at: Instant;
+  lastAt: Instant;
   entries: number;
-  /** How many of the entries have a value. */
+  /** How many of the rows have a value. */
   count: number;
   sum: number;
   min: number | null;
@@ -43,32 +48,46 @@ export interface SensorColumn {
   hoursInTarget: number;
 }
 
-export interface OutsideEntries {
-  before: number;
-  after: number;
-  /** How many sensor imports begin before the period. */
-  importsBefore: number;
-  /** The time of the earliest entry or sensor reading before the period. */
-  earliest: Instant | null;
+/** From a source's first record to its last. Null where it has none. */
+export interface Extent {
+  typed: Period | null;
+  /** By the hours' middles. */
+  hours: Period | null;
 }
 
-/** Of a period's entries: the one nearest to a value, or one with a photo. Ties go to the latest. */
-export type EntryWish = {field: ChartField; value: number} | 'photo';
+/**
+ * Which typed row to pick: the one nearest to a value or one with a photo, where ties go to the
+ * latest, or else the first or the last that has any of some fields.
+ */
+export type RowWish =
+  | {field: ChartField; value: number}
+  | 'photo'
+  | {end: 'first' | 'last'; fields: readonly ChartField[]};
 
-/** Questions that the aging chart asks. No answer grows with the readings, and columns come in time order. */
+/**
+ * Questions that the aging chart asks. No answer grows with the readings. Columns come in time order,
+ * and hold the part of a source, which must lie within the grid.
+ */
 export interface ChartQueries {
-  /** Each column that holds an entry. A field with no value in the whole period has no columns. */
-  entryColumns(batchId: string, grid: Grid): Promise<Record<ChartField, EntryColumn[]>>;
-  /** The time of each column's first photo. */
-  photoColumns(batchId: string, grid: Grid): Promise<Instant[]>;
-  /** Where imports overlap, an hour comes from the one with the most rows in it, then from the newest. */
+  /** One answer for each source, in their order. */
+  extentsOf(sources: readonly Source[]): Promise<Extent[]>;
+  /** How many entries and cave readings they hold. */
+  typedCount(sources: readonly Source[]): Promise<number>;
+  /** Only rows that have any of `fields` count. */
+  typedColumns<Field extends ChartField>(
+    table: TypedTable,
+    fields: readonly Field[],
+    source: Source,
+    grid: Grid,
+  ): Promise<Record<Field, EntryColumn[]>>;
   sensorColumns(
-    batchId: string,
+    source: Source,
     grid: Grid,
     targets: Record<ClimateField, Bounds>,
   ): Promise<Record<ClimateField, SensorColumn[]>>;
-  entriesOutside(batchId: string, period: Period): Promise<OutsideEntries>;
-  /** Whether the batch has any entry or sensor import. */
-  hasAgingData(batchId: string): Promise<boolean>;
-  pickEntry(batchId: string, period: Period, wish: EntryWish): Promise<AgingEntry | null>;
+  /** The time of each column's first photo. */
+  photoColumns(batchId: string, grid: Grid): Promise<Instant[]>;
+  /** In time order. */
+  cutTimes(batchId: string): Promise<Instant[]>;
+  pickRow(sources: readonly Source[], wish: RowWish): Promise<TypedRow | null>;
 }

@@ -1,121 +1,91 @@
-import type {
-  Bounds,
-  ChartField,
-  ChartQueries,
-  EntryColumn,
-  Grid,
-  SensorColumn,
-} from './chartQueries';
-import type {Period} from '../../utils/dates';
+import type {ChartQueries, EntryColumn, Grid, SensorColumn, TypedRow} from './chartQueries';
+import {columnOfOne, columnStart, isWithin, joinEntryColumns} from './columnRules';
+import {bestRow, valueOf} from './pickRules';
+import {ALL_TIME, type Instant, type Period} from '../../utils/dates';
 import type {AgingEntry} from '../entries/entryTables';
-import type {ClimateField} from '../log/logRules';
-import {hoursIn} from '../log/memorySources';
+import {TO_MIDDLE, type ClimateField, type Log, type Source} from '../log/logRules';
+import {hoursIn, sumOf, typedIn, type LogHour} from '../log/memorySources';
 import type {RowsOf} from '../schema/memoryRows';
 
-const total = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
-
-function inPeriod<T extends {takenAt: number}>(rows: T[], {from, to}: Period): T[] {
-  return rows.filter(({takenAt}) => takenAt >= from && takenAt <= to);
-}
-
-function inColumns<T extends {takenAt: number}>(rows: T[], grid: Grid): T[][] {
-  const columns: T[][] = [];
-  for (const row of inPeriod(rows, grid).sort((a, b) => a.takenAt - b.takenAt)) {
-    (columns[Math.floor((row.takenAt - grid.from) / grid.step)] ??= []).push(row);
+/** `rows` are in time order. */
+function inColumns<Row>(rows: Row[], grid: Grid, timeOf: (row: Row) => Instant): Row[][] {
+  const columns = new Map<Instant, Row[]>();
+  for (const row of rows) {
+    const start = columnStart(grid, timeOf(row));
+    columns.set(start, [...(columns.get(start) ?? []), row]);
   }
-  return columns.filter(Boolean);
+  return [...columns.values()];
 }
 
-function entryColumnsOf(columns: AgingEntry[][], field: ChartField): EntryColumn[] {
-  if (columns.flat().every(entry => entry[field] === null)) return [];
-  return columns.map(entries => {
-    const values = entries.flatMap(entry => entry[field] ?? []);
-    return {
-      at: entries[0]!.takenAt,
-      entries: entries.length,
-      count: values.length,
-      sum: total(values),
-      min: values.length ? Math.min(...values) : null,
-      max: values.length ? Math.max(...values) : null,
-      first: entries[0]![field],
-      last: entries.at(-1)![field],
-    };
-  });
-}
+const spanOf = (times: Instant[]): Period | null =>
+  times.length > 0 ? {from: Math.min(...times), to: Math.max(...times)} : null;
+
+/** A log that shows all of one owner's records, and no others. */
+const logOf = (ownerId: string): Log => ({batchId: ownerId, caves: [], targets: []});
 
 export function memoryChartQueries(rowsOf: RowsOf): ChartQueries {
-  const entriesOf = (batchId: string): AgingEntry[] =>
-    rowsOf('agingEntries')
-      .filter(entry => entry.batchId === batchId)
-      .sort((a, b) => a.takenAt - b.takenAt);
+  const typedOf = (source: Source): TypedRow[] => typedIn(rowsOf, logOf(source.ownerId), source);
 
-  function sensorColumnsOf(
-    batchId: string,
-    grid: Grid,
-    field: ClimateField,
-    {min, max}: Bounds,
-  ): SensorColumn[] {
-    const placed = hoursIn(rowsOf, {batchId, caves: [], targets: []}, field).map(hour => ({
-      ...hour,
-      takenAt: hour.at,
-    }));
-    return inColumns(placed, grid).map(hours => {
-      const means = hours.map(hour => hour.mean);
-      return {
-        at: hours[0]!.takenAt,
-        lastAt: hours.at(-1)!.takenAt,
-        count: hours.length,
-        sum: total(means),
-        min: Math.min(...hours.map(hour => hour.low)),
-        max: Math.max(...hours.map(hour => hour.high)),
-        hoursInTarget: means.filter(v => v >= (min ?? v) && v <= (max ?? v)).length,
-      };
-    });
+  const entriesOf = (batchId: string, period: Period = ALL_TIME): AgingEntry[] =>
+    typedIn(rowsOf, logOf(batchId), period) as AgingEntry[];
+
+  function hoursOf({ownerId, yieldsTo, from, to}: Source, field: ClimateField): LogHour[] {
+    const of = (owner: string): LogHour[] => hoursIn(rowsOf, logOf(owner), field, {from, to});
+    const yielded = new Set(yieldsTo === null ? [] : of(yieldsTo).map(hour => hour.at));
+    return of(ownerId).filter(hour => !yielded.has(hour.at));
   }
 
   return {
-    async entryColumns(batchId, grid) {
-      const columns = inColumns(entriesOf(batchId), grid);
-      return {
-        tempC: entryColumnsOf(columns, 'tempC'),
-        humidityPct: entryColumnsOf(columns, 'humidityPct'),
-        weightG: entryColumnsOf(columns, 'weightG'),
-      };
+    extentsOf: async sources =>
+      sources.map(source => ({
+        typed: spanOf(typedOf(source).map(row => row.takenAt)),
+        hours: spanOf(
+          rowsOf('sensorHours')
+            .filter(part => part.ownerId === source.ownerId)
+            .map(part => part.hourAt + TO_MIDDLE)
+            .filter(at => isWithin(at, source)),
+        ),
+      })),
+
+    typedCount: async sources => sources.flatMap(typedOf).length,
+
+    async typedColumns(_table, fields, source, grid) {
+      const rows = typedOf(source).filter(row => fields.some(f => valueOf(row, f) !== null));
+      const answers = fields.map(field => {
+        const alone = rows.map(row => [columnOfOne(row.takenAt, valueOf(row, field))]);
+        return [field, joinEntryColumns(alone, grid)];
+      });
+      return Object.fromEntries(answers) as Record<(typeof fields)[number], EntryColumn[]>;
+    },
+
+    async sensorColumns(source, grid, targets) {
+      const columnsOf = (field: ClimateField): SensorColumn[] =>
+        inColumns(hoursOf(source, field), grid, hour => hour.at).map(hours => {
+          const {min, max} = targets[field];
+          const means = hours.map(hour => hour.mean);
+          return {
+            at: hours[0]!.at,
+            lastAt: hours.at(-1)!.at,
+            count: hours.length,
+            sum: sumOf(means),
+            min: Math.min(...hours.map(hour => hour.low)),
+            max: Math.max(...hours.map(hour => hour.high)),
+            hoursInTarget: means.filter(v => v >= (min ?? v) && v <= (max ?? v)).length,
+          };
+        });
+      return {tempC: columnsOf('tempC'), humidityPct: columnsOf('humidityPct')};
     },
 
     async photoColumns(batchId, grid) {
-      const withPhoto = entriesOf(batchId).filter(entry => entry.photoPath);
-      return inColumns(withPhoto, grid).map(entries => entries[0]!.takenAt);
+      const withPhoto = entriesOf(batchId, grid).filter(entry => entry.photoPath);
+      return inColumns(withPhoto, grid, entry => entry.takenAt).map(rows => rows[0]!.takenAt);
     },
 
-    sensorColumns: async (batchId, grid, targets) => ({
-      tempC: sensorColumnsOf(batchId, grid, 'tempC', targets.tempC),
-      humidityPct: sensorColumnsOf(batchId, grid, 'humidityPct', targets.humidityPct),
-    }),
+    cutTimes: async batchId =>
+      entriesOf(batchId)
+        .filter(entry => entry.cut)
+        .map(entry => entry.takenAt),
 
-    async entriesOutside(batchId, {from, to}) {
-      const times = entriesOf(batchId).map(entry => entry.takenAt);
-      const before = times.filter(at => at < from);
-      const after = times.filter(at => at > to);
-      const imports = rowsOf('sensorImports').filter(
-        row => row.batchId === batchId && row.firstAt < from,
-      );
-      const [earliest = null] = [...before, ...imports.map(row => row.firstAt)].sort(
-        (a, b) => a - b,
-      );
-      return {before: before.length, after: after.length, importsBefore: imports.length, earliest};
-    },
-
-    hasAgingData: async batchId =>
-      [...rowsOf('agingEntries'), ...rowsOf('sensorImports')].some(row => row.batchId === batchId),
-
-    async pickEntry(batchId, period, wish) {
-      const distance = (entry: AgingEntry): number => {
-        if (wish === 'photo') return entry.photoPath ? 0 : 1;
-        return Math.abs((entry[wish.field] ?? Number.MAX_VALUE) - wish.value);
-      };
-      const latestFirst = inPeriod(entriesOf(batchId), period).reverse();
-      return latestFirst.sort((a, b) => distance(a) - distance(b))[0] ?? null;
-    },
+    pickRow: async (sources, wish) => bestRow(sources.flatMap(typedOf), wish),
   };
 }

@@ -111,7 +111,7 @@ test('a value axis has few whole, evenly spaced ticks that hold the data and the
         const entrySummary = {min: Math.min(...values), max: Math.max(...values)};
         const measure = measureOf(field, unit);
         const ticks = valueTicks(
-          {field, entrySummary, target: {min: edge, max: null}},
+          {field, entrySummary, beside: [], bands: [{min: edge, max: null}]},
           measure,
           room,
         );

@@ -1,4 +1,3 @@
-import type {OutsideEntries} from './chartQueries';
 import {formatDate} from '../../utils/dateFormat';
 import {
   dateOf,
@@ -44,15 +43,25 @@ export function describePeriod({from, to}: Period): string {
   return first === last ? first : `${first} – ${last}`;
 }
 
+/** What a period leaves out. */
+export interface OutsideEntries {
+  /** How many entries and cave readings. */
+  before: number;
+  after: number;
+  sensorBefore: boolean;
+  /** The time of the earliest record before the period. */
+  earliest: Instant | null;
+}
+
 export function describeOutside(
   batch: BatchDates,
-  {before, after, importsBefore}: OutsideEntries,
+  {before, after, sensorBefore}: OutsideEntries,
 ): string {
   const start = batch.agingStartDate ? 'the aging start' : 'the make date';
   const end = batch.completedDate ? 'the completion date' : 'today';
   const places = [
     before > 0 && `${countOf(before, 'entry', 'entries')} from before ${start}`,
-    importsBefore > 0 && `sensor readings from before ${start}`,
+    sensorBefore && `sensor readings from before ${start}`,
     after > 0 && `${countOf(after, 'entry', 'entries')} from after ${end}`,
   ];
   const missing = `Not on the chart: ${places.filter(Boolean).join(' and ')}.`;

@@ -1,65 +1,70 @@
-import type {ChartQueries, OutsideEntries} from './chartQueries';
-import {readEntryColumns} from './sqlEntryColumns';
+import type {ChartQueries, Extent} from './chartQueries';
+import {readPickedRow} from './sqlPickRow';
 import {readSensorColumns} from './sqlSensorColumns';
+import {readTypedColumns} from './sqlTypedColumns';
 import type {SqlConnection} from '../../services/sqlite/connection';
-import {ENTRY_TABLES} from '../entries/entryTables';
-import type {AnyRow} from '../schema/defineTable';
+import type {Instant, Period} from '../../utils/dates';
+import {TO_MIDDLE} from '../log/logRules';
+import {SOURCE_TYPED, WITH_SOURCE, sourcesParam} from '../log/sqlSources';
 
-const IN_PERIOD = 'batchId = ? AND takenAt BETWEEN ? AND ?';
+/** `end` is min or max. Each is one step into an index. */
+function endsOf(end: string): string {
+  const of = (table: string, owner: string, time: string, shift = 0): string =>
+    `(SELECT ${end}(${time}) FROM ${table} WHERE ${owner} = source.ownerId
+      AND ${time} BETWEEN source.first - ${shift} AND source.last - ${shift})`;
+  const [entry, reading] = [
+    of('agingEntries', 'batchId', 'takenAt'),
+    of('caveReadings', 'caveId', 'takenAt'),
+  ];
+  const hour = of('sensorHours', 'ownerId', 'hourAt', TO_MIDDLE);
+  return `coalesce(${entry}, ${reading}) AS ${end}Typed, ${hour} + ${TO_MIDDLE} AS ${end}Hour`;
+}
+
+const EXTENTS = `${WITH_SOURCE} SELECT ${endsOf('min')}, ${endsOf('max')} FROM source ORDER BY place`;
+
+type Ends = Record<`${'min' | 'max'}${'Typed' | 'Hour'}`, Instant | null>;
+
+const between = (from: Instant | null, to: Instant | null): Period | null =>
+  from === null || to === null ? null : {from, to};
 
 export function sqlChartQueries(sql: SqlConnection): ChartQueries {
+  const times = async (statement: string, params: (string | number)[]): Promise<Instant[]> =>
+    (await sql.getAllAsync<{at: Instant}>(statement, params)).map(row => row.at);
+
   return {
-    entryColumns: (batchId, grid) => readEntryColumns(sql, batchId, grid),
+    async extentsOf(sources) {
+      const rows = await sql.getAllAsync<Ends>(EXTENTS, [sourcesParam(sources)]);
+      return rows.map((row): Extent => ({
+        typed: between(row.minTyped, row.maxTyped),
+        hours: between(row.minHour, row.maxHour),
+      }));
+    },
 
-    sensorColumns: (batchId, grid, targets) => readSensorColumns(sql, batchId, grid, targets),
+    async typedCount(sources) {
+      const [row] = await sql.getAllAsync<{count: number}>(
+        `${WITH_SOURCE} SELECT total((SELECT count(*) FROM ${SOURCE_TYPED})) AS count FROM source`,
+        [sourcesParam(sources)],
+      );
+      return row!.count;
+    },
 
-    async photoColumns(batchId, {from, to, step}) {
-      const rows = await sql.getAllAsync<{at: number}>(
-        `SELECT min(takenAt) AS at FROM agingEntries WHERE ${IN_PERIOD} AND photoPath IS NOT NULL
+    typedColumns: (...question) => readTypedColumns(sql, ...question),
+
+    sensorColumns: (...question) => readSensorColumns(sql, ...question),
+
+    photoColumns: (batchId, {from, to, step}) =>
+      times(
+        `SELECT min(takenAt) AS at FROM agingEntries
+         WHERE batchId = ? AND takenAt BETWEEN ? AND ? AND photoPath IS NOT NULL
          GROUP BY CAST((takenAt - ?) / ? AS INTEGER) ORDER BY at`,
         [batchId, from, to, from, step],
-      );
-      return rows.map(row => row.at);
-    },
+      ),
 
-    async entriesOutside(batchId, {from, to}) {
-      const [row] = await sql.getAllAsync<OutsideEntries>(
-        `WITH entries AS (
-           SELECT count(*) AS before, min(takenAt) AS at FROM agingEntries
-           WHERE batchId = ? AND takenAt < ?
-         ), imports AS (
-           SELECT count(*) AS importsBefore, min(firstAt) AS at FROM sensorImports
-           WHERE batchId = ? AND firstAt < ?
-         )
-         SELECT before, importsBefore,
-           coalesce(min(entries.at, imports.at), entries.at, imports.at) AS earliest,
-           (SELECT count(*) FROM agingEntries WHERE batchId = ? AND takenAt > ?) AS after
-         FROM entries, imports`,
-        [batchId, from, batchId, from, batchId, to],
-      );
-      return row!;
-    },
+    cutTimes: batchId =>
+      times('SELECT takenAt AS at FROM agingEntries WHERE batchId = ? AND cut ORDER BY takenAt', [
+        batchId,
+      ]),
 
-    async hasAgingData(batchId) {
-      const rows = await sql.getAllAsync(
-        `SELECT 1 FROM agingEntries WHERE batchId = ?
-         UNION ALL SELECT 1 FROM sensorImports WHERE batchId = ? LIMIT 1`,
-        [batchId, batchId],
-      );
-      return rows.length > 0;
-    },
-
-    async pickEntry(batchId, {from, to}, wish) {
-      const [order, params] =
-        wish === 'photo'
-          ? ['photoPath IS NULL', []]
-          : [`abs(${wish.field} - ?) NULLS LAST`, [wish.value]];
-      const rows = await sql.getAllAsync<AnyRow>(
-        `SELECT * FROM agingEntries WHERE ${IN_PERIOD}
-         ORDER BY ${order}, takenAt DESC, id DESC LIMIT 1`,
-        [batchId, from, to, ...params],
-      );
-      return ENTRY_TABLES.agingEntries.fromSql(rows)[0] ?? null;
-    },
+    pickRow: (sources, wish) => readPickedRow(sql, sources, wish),
   };
 }

@@ -3,15 +3,27 @@ import {render, screen} from '@testing-library/react-native';
 import {AgingChart} from './AgingChart';
 import {lightTheme} from '../../components/theme';
 import {loadChart} from '../../data/chart/chartData';
-import {NOW, aBatch, anEntry, aSensorImport} from '../../testing/fixtures';
+import {dayAround} from '../../data/chart/zoomRules';
+import {sensorHoursOf, tempTarget} from '../../testing/charts';
+import {NOW, aBatch, aCave, aSensorImport, aStay, anEntry} from '../../testing/fixtures';
 import {testServices} from '../../testing/services';
 import {DAY, HOUR} from '../../utils/zone';
 
-const batch = aBatch({makeDate: '2026-05-01', targetTempMinC: 10, targetTempMaxC: 13});
+const batch = aBatch({makeDate: '2026-05-01'});
+const stay = aStay(batch, null, tempTarget(10, 13));
+const source = aSensorImport(batch);
+const daysAgo = (days, fields = {}) => anEntry(batch, {takenAt: NOW - days * DAY, ...fields});
+const NO_CLIMATE = {tempC: null, humidityPct: null};
 
 async function draw(rows, range = 'All', unit = 'C') {
-  const {repository} = await testServices({batches: [batch], ...rows});
-  const data = await repository.read(db => loadChart(db, {batch, range, now: NOW, width: 358}));
+  const {repository} = await testServices({batches: [batch], stays: [stay], ...rows});
+  const data = await loadChart(repository, {
+    owner: {batchId: batch.id},
+    range,
+    now: NOW,
+    width: 358,
+    withWeight: true,
+  });
   await render(
     <AgingChart
       data={data}
@@ -89,21 +101,102 @@ test('the SVG has as many elements for 5,000 readings as for 50', async () => {
 test('sensor data is a line in its band, with typed readings as dots on top', async () => {
   await draw({
     agingEntries: [anEntry(batch, {takenAt: NOW - DAY}), anEntry(batch)],
-    sensorImports: [aSensorImport(batch)],
-    sensorHours: Array.from({length: 400}, (_, hour) => ({
-      importId: 's',
-      hourAt: NOW - hour * HOUR,
-      rowCount: 60,
+    sensorImports: [source],
+    sensorHours: sensorHoursOf(source, 400, ago => ({
       tempMinC: 9,
-      tempMeanC: hour === 50 ? 14 : 12,
+      tempMeanC: ago === 50 ? 14 : 12,
       tempMaxC: 15,
     })),
   });
   expect(
-    ['tempC-sensor-line', 'tempC-sensor-band', 'tempC-dots', 'tempC-line'].map(piecesOf),
+    ['tempC-sensor-line', 'tempC-sensor-band', 'tempC-dots-on-sensor', 'tempC-line'].map(piecesOf),
   ).toEqual([1, 1, 2, 0]);
   expect(piecesOf('humidityPct-line')).toBe(1);
   expect(sentence()).toMatch(
     'by sensor: minimum 9 °C, mean 12 °C, maximum 15 °C, 99 % of 400 hours within target.',
   );
+});
+
+const pointsOf = id => pathOf(id).split(/[ML]/).length - 1;
+
+describe('gaps', () => {
+  test('a weight, photo or memo alone breaks no climate line, and a reading breaks no weight line', async () => {
+    await draw({
+      agingEntries: [
+        daysAgo(30, {...NO_CLIMATE, weightG: 1500}),
+        daysAgo(8),
+        daysAgo(7, {...NO_CLIMATE, weightG: 1400}),
+        daysAgo(6, {...NO_CLIMATE, photoPath: 'photos/a.jpg'}),
+        daysAgo(5, {...NO_CLIMATE, memo: 'Flipped'}),
+        daysAgo(4),
+        daysAgo(0, {...NO_CLIMATE, weightG: 1380.5}),
+      ],
+    });
+    expect(['tempC-line', 'humidityPct-line', 'weightG-line'].map(piecesOf)).toEqual([1, 1, 1]);
+    expect(pointsOf('weightG-line')).toBe(3);
+    expect(sentence()).toMatch(/Weight, 3 readings: minimum 1380.5 g, maximum 1500 g\.$/);
+  });
+
+  test('more than 10 days without a reading is dashed', async () => {
+    await draw({agingEntries: [32, 22, 1, 0].map(days => daysAgo(days))});
+    expect(['tempC-line', 'tempC-dashes', 'tempC-dots'].map(piecesOf)).toEqual([2, 1, 4]);
+  });
+
+  test.each([
+    ['its own weight', 450],
+    ['no weight', null],
+  ])('a cut with %s is marked, and parts the weighings', async (_name, weightG) => {
+    await draw({
+      agingEntries: [
+        daysAgo(20, {weightG: 1000}),
+        daysAgo(10.01, {weightG: 900}),
+        daysAgo(10, {weightG, cut: true}),
+        daysAgo(5, {weightG: 430}),
+        daysAgo(0, {weightG: 405}),
+      ],
+    });
+    const pieces = pathOf('weightG-line').split('M').slice(1);
+    expect(pieces.map(piece => piece.split('L').length)).toEqual([2, weightG ? 3 : 2]);
+    expect(screen.getByText('Cut')).toBeOnTheScreen();
+    expect(sentence()).toMatch(/Cut on .*2026\.$/);
+  });
+
+  test('typed readings keep their line on both sides of the sensor’s, and leave that clear', async () => {
+    const spike = {tempC: 20};
+    await draw({
+      agingEntries: Array.from({length: 80}, (_, half) =>
+        daysAgo(half / 2, half === 40 ? spike : {}),
+      ),
+      sensorImports: [source],
+      sensorHours: sensorHoursOf(
+        source,
+        480,
+        () => ({tempMinC: 11, tempMeanC: 12, tempMaxC: 13}),
+        NOW - 10 * DAY,
+      ),
+    });
+    expect(['tempC-line', 'tempC-sensor-line', 'tempC-dots-on-sensor'].map(piecesOf)).toEqual([
+      2, 1, 1,
+    ]);
+    expect(pointsOf('tempC-line')).toBe(41);
+  });
+
+  test('a day between two readings has their line from edge to edge, and no dot', async () => {
+    const agingEntries = [daysAgo(4, {tempC: 10}), daysAgo(0, {tempC: 14})];
+    await draw({agingEntries}, dayAround(NOW - 2 * DAY));
+    const [left, , right] = pathOf('tempC-line').match(/\d+/g).map(Number);
+    expect([left, right, piecesOf('tempC-dots')]).toEqual([270, 3520, 0]);
+  });
+});
+
+test('a move is marked with its cave, and the band steps there', async () => {
+  const cave = aCave({name: 'Fridge'});
+  await draw({
+    caves: [cave],
+    stays: [stay, aStay(batch, cave, {since: NOW - 20 * DAY, ...tempTarget(2, 5)})],
+    agingEntries: [anEntry(batch)],
+  });
+  expect(piecesOf('tempC-target')).toBe(2);
+  for (const text of ['To Fridge', 'Last target 2–5'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,60 +1,75 @@
-import {useState, type ReactElement} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import {NoReadings} from './NoReadings';
 import {OutsideNotice} from './OutsideNotice';
-import {SummaryTable} from './SummaryTable';
+import {PeriodLine} from './PeriodLine';
 import {TouchChart} from './TouchChart';
-import {useChart} from './chartViews';
-import {useAppSelector} from '../../app/hooks';
-import {selectUnit} from '../../app/settingsSlice';
+import {useLogChart} from './chartViews';
+import {useChartSize} from './useChartSize';
+import {useTouch} from './useTouch';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
+import {BarAction} from '../../components/Screen';
 import {SPACE} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
+import type {Cave} from '../../data/caves/caveTables';
 import type {ChartData} from '../../data/chart/chartData';
 import {CHART_RANGES, describePeriod, type ChartRange} from '../../data/chart/rangeRules';
 
 const OPTIONS = CHART_RANGES.map(range => ({value: range, label: range}));
 
-/** Past this, labels would leave the lines no room. The figures below the chart keep growing. */
-const MAX_SCALE = 1.35;
+/** The card leaves a phone's first screen room for the latest values and a photo. */
+const CARD_HEIGHT = 330;
+const CHART_HEIGHT = 246;
 
-export function ChartCard({batch}: {batch: Batch}): ReactElement {
-  const unit = useAppSelector(selectUnit);
-  const screen = useWindowDimensions();
-  const [measured, setMeasured] = useState(0);
+type Props = {batch: Batch; cave?: undefined} | {cave: Cave; batch?: undefined};
+
+function CardChart(props: {data: ChartData; width: number; scale: number}): ReactElement {
+  const touched = useTouch(props.data);
+  return (
+    <>
+      <PeriodLine period={props.data.grid} hint="Touch to read a point" />
+      <TouchChart {...props} height={Math.round(CHART_HEIGHT * props.scale)} touched={touched} />
+    </>
+  );
+}
+
+/** A wheel's or a cave's climate. Its weight and figures are on the full screen that it opens. */
+export function ChartCard({batch, cave}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const {width, scale, onLayout} = useChartSize();
   const [range, setRange] = useState<ChartRange>('All');
-  const width = Math.floor(measured || screen.width) - 2 * SPACE.l;
-  const scale = Math.min(MAX_SCALE, Math.max(1, screen.fontScale));
-  const query = useChart(batch, range, width, scale);
+  const [batchId, caveId] = [batch?.id, cave?.id];
+  const request = useMemo(
+    () => ({
+      owner: batchId === undefined ? {caveId: caveId!} : {batchId},
+      range,
+      width: Math.round(width / scale),
+    }),
+    [batchId, caveId, range, width, scale],
+  );
+  const query = useLogChart(request);
 
   function content(data: ChartData): ReactElement {
-    if (data.state === 'unused') {
-      return (
-        <EmptyState
-          icon="chart-line"
-          title="Add your first reading"
-          text="The cave’s temperature and humidity will be charted here."
-        />
-      );
-    }
+    if (data.state === 'unused') return <NoReadings />;
     return (
       <>
-        <Choices label="Chart range" options={OPTIONS} value={range} onChange={setRange} />
+        <View style={styles.controls}>
+          <View style={styles.ranges}>
+            <Choices label="Chart range" options={OPTIONS} value={range} onChange={setRange} />
+          </View>
+          <BarAction
+            icon="arrow-expand"
+            label="Full-screen chart"
+            onPress={() => navigation.navigate('Chart', {owner: request.owner, range})}
+          />
+        </View>
         {data.state === 'drawn' ? (
-          <>
-            <TouchChart
-              key={range}
-              batch={batch}
-              data={data}
-              width={width}
-              unit={unit}
-              scale={scale}
-            />
-            <SummaryTable series={data.series} unit={unit} />
-          </>
+          <CardChart key={range} data={data} width={width} scale={scale} />
         ) : (
           <EmptyState
             icon="chart-line"
@@ -67,20 +82,22 @@ export function ChartCard({batch}: {batch: Batch}): ReactElement {
             )}
           </EmptyState>
         )}
-        {data.outside ? <OutsideNotice batch={batch} outside={data.outside} /> : null}
+        {batch && data.outside ? <OutsideNotice batch={batch} outside={data.outside} /> : null}
       </>
     );
   }
 
   return (
-    <View
-      style={styles.card}
-      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setMeasured(layout.width)}>
+    <View style={[styles.card, query.data?.state !== 'unused' && styles.tall]} onLayout={onLayout}>
       <Loaded query={query}>{content}</Loaded>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, gap: SPACE.s},
+  card: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, gap: SPACE.xs},
+  // Also while it is read, so that what stands below does not jump.
+  tall: {minHeight: CARD_HEIGHT},
+  controls: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
+  ranges: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {Text, type TextStyle} from 'react-native';
 
 import type {ChartColors} from './AgingChart';
 import {SIZES, type ChartLayout} from './chartLayout';
+import {markLabels} from './markRules';
 import {describeTarget} from './measures';
 import {FONTS} from '../../components/theme';
 
@@ -27,7 +28,11 @@ export function ChartLabels({layout, width, scale, colors}: Props): ReactElement
   const labels: ReactElement[] = [];
   const add = (text: string, style: TextStyle): void => {
     labels.push(
-      <Text key={labels.length} allowFontScaling={false} style={{...base, ...style}}>
+      <Text
+        key={labels.length}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{...base, ...style}}>
         {text}
       </Text>,
     );
@@ -37,11 +42,15 @@ export function ChartLabels({layout, width, scale, colors}: Props): ReactElement
   for (const {series, measure, titleTop: top, plot} of layout.panels) {
     const color = colors[measure.color];
     add(`${measure.name}, ${measure.unit}`, {top, left: 0, color, fontFamily: FONTS.strong});
-    const note = plot ? describeTarget(measure, series.target) : 'No readings';
+    const note = plot ? describeTarget(measure, series) : 'No readings';
     if (note) add(note, {top, right: margin, ...(plot && {color: colors.good})});
     for (const {y, label} of plot?.ticks ?? []) {
       add(label, {top: y - lineHeight / 2, right: width - layout.left + margin});
     }
+  }
+
+  for (const {text, ...place} of markLabels(layout, width, scale)) {
+    add(text, {top: layout.marksTop, ...place});
   }
 
   const box = SIZES.timeLabel * scale * 1.5;

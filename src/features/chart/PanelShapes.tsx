@@ -1,85 +1,49 @@
 import type {ReactElement} from 'react';
-import {G, Path, Rect} from 'react-native-svg';
+import {Path, type PathProps} from 'react-native-svg';
 
 import type {ChartColors} from './AgingChart';
 import type {ChartLayout, Plot} from './chartLayout';
 import {UNITS_PER_POINT, panelPaths} from './chartPaths';
-import type {Series} from '../../data/chart/chartData';
+import type {Series} from '../../data/chart/seriesRules';
 
 interface Props {
   series: Series;
   plot: Plot;
   layout: ChartLayout;
-  step: number;
   scale: number;
   color: string;
   colors: ChartColors;
 }
 
-/** One panel's target, sensor data and typed readings, from back to front. */
-export function PanelShapes({
-  series,
-  plot,
-  layout,
-  step,
-  scale,
-  color,
-  colors,
-}: Props): ReactElement {
-  const paths = panelPaths(series, plot, layout, step, scale);
-  const {min, max} = series.target;
-  const top = max === null ? plot.top : plot.y(max);
-  const bottom = min === null ? plot.bottom : plot.y(min);
+/** One panel's target, sensor data and typed readings, from back to front, in path units. */
+export function PanelShapes({series, plot, layout, scale, color, colors}: Props): ReactElement {
+  const paths = panelPaths(series, plot, layout);
+  const point = scale * UNITS_PER_POINT;
   // Where each column holds many readings, a thin line would leave stripes between them.
   const crowded = (series.entrySummary?.count ?? 0) > 3 * series.entries.length;
-  const dot = paths.dense ? 4.5 : 7;
+  const {crowdsSensor} = plot.trace;
 
-  const stroked = (name: string, d: string, width: number, stroke = color): ReactElement => (
-    <Path
-      testID={`${series.field}-${name}`}
-      d={d}
-      fill="none"
-      stroke={stroke}
-      strokeWidth={width * scale * UNITS_PER_POINT}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
+  const shape = (name: string, d: string, paint: PathProps): ReactElement | null =>
+    d ? <Path testID={`${series.field}-${name}`} d={d} {...paint} /> : null;
+  const pen = (width: number, stroke = color): PathProps => ({
+    fill: 'none',
+    stroke,
+    strokeWidth: width * point,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  });
 
   return (
     <>
-      {min === null && max === null ? null : (
-        <Rect
-          testID={`${series.field}-target`}
-          x={layout.left}
-          y={top}
-          width={layout.right - layout.left}
-          height={Math.max(scale, bottom - top)}
-          fill={colors.good}
-          opacity={0.12}
-        />
-      )}
-      <G transform={`scale(${1 / UNITS_PER_POINT})`}>
-        {paths.sensorBand ? (
-          <>
-            <Path
-              testID={`${series.field}-sensor-band`}
-              d={paths.sensorBand}
-              fill={color}
-              stroke={color}
-              strokeWidth={scale * UNITS_PER_POINT}
-              strokeLinejoin="round"
-              opacity={0.32}
-            />
-            {stroked('sensor-line', paths.sensorLine, 1.5)}
-            {stroked('sensor-dots', paths.sensorDots, 3.5)}
-            {stroked('halos', paths.dots, dot + 3, colors.background)}
-          </>
-        ) : (
-          stroked('line', paths.line, paths.dense && !crowded ? 1.5 : 2)
-        )}
-        {stroked('dots', paths.dots, dot)}
-      </G>
+      {shape('target', paths.target, {fill: colors.good, opacity: 0.12})}
+      {shape('sensor-band', paths.sensorBand, {...pen(1), fill: color, opacity: 0.32})}
+      {shape('sensor-line', paths.sensorLine, pen(1.5))}
+      {shape('sensor-dots', paths.sensorDots, pen(3.5))}
+      {shape('dashes', paths.dashes, {...pen(1.25), strokeDasharray: [3 * point, 5 * point]})}
+      {shape('line', paths.line, pen(paths.dense && !crowded ? 1.5 : 2))}
+      {crowdsSensor ? null : shape('halos', paths.dotsOnSensor, pen(7, colors.background))}
+      {shape('dots-on-sensor', paths.dotsOnSensor, pen(crowdsSensor ? 2.5 : 5))}
+      <Path testID={`${series.field}-dots`} d={paths.dots} {...pen(paths.dense ? 4.5 : 6)} />
     </>
   );
 }

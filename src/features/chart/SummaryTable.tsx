@@ -2,19 +2,26 @@ import {Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {describeHoursInTarget, measureOf, numberIn, type Measure} from './measures';
+import {describeHoursInTarget, hasMean, measureOf, numberIn, type Measure} from './measures';
 import {SPACE, useColors} from '../../components/theme';
-import type {Series, Summary} from '../../data/chart/chartData';
+import type {Series, Summary} from '../../data/chart/seriesRules';
 import type {TemperatureUnit} from '../../utils/units';
 
 interface RowProps {
   label: string;
   measure: Measure;
   summary: Summary | null;
+  withMean?: boolean;
   note?: string | null;
 }
 
-function SummaryRow({label, measure, summary, note}: RowProps): ReactElement | null {
+function SummaryRow({
+  label,
+  measure,
+  summary,
+  withMean = true,
+  note,
+}: RowProps): ReactElement | null {
   const colors = useColors();
   if (!summary) return null;
   return (
@@ -23,9 +30,9 @@ function SummaryRow({label, measure, summary, note}: RowProps): ReactElement | n
         {`${label}, ${measure.unit}`}
       </Text>
       <View style={styles.cells}>
-        {[summary.min, summary.mean, summary.max].map((value, index) => (
+        {[summary.min, withMean ? summary.mean : null, summary.max].map((value, index) => (
           <Text key={index} variant="bodyMedium" style={styles.cell}>
-            {numberIn(measure, value)}
+            {value === null ? '' : numberIn(measure, value)}
           </Text>
         ))}
       </View>
@@ -63,7 +70,12 @@ export function SummaryTable({
         const measure = measureOf(one.field, unit);
         return (
           <Fragment key={one.field}>
-            <SummaryRow label={measure.name} measure={measure} summary={one.entrySummary} />
+            <SummaryRow
+              label={measure.name}
+              measure={measure}
+              summary={one.entrySummary}
+              withMean={hasMean(one)}
+            />
             <SummaryRow
               label="Sensor"
               measure={measure}

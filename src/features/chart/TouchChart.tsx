@@ -1,84 +1,61 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {Text} from 'react-native-paper';
+import {GestureDetector} from 'react-native-gesture-handler';
 
 import {AgingChart} from './AgingChart';
 import {ChartCursor} from './ChartCursor';
 import {Readout} from './Readout';
-import {layOut, naturalHeight} from './chartLayout';
-import {entryPoint, sensorPoint, type ChartPoint} from './chartPoint';
-import {useTouchedEntryQuery} from './chartViews';
-import {touchAt, type Touch} from './touchRules';
-import {Note} from '../../components/Typography';
-import {SPACE, TOUCH, useColors} from '../../components/theme';
-import type {Batch} from '../../data/batches/batchTables';
-import type {ChartData} from '../../data/chart/chartData';
-import {describePeriod} from '../../data/chart/rangeRules';
-import type {TemperatureUnit} from '../../utils/units';
+import {readingGesture, zoomingGesture, type Zoom} from './chartGestures';
+import {layOut, type ChartFrame} from './chartLayout';
+import {readoutPlace} from './touchRules';
+import type {Touched} from './useTouch';
+import {useAppSelector} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
+import {useColors} from '../../components/theme';
+import {isWithin} from '../../data/chart/columnRules';
 
-interface Props {
-  batch: Batch;
-  data: ChartData;
-  width: number;
-  unit: TemperatureUnit;
-  scale: number;
+interface Props extends Omit<ChartFrame, 'unit'> {
+  touched: Touched;
+  /** Without it, every sideways drag reads. */
+  zoom?: Zoom;
 }
 
-function usePoint(batchId: string, data: ChartData, touch: Touch | null): ChartPoint | null {
-  const {data: entry} = useTouchedEntryQuery(
-    touch && touch.wish !== 'sensor' ? {batchId, touch} : skipToken,
-  );
-  if (touch?.wish === 'sensor') return sensorPoint(data, touch.period);
-  return touch && entry ? entryPoint(entry) : null;
-}
-
-/** The chart under its dates, which give way to a readout when it is touched. */
-export function TouchChart({batch, data, width, unit, scale}: Props): ReactElement {
+/** The chart under a finger, with a cursor and a readout where it was touched. */
+export function TouchChart(props: Props): ReactElement {
+  const {data, period, width, height, scale, touched, zoom} = props;
   const colors = useColors();
-  const [touch, setTouch] = useState<Touch | null>(null);
-  const point = usePoint(batch.id, data, touch);
+  const unit = useAppSelector(selectUnit);
+  const [readoutHeight, setReadoutHeight] = useState(120);
   const frame = useMemo(
-    () => ({data, width, height: naturalHeight(data, scale), unit, scale}),
-    [data, width, unit, scale],
+    () => ({data, period, width, height, unit, scale}),
+    [data, period, width, height, unit, scale],
   );
   const layout = useMemo(() => layOut(frame), [frame]);
-
+  const {read, close, y} = touched;
   const gesture = useMemo(() => {
-    const read = ({x, y}: {x: number; y: number}): void => setTouch(touchAt(data, layout, x, y));
-    return Gesture.Race(
-      // Only a sideways drag is the chart's. An upright one scrolls the list.
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-6, 6])
-        .failOffsetY([-10, 10])
-        .onStart(read)
-        .onUpdate(read),
-      Gesture.Tap().runOnJS(true).maxDuration(10_000).maxDistance(10).onStart(read),
-    );
-  }, [data, layout]);
+    const readAt = (finger: {x: number; y: number}): void => read(layout, finger);
+    return zoom ? zoomingGesture(readAt, zoom, layout) : readingGesture(readAt);
+  }, [read, layout, zoom]);
+  const point = touched.point && isWithin(touched.point.at, layout.period) ? touched.point : null;
 
   return (
-    <View style={styles.box}>
-      <View style={[styles.top, {minHeight: (TOUCH + SPACE.m) * scale}]}>
-        {point ? (
-          <Readout batch={batch} point={point} unit={unit} onClose={() => setTouch(null)} />
-        ) : (
-          <>
-            <Text variant="titleSmall">{describePeriod(data.grid)}</Text>
-            <Note>Touch or drag to read a point.</Note>
-          </>
-        )}
-      </View>
+    <View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
-          <AgingChart {...frame} colors={colors} />
+          <AgingChart {...frame} layout={layout} colors={colors} />
           {point ? <ChartCursor frame={frame} layout={layout} point={point} /> : null}
         </View>
       </GestureDetector>
+      {point ? (
+        <View
+          testID="readout"
+          style={[styles.readout, readoutPlace(frame, {x: layout.x(point.at), y}, readoutHeight)]}
+          onLayout={event => setReadoutHeight(event.nativeEvent.layout.height)}>
+          <Readout log={data.log} point={point} unit={unit} onClose={close} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({box: {gap: SPACE.s}, top: {justifyContent: 'center'}});
+const styles = StyleSheet.create({readout: {position: 'absolute'}});

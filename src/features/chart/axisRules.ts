@@ -1,7 +1,7 @@
 import {scaleUtc} from 'd3-scale';
 
 import type {Measure} from './measures';
-import type {Series} from '../../data/chart/chartData';
+import type {Series} from '../../data/chart/seriesRules';
 import {formatTime, wallFormat} from '../../utils/dateFormat';
 import type {Period, Instant} from '../../utils/dates';
 import {DAY, fromWall, toWall} from '../../utils/zone';
@@ -37,7 +37,7 @@ function leastSpan({field}: Series, high: number): number {
 
 /** Up to `room` (3 or more) round values in the shown unit. The first and last are the axis's ends, and hold all data and the target. */
 export function valueTicks(series: Series, measure: Measure, room: number): number[] {
-  const {entrySummary, sensorSummary, target} = series;
+  const {entrySummary, sensorSummary, beside, bands} = series;
   const shown = (...stored: (number | null | undefined)[]): number[] =>
     stored.flatMap(value => (typeof value === 'number' ? measure.shown(value) : []));
   const readings = shown(
@@ -45,11 +45,12 @@ export function valueTicks(series: Series, measure: Measure, room: number): numb
     entrySummary?.max,
     sensorSummary?.min,
     sensorSummary?.max,
+    ...beside.map(column => column.min),
   );
-  const edges = shown(target.min, target.max);
+  const edges = shown(...bands.flatMap(({min, max}) => [min, max])).sort((a, b) => a - b);
   // A target that filled the whole panel would not look like a band.
   const fills =
-    edges.length < 2 || readings.every(value => value >= edges[0]! && value <= edges[1]!);
+    edges.length < 2 || readings.every(value => value >= edges[0]! && value <= edges.at(-1)!);
   const values = [...readings, ...edges.flatMap(edge => (fills ? [edge - 0.1, edge + 0.1] : edge))];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const span = Math.max(max - min, leastSpan(series, max));

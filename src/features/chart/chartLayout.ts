@@ -2,7 +2,13 @@ import {scaleLinear, type ScaleLinear} from 'd3-scale';
 
 import {timeTicks, valueTicks} from './axisRules';
 import {measureOf, type Measure} from './measures';
-import {hasValues, type ChartData, type Series} from '../../data/chart/chartData';
+import {traceOf, type Trace} from './traceRules';
+import type {ChartData} from '../../data/chart/chartData';
+import type {Grid} from '../../data/chart/chartQueries';
+import type {Mark} from '../../data/chart/chartSubject';
+import {isWithin} from '../../data/chart/columnRules';
+import {isPlotted, type Series} from '../../data/chart/seriesRules';
+import type {Instant, Period} from '../../utils/dates';
 import {formatNumber} from '../../utils/numbers';
 import type {TemperatureUnit} from '../../utils/units';
 
@@ -12,18 +18,19 @@ export const SIZES = {
   textLine: 16,
   digit: 7.5,
   /** A panel's title, with the space down to its plot. */
-  title: 28,
+  title: 24,
   plot: 92,
-  panelGap: 14,
-  photoLane: 18,
-  timeAxis: 22,
+  panelGap: 10,
+  /** For the photos, and another for the moves and cuts. */
+  lane: 17,
+  timeAxis: 21,
   timeLabel: 56,
   /** Keeps a dot at either end of the period whole. */
   margin: 6,
 };
 
 const shareOf = (series: Series): number =>
-  hasValues(series) ? (series.field === 'weightG' ? 0.7 : 1) : 0;
+  isPlotted(series) ? (series.field === 'weightG' ? 0.7 : 1) : 0;
 
 export interface Plot {
   top: number;
@@ -31,6 +38,7 @@ export interface Plot {
   /** From stored values. */
   y: ScaleLinear<number, number>;
   ticks: {y: number; label: string}[];
+  trace: Trace;
 }
 
 export interface Panel {
@@ -42,18 +50,26 @@ export interface Panel {
 }
 
 export interface ChartLayout {
+  grid: Grid;
+  /** What the time axis spans. */
+  period: Period;
   left: number;
   right: number;
   x: ScaleLinear<number, number>;
   panels: Panel[];
   /** Where the panels end and the photo marks begin. */
   panelsBottom: number;
+  photos: Instant[];
+  marks: Mark[];
+  marksTop: number;
   timeTop: number;
   timeTicks: {x: number; label: string}[];
 }
 
 export interface ChartFrame {
   data: ChartData;
+  /** Another period than the data's, to follow a gesture until its own data has been read. */
+  period?: Period;
   width: number;
   height: number;
   unit: TemperatureUnit;
@@ -61,11 +77,12 @@ export interface ChartFrame {
   scale: number;
 }
 
-function fixedHeight({series, photos}: ChartData): number {
-  const gaps = (series.length - 1) * SIZES.panelGap;
-  return (
-    series.length * SIZES.title + gaps + (photos.length ? SIZES.photoLane : 0) + SIZES.timeAxis
-  );
+const marksIn = ({marks, grid}: ChartData): Mark[] => marks.filter(({at}) => isWithin(at, grid));
+
+function fixedHeight(data: ChartData): number {
+  const {length} = data.series;
+  const lanes = [data.photos, marksIn(data)].filter(lane => lane.length > 0).length;
+  return length * SIZES.title + (length - 1) * SIZES.panelGap + lanes * SIZES.lane + SIZES.timeAxis;
 }
 
 const totalShare = (data: ChartData): number =>
@@ -82,7 +99,7 @@ function plotOf(
   top: number,
   height: number,
   scale: number,
-): Plot {
+): Omit<Plot, 'trace'> {
   const room = Math.min(6, Math.max(3, Math.floor(height / (SIZES.textLine * 1.1 * scale)) + 1));
   const values = valueTicks(series, measure, room);
   const bottom = top + height;
@@ -95,7 +112,11 @@ function plotOf(
   };
 }
 
-export function layOut({data, width, height, unit, scale}: ChartFrame): ChartLayout {
+export function layOut(frame: ChartFrame): ChartLayout {
+  const {data, width, height, unit, scale} = frame;
+  const {grid} = data;
+  const period = frame.period ?? grid;
+  const cuts = data.marks.flatMap(({kind, at}) => (kind === 'cut' ? at : []));
   const fullPlot = Math.max(1, height - fixedHeight(data) * scale) / (totalShare(data) || 1);
   let top = 0;
   const panels = data.series.map((series): Panel => {
@@ -103,22 +124,29 @@ export function layOut({data, width, height, unit, scale}: ChartFrame): ChartLay
     const [titleTop, plotTop] = [top, top + SIZES.title * scale];
     const plotHeight = fullPlot * shareOf(series);
     top = plotTop + plotHeight + SIZES.panelGap * scale;
-    const plot = plotHeight > 0 ? plotOf(series, measure, plotTop, plotHeight, scale) : null;
-    return {series, measure, titleTop, plot};
+    if (plotHeight === 0) return {series, measure, titleTop, plot: null};
+    const plot = plotOf(series, measure, plotTop, plotHeight, scale);
+    return {series, measure, titleTop, plot: {...plot, trace: traceOf(series, grid, cuts)}};
   });
 
   const digits = panels.flatMap(({plot}) => plot?.ticks.map(({label}) => label.length) ?? []);
   const left = (Math.max(2, ...digits) * SIZES.digit + 2 * SIZES.margin) * scale;
   const right = width - SIZES.margin * scale;
-  const x = scaleLinear([data.grid.from, data.grid.to], [left, right]);
+  const x = scaleLinear([period.from, period.to], [left, right]);
   const room = Math.max(1, Math.floor((right - left) / (SIZES.timeLabel * scale)));
+  const timeTop = height - SIZES.textLine * scale;
   return {
+    grid,
+    period,
     left,
     right,
     x,
     panels,
     panelsBottom: top - SIZES.panelGap * scale,
-    timeTop: height - SIZES.textLine * scale,
-    timeTicks: timeTicks(data.grid, room).map(({at, label}) => ({x: x(at), label})),
+    photos: data.photos.filter(at => isWithin(at, period)),
+    marks: marksIn(data).filter(({at}) => isWithin(at, period)),
+    marksTop: timeTop - SIZES.lane * scale,
+    timeTop,
+    timeTicks: timeTicks(period, room).map(({at, label}) => ({x: x(at), label})),
   };
 }

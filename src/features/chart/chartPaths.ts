@@ -2,18 +2,21 @@ import type {ScaleLinear} from 'd3-scale';
 import {area, line} from 'd3-shape';
 
 import type {ChartLayout, Plot} from './chartLayout';
-import {entryRuns, middleOf, sensorRuns, type Point} from './traceRules';
-import type {Series} from '../../data/chart/chartData';
+import {middleOf, sensorRuns, type Point} from './traceRules';
 import type {SensorColumn} from '../../data/chart/chartQueries';
+import type {Series} from '../../data/chart/seriesRules';
 
-/** With fewer points of width than this for each column, dots would crowd the line. */
-const ROOM_FOR_DOTS = 8;
+/** With fewer columns than this for each reading, dots would crowd the line. */
+const ROOM_FOR_DOTS = 4;
 
 /** SVG path data. However many readings there are, a panel is these few paths. */
 export interface PanelPaths {
+  target: string;
   line: string;
+  dashes: string;
   /** Round-capped specks, which a thick stroke turns into dots. */
   dots: string;
+  dotsOnSensor: string;
   sensorLine: string;
   sensorDots: string;
   sensorBand: string;
@@ -44,14 +47,9 @@ function pathOf(draw: (pen: CanvasRenderingContext2D) => void): string {
   return path;
 }
 
-export function panelPaths(
-  series: Series,
-  plot: Plot,
-  layout: ChartLayout,
-  step: number,
-  scale: number,
-): PanelPaths {
-  const {left, right} = layout;
+export function panelPaths(series: Series, plot: Plot, layout: ChartLayout): PanelPaths {
+  const {trace} = plot;
+  const {grid} = layout;
   const [x, y] = [inPathUnits(layout.x), inPathUnits(plot.y)];
   const through = line<Point>(
     point => x(point[0]),
@@ -61,11 +59,13 @@ export function panelPaths(
     pathOf(pen => runs.filter(run => run.length > 1).forEach(through.context(pen)));
   const dotsOf = (points: Point[]): string =>
     points.map(([at, value]) => `M${x(at)},${y(value)}h.1`).join('');
-  // A stretch too short to show as a line.
-  const isLone = (run: Point[]): boolean => run.at(-1)![0] - run[0]![0] < 2 * step;
 
-  const runs = entryRuns(series.entries, step);
-  const dense = series.entries.length * ROOM_FOR_DOTS * scale > right - left;
+  const target = series.bands.map(({from, to, min, max}) => {
+    const top = max === null ? plot.top * UNITS_PER_POINT : y(max);
+    const bottom = min === null ? plot.bottom * UNITS_PER_POINT : y(min);
+    return `M${x(from)},${top}H${x(to)}V${Math.max(bottom, top + UNITS_PER_POINT)}H${x(from)}Z`;
+  });
+
   const sensed = sensorRuns(series.sensor);
   const means = sensed.map(run => run.map((c): Point => [middleOf(c), c.sum / c.count]));
   const band = area<SensorColumn>(
@@ -73,12 +73,16 @@ export function panelPaths(
     column => y(column.min),
     column => y(column.max),
   );
-  const onSensor = sensed.length > 0;
+  const dense = series.entries.length * ROOM_FOR_DOTS * grid.step > grid.to - grid.from;
   return {
-    line: onSensor ? '' : lineOf(runs),
-    dots: dotsOf((dense && !onSensor ? runs.filter(isLone) : runs).flat()),
+    target: target.join(''),
+    line: lineOf(trace.lines),
+    dashes: lineOf(trace.dashes),
+    dots: dotsOf(dense ? trace.lone : [...trace.lone, ...trace.joined.flat()]),
+    dotsOnSensor: dotsOf(trace.onSensor),
     sensorLine: lineOf(means),
-    sensorDots: dotsOf(means.filter(isLone).flat()),
+    // A stretch too short to show as a line.
+    sensorDots: dotsOf(means.filter(run => run.at(-1)![0] - run[0]![0] < 2 * grid.step).flat()),
     sensorBand: pathOf(pen => sensed.forEach(band.context(pen))),
     dense,
   };

@@ -1,30 +1,33 @@
 import {middleOf} from './traceRules';
 import type {ChartData} from '../../data/chart/chartData';
-import type {ChartField} from '../../data/chart/chartQueries';
-import type {AgingEntry} from '../../data/entries/entryTables';
+import type {Bounds, ChartField, TypedRow} from '../../data/chart/chartQueries';
 import type {Period, Instant} from '../../utils/dates';
 import {HOUR} from '../../utils/zone';
 
-/** What the cursor stands on: an entry, or the sensor's means over some hours. */
-export type ChartPoint = {
-  at: Instant;
-  values: Partial<Record<ChartField, number | null>>;
-} & ({entry: AgingEntry} | {entry: null; hours: number; since: Instant});
+type ByField<Value> = Partial<Record<ChartField, Value>>;
 
-export function entryPoint(entry: AgingEntry): ChartPoint {
-  return {at: entry.takenAt, values: entry, entry};
+/** What the cursor stands on: a typed row, or the sensor's means over some hours. */
+export type ChartPoint = {at: Instant; values: ByField<number | null>} & (
+  {row: TypedRow} | {row: null; hours: number; since: Instant; extremes: ByField<Bounds>}
+);
+
+export function typedPoint(row: TypedRow): ChartPoint {
+  return {at: row.takenAt, values: row, row};
 }
 
+/** After a zoom the columns are others, and the first that meets the period stands for it. */
 export function sensorPoint(data: ChartData, {from, to}: Period): ChartPoint | null {
-  const found = data.series.flatMap(({field, sensor}) =>
-    sensor.filter(({at}) => at >= from && at <= to).map(column => ({field, column})),
-  );
+  const found = data.series.flatMap(({field, sensor}) => {
+    const column = sensor.find(({at, lastAt}) => lastAt >= from && at <= to);
+    return column ? {field, column} : [];
+  });
   const column = found[0]?.column;
   if (!column) return null;
   return {
     at: middleOf(column),
     values: Object.fromEntries(found.map(({field, column: {sum, count}}) => [field, sum / count])),
-    entry: null,
+    extremes: Object.fromEntries(found.map(({field, column}) => [field, column])),
+    row: null,
     hours: column.count,
     since: column.at - HOUR / 2,
   };

@@ -1,3 +1,15 @@
 import type {ReactNode} from 'react';
 
-export const chartScreens: ReactNode = null;
+import {ChartScreen} from './ChartScreen';
+import {Stack} from '../../app/Stack';
+import type {ChartRange} from '../../data/chart/rangeRules';
+import type {Owner} from '../../data/log/logRules';
+
+declare module '../../app/routes' {
+  interface RouteParams {
+    /** A wheel's or a cave's chart on the whole screen. It opens on All unless told. */
+    Chart: {owner: Owner; range?: ChartRange};
+  }
+}
+
+export const chartScreens: ReactNode = <Stack.Screen name="Chart" component={ChartScreen} />;

@@ -1,42 +1,57 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
 import type {EntryTouch} from './touchRules';
 import {useAppSelector, useServices} from '../../app/hooks';
-import {liveQuery, queries} from '../../app/queries';
+import {backgroundQueries, liveQuery, liveQueryInTurns} from '../../app/queries';
 import {selectToday} from '../../app/todaySlice';
 import type {Batch} from '../../data/batches/batchTables';
-import {loadChart, type ChartData} from '../../data/chart/chartData';
+import {loadChart, type ChartData, type ChartRequest} from '../../data/chart/chartData';
 import type {ChartRange} from '../../data/chart/rangeRules';
-import {LOG_TABLES} from '../../data/log/logRules';
+import {LOG_TABLES, sourcesOf, type Log} from '../../data/log/logRules';
 
-const {useChartQuery, useTouchedEntryQuery} = queries.injectEndpoints({
+const {useChartQuery, useTouchedRowQuery} = backgroundQueries.injectEndpoints({
   endpoints: build => ({
-    chart: build.query(liveQuery(LOG_TABLES, loadChart)),
-    touchedEntry: build.query({
-      ...liveQuery(['agingEntries'], (db, {batchId, touch}: {batchId: string; touch: EntryTouch}) =>
-        db.pickEntry(batchId, touch.period, touch.wish),
+    chart: build.query(liveQueryInTurns(LOG_TABLES, loadChart)),
+    touchedRow: build.query(
+      liveQuery(LOG_TABLES, (db, {log, period, wish}: EntryTouch & {log: Log}) =>
+        db.pickRow(sourcesOf(log, period), wish),
       ),
-      // One drag asks many times.
-      keepUnusedDataFor: 0,
-    }),
+    ),
   }),
 });
 
-export {useTouchedEntryQuery};
+export {useTouchedRowQuery};
 
-/** The data for an `AgingChart` of that width and scale, kept current. */
-export function useChart(
-  batch: Batch,
-  range: ChartRange,
-  width: number,
-  scale = 1,
-): {data?: ChartData; error?: unknown; refetch(): unknown} {
+export interface ChartQuery {
+  data?: ChartData;
+  error?: unknown;
+  refetch(): unknown;
+}
+
+/**
+ * A wheel's or a cave's chart, kept current. `wanted` must keep its identity until it changes. A
+ * gesture wants a new period each frame, so only the latest is read, once the read before it is done.
+ */
+export function useLogChart(wanted: Omit<ChartRequest, 'now'>): ChartQuery {
   const {now} = useServices();
   const today = useAppSelector(selectToday);
-  const request = useMemo(
-    () => ({batch, range, width: Math.round(width / scale), now: now(), today}),
-    [batch, range, width, scale, now, today],
+  const request = useMemo(() => ({...wanted, now: now(), today}), [wanted, now, today]);
+  const [asked, setAsked] = useState(request);
+  const {data, error, refetch, isFetching} = useChartQuery(asked.width > 0 ? asked : skipToken);
+  if (asked !== request && !isFetching) setAsked(request);
+  // The last period's data must not stand in for one that could not be read.
+  return {data: error ? undefined : data, error, refetch};
+}
+
+/** The data for an `AgingChart` of that width and scale that is to be shared, so it names no cave. */
+export function useChart({id}: Batch, range: ChartRange, width: number, scale = 1): ChartQuery {
+  const query = useLogChart(
+    useMemo(
+      () => ({owner: {batchId: id}, range, width: Math.round(width / scale)}),
+      [id, range, width, scale],
+    ),
   );
-  return useChartQuery(width > 0 ? request : skipToken);
+  const data = useMemo(() => query.data && {...query.data, marks: []}, [query.data]);
+  return {...query, data};
 }

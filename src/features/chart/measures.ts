@@ -1,5 +1,6 @@
-import type {Series, Summary} from '../../data/chart/chartData';
 import type {Bounds, ChartField} from '../../data/chart/chartQueries';
+import type {Mark} from '../../data/chart/chartSubject';
+import type {Series, Summary} from '../../data/chart/seriesRules';
 import {countOf, formatNumber} from '../../utils/numbers';
 import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
 
@@ -8,7 +9,6 @@ export interface Measure {
   name: string;
   color: 'temperature' | 'humidity' | 'weight';
   unit: string;
-  decimals: number;
   /** From the stored unit to the shown one. */
   shown(stored: number): number;
 }
@@ -23,43 +23,57 @@ export function measureOf(field: ChartField, unit: TemperatureUnit): Measure {
         name: 'Temperature',
         color: 'temperature',
         unit: degreeSign(unit),
-        decimals: 1,
         shown,
       };
     }
     case 'humidityPct':
-      return {name: 'Humidity', color: 'humidity', unit: '%', decimals: 1, shown: asStored};
+      return {name: 'Humidity', color: 'humidity', unit: '%', shown: asStored};
     case 'weightG':
-      return {name: 'Weight', color: 'weight', unit: 'g', decimals: 0, shown: asStored};
+      return {name: 'Weight', color: 'weight', unit: 'g', shown: asStored};
   }
 }
 
-export function numberIn({shown, decimals}: Measure, stored: number): string {
-  return formatNumber(shown(stored), decimals);
+export function numberIn({shown}: Measure, stored: number): string {
+  return formatNumber(shown(stored));
 }
 
 export function valueIn(measure: Measure, stored: number): string {
   return `${numberIn(measure, stored)} ${measure.unit}`;
 }
 
-export function describeTarget(measure: Measure, {min, max}: Bounds): string | null {
-  if (min === null) return max === null ? null : `Target up to ${numberIn(measure, max)}`;
-  if (max === null) return `Target from ${numberIn(measure, min)}`;
-  return `Target ${numberIn(measure, min)}${measure.shown(min) < 0 ? ' to ' : '–'}${numberIn(measure, max)}`;
+export function describeBounds(measure: Measure, {min, max}: Bounds): string {
+  if (min === null) return max === null ? '' : `up to ${numberIn(measure, max)}`;
+  if (max === null) return `from ${numberIn(measure, min)}`;
+  return `${numberIn(measure, min)}${measure.shown(min) < 0 ? ' to ' : '–'}${numberIn(measure, max)}`;
+}
+
+export function describeTarget(measure: Measure, {bands}: Series): string | null {
+  const last = bands.at(-1);
+  return last
+    ? `${bands.length > 1 ? 'Last target' : 'Target'} ${describeBounds(measure, last)}`
+    : null;
+}
+
+export function describeMark(mark: Mark): string {
+  if (mark.kind === 'cut') return 'Cut';
+  return mark.cave === null ? 'Taken out' : `To ${mark.cave}`;
 }
 
 /** Null without a sensor or a target. The share never rounds to all or none unless it is so. */
-export function describeHoursInTarget({sensor, sensorSummary, target}: Series): string | null {
-  if (!sensorSummary || (target.min === null && target.max === null)) return null;
-  const good = sensor.reduce((sum, column) => sum + column.hoursInTarget, 0);
-  const share = (100 * good) / sensorSummary.count;
+export function describeHoursInTarget({judged: {hours, inTarget}}: Series): string | null {
+  if (hours === 0) return null;
+  const share = (100 * inTarget) / hours;
   const percent = Number.isInteger(share) ? share : Math.min(99, Math.max(1, Math.round(share)));
-  return `${percent} % of ${countOf(sensorSummary.count, 'hour')} within target`;
+  return `${percent} % of ${countOf(hours, 'hour')} within target`;
 }
 
-function describeSummary(measure: Measure, {min, mean, max}: Summary): string {
+/** A wheel only loses weight, so the mean of its weighings says nothing. */
+export const hasMean = ({field}: Series): boolean => field !== 'weightG';
+
+function describeSummary(measure: Measure, {min, mean, max}: Summary, withMean = true): string {
   const [low, middle, high] = [min, mean, max].map(value => valueIn(measure, value));
-  return min === max ? `${low}` : `minimum ${low}, mean ${middle}, maximum ${high}`;
+  if (min === max) return `${low}`;
+  return `minimum ${low}, ${withMean ? `mean ${middle}, ` : ''}maximum ${high}`;
 }
 
 /** What a screen reader hears in place of a panel. */
@@ -69,7 +83,7 @@ export function describeSeries(series: Series, unit: TemperatureUnit): string {
   const share = describeHoursInTarget(series);
   const sentences = [
     typed &&
-      `${measure.name}, ${countOf(typed.count, 'reading')}: ${describeSummary(measure, typed)}.`,
+      `${measure.name}, ${countOf(typed.count, 'reading')}: ${describeSummary(measure, typed, hasMean(series))}.`,
     sensed &&
       `${measure.name} by sensor: ${describeSummary(measure, sensed)}${share ? `, ${share}` : ''}.`,
   ];

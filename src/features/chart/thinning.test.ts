@@ -4,7 +4,8 @@ import {layOut} from './chartLayout';
 import {touchAt} from './touchRules';
 import {entryRuns, sensorRuns} from './traceRules';
 import {loadChart} from '../../data/chart/chartData';
-import {NOW, aBatch, anEntry, aSensorImport} from '../../testing/fixtures';
+import {sourcesOf} from '../../data/log/logRules';
+import {NOW, aBatch, anEntry, aSensorHour, aSensorImport} from '../../testing/fixtures';
 import {testServices} from '../../testing/services';
 import {ZONES, setZone} from '../../testing/zones';
 import {HOUR} from '../../utils/zone';
@@ -17,7 +18,12 @@ async function chartOf(readings, width, more = {}) {
     anEntry(batch, {id: `e${1e5 + index}`, ...fields}),
   );
   const {repository} = await testServices({batches: [batch], agingEntries, ...more});
-  const data = await repository.read(db => loadChart(db, {batch, range: 'All', now: NOW, width}));
+  const data = await loadChart(repository, {
+    owner: {batchId: batch.id},
+    range: 'All',
+    now: NOW,
+    width,
+  });
   return {data, repository};
 }
 
@@ -44,7 +50,7 @@ test.each(ZONES)('thinning keeps every spike and gap, and invents nothing, in %s
       const {grid, series} = (await chartOf(readings, width)).data;
       const columnOf = at => Math.floor((at - grid.from) / grid.step);
       const inColumn = at => readings.filter(({takenAt}) => columnOf(takenAt) === columnOf(at));
-      const runs = entryRuns(series[0].entries, grid.step);
+      const {runs} = entryRuns(series[0].entries, grid.step, () => 'solid');
       const points = runs.flat();
 
       expect(series[0].entries.length).toBeLessThan(width / 2);
@@ -92,8 +98,8 @@ test('a finger near a narrow spike reads the spike, and on the photo marks reads
   const {data, repository} = await chartOf(readings, 358);
   const layout = layOut({data, width: 358, height: 300, unit: 'C', scale: 1});
   const read = y => {
-    const {period, wish} = touchAt(data, layout, layout.x(NOW - 1000 * HOUR) + 5, y);
-    return repository.read(db => db.pickEntry(batch.id, period, wish));
+    const {period, wish} = touchAt(layout, layout.x(NOW - 1000 * HOUR) + 5, y);
+    return repository.read(db => db.pickRow(sourcesOf(data.log, period), wish));
   };
   expect(await read(layout.panels[0].plot.y(24))).toMatchObject({tempC: 25});
   expect(await read(layout.panels[0].plot.y(12))).toMatchObject({tempC: 12});
@@ -106,12 +112,9 @@ test('the sensor line breaks where hours are missing, and nowhere else', async (
   );
   const {data} = await chartOf([], 358, {
     sensorImports: [aSensorImport(batch)],
-    sensorHours: hours.map(hour => ({
-      importId: 's',
-      hourAt: NOW - hour * HOUR,
-      rowCount: 1,
-      tempMeanC: 12,
-    })),
+    sensorHours: hours.map(hour =>
+      aSensorHour(aSensorImport(batch), NOW - hour * HOUR, {tempMeanC: 12}),
+    ),
   });
   const lengths = sensorRuns(data.series[0].sensor).map(run =>
     run.reduce((sum, {count}) => sum + count, 0),

@@ -1,7 +1,7 @@
-import type {ChartLayout} from './chartLayout';
+import type {ChartLayout, Panel, Plot} from './chartLayout';
 import {middleOf} from './traceRules';
-import type {ChartData} from '../../data/chart/chartData';
-import type {EntryWish, Grid} from '../../data/chart/chartQueries';
+import type {Grid, RowWish} from '../../data/chart/chartQueries';
+import {columnStart} from '../../data/chart/columnRules';
 import type {Period, Instant} from '../../utils/dates';
 
 /** Over sensor data, a typed reading wins when the finger is within this many points of it. */
@@ -10,44 +10,79 @@ const ENTRY_REACH = 8;
 const HEIGHT_WEIGHT = 0.15;
 
 /** `period` is the touched column. */
-export type EntryTouch = {period: Period; wish: EntryWish};
+export type EntryTouch = {period: Period; wish: RowWish};
 export type SensorTouch = {period: Period; wish: 'sensor'};
 export type Touch = EntryTouch | SensorTouch;
 
-function columnAround({from, to, step}: Grid, at: Instant): Period {
-  const start = from + Math.floor((at - from) / step) * step;
-  return {from: start, to: Math.min(to, start + step - 1)};
+function columnAround(grid: Grid, at: Instant): Period {
+  const from = columnStart(grid, at);
+  return {from, to: Math.min(grid.to, from + grid.step - 1)};
 }
 
 function nearest<T>(items: T[], distance: (item: T) => number): T | undefined {
-  return items.reduce<T | undefined>(
-    (best, item) => (best === undefined || distance(item) < distance(best) ? item : best),
-    undefined,
+  let best: T | undefined;
+  let least = Infinity;
+  for (const item of items) {
+    const away = distance(item);
+    if (away < least) [best, least] = [item, away];
+  }
+  return best;
+}
+
+function touchInPanel(
+  layout: ChartLayout,
+  {series}: Panel,
+  plot: Plot,
+  x: number,
+  y: number,
+): Touch | null {
+  const away = (at: Instant): number => Math.abs(layout.x(at) - x);
+  // A reading that is left out for the sensor's sake cannot be touched either.
+  const {joined, lone, onSensor} = plot.trace;
+  const drawn = new Set([...joined.flat(), ...lone, ...onSensor].map(([at]) => at));
+  const offBy = ({at, min, max}: (typeof series.entries)[number]): number =>
+    away(at) + HEIGHT_WEIGHT * Math.max(0, plot.y(max!) - y, y - plot.y(min!));
+  const entry = nearest(
+    series.entries.filter(({at}) => drawn.has(at)),
+    offBy,
   );
+  const sensorAt = nearest(series.sensor.map(middleOf), away);
+  if (sensorAt !== undefined && !(entry && offBy(entry) <= away(sensorAt) + ENTRY_REACH)) {
+    return {period: columnAround(layout.grid, sensorAt), wish: 'sensor'};
+  }
+  if (!entry) return null;
+  const wish = {field: series.field, value: plot.y.invert(y)};
+  return {period: {from: entry.at, to: entry.lastAt}, wish};
 }
 
 /** What a finger at that point means. Within a column, its height picks the reading. */
-export function touchAt(data: ChartData, layout: ChartLayout, x: number, y: number): Touch | null {
-  const away = (at: Instant): number => Math.abs(layout.x(at) - x);
-  const photoAt = y > layout.panelsBottom ? nearest(data.photos, away) : undefined;
-  if (photoAt !== undefined) return {period: columnAround(data.grid, photoAt), wish: 'photo'};
+export function touchAt(layout: ChartLayout, x: number, y: number): Touch | null {
+  const photos = y > layout.panelsBottom ? layout.photos : [];
+  const photoAt = nearest(photos, at => Math.abs(layout.x(at) - x));
+  if (photoAt !== undefined) return {period: columnAround(layout.grid, photoAt), wish: 'photo'};
 
-  const panel = nearest(
-    layout.panels.filter(({plot}) => plot),
-    ({plot, titleTop}) => Math.max(0, titleTop - y, y - plot!.bottom),
+  const panel = nearest(layout.panels, ({plot, titleTop}) =>
+    plot ? Math.max(0, titleTop - y, y - plot.bottom) : Infinity,
   );
-  if (!panel?.plot) return null;
-  const {plot, series} = panel;
-  const entryAt = nearest(
-    series.entries.filter(column => column.count > 0),
-    ({at, min, max}) => away(at) + HEIGHT_WEIGHT * Math.max(0, plot.y(max!) - y, y - plot.y(min!)),
-  )?.at;
-  const sensorAt = nearest(series.sensor.map(middleOf), away);
-  if (sensorAt !== undefined) {
-    const entryWins = entryAt !== undefined && away(entryAt) <= away(sensorAt) + ENTRY_REACH;
-    if (!entryWins) return {period: columnAround(data.grid, sensorAt), wish: 'sensor'};
-  }
-  if (entryAt === undefined) return null;
-  const wish = {field: series.field, value: plot.y.invert(y)};
-  return {period: columnAround(data.grid, entryAt), wish};
+  return panel?.plot ? touchInPanel(layout, panel, panel.plot, x, y) : null;
+}
+
+/** Between the readout and the cursor, so that the finger covers none of it. */
+const CLEARANCE = 20;
+const WIDEST = 200;
+
+/** Level with the finger, on the side of the cursor that has more room, and inside the chart. */
+export function readoutPlace(
+  chart: {width: number; height: number; scale: number},
+  finger: {x: number; y: number},
+  height: number,
+): {left: number; top: number; width: number} {
+  const onLeft = finger.x > chart.width / 2;
+  const room = (onLeft ? finger.x : chart.width - finger.x) - CLEARANCE;
+  const width = Math.min(WIDEST * chart.scale, room);
+  return {
+    width,
+    left: onLeft ? room - width : finger.x + CLEARANCE,
+    top: Math.max(0, Math.min(finger.y - height / 2, chart.height - height)),
+  };
 }

@@ -1,0 +1,120 @@
+import {loadChart} from './chartData';
+import {dayAround} from './zoomRules';
+import {sensorHoursOf, tempTarget} from '../../testing/charts';
+import {
+  NOW,
+  aBatch,
+  aCave,
+  aCaveReading,
+  aSensorImport,
+  aStay,
+  anEntry,
+  insertRows,
+} from '../../testing/fixtures';
+import {REPOSITORIES} from '../../testing/repositories';
+import {dateOf} from '../../utils/dates';
+import {DAY, HOUR} from '../../utils/zone';
+
+const batch = aBatch({makeDate: '2026-05-01'});
+const cellar = aCave({name: 'Cellar', ...tempTarget(11, 14)});
+const fridge = aCave({name: 'Fridge'});
+const MOVED = NOW - 5 * DAY;
+const stays = [
+  aStay(batch, cellar, tempTarget(10, 13)),
+  aStay(batch, fridge, {since: MOVED, ...tempTarget(2, 5)}),
+];
+const [cellars, fridges] = [aSensorImport(cellar), aSensorImport(fridge, {id: 'f'})];
+
+describe.each(REPOSITORIES)('a chart from the %s repository', (_kind, create) => {
+  async function holding(rows) {
+    const repository = create();
+    await insertRows(repository, {batches: [batch], caves: [cellar, fridge], stays, ...rows});
+    return repository;
+  }
+  const request = {owner: {batchId: batch.id}, range: 'All', now: NOW, width: 358};
+  const chartOf = async (rows, more = {}) => loadChart(await holding(rows), {...request, ...more});
+
+  test('shows a wheel’s own entries, and each cave’s readings while it was there', async () => {
+    const {series, marks} = await chartOf({
+      agingEntries: [anEntry(batch, {takenAt: MOVED - 2, tempC: 11})],
+      caveReadings: [
+        aCaveReading(cellar, {takenAt: MOVED - 1, tempC: 12}),
+        aCaveReading(cellar, {takenAt: MOVED, tempC: 30}),
+        aCaveReading(fridge, {takenAt: MOVED - 1, tempC: -5}),
+        aCaveReading(fridge, {takenAt: MOVED, tempC: 4}),
+      ],
+    });
+    expect(series[0].entrySummary).toEqual({count: 3, min: 4, mean: 9, max: 12});
+    expect(series[0].entries).toMatchObject([{first: 11, last: 4}]);
+    expect(marks).toEqual([{at: MOVED, kind: 'move', cave: 'Fridge'}]);
+  });
+
+  test('steps its band with the stays, and judges each hour by the target of its time', async () => {
+    const {series, grid, marks} = await chartOf({
+      stays: [
+        ...stays,
+        aStay(batch, fridge, {since: NOW - 2 * DAY, ...tempTarget(2, 5)}),
+        aStay(batch, fridge, {since: NOW - DAY}),
+      ],
+      sensorImports: [cellars, fridges],
+      sensorHours: [
+        ...sensorHoursOf(cellars, 240, () => ({tempMeanC: 12}), NOW - HOUR),
+        ...sensorHoursOf(fridges, 240, ago => ({tempMeanC: ago === 50 ? 12 : 4}), NOW - HOUR),
+      ],
+    });
+    expect(series[0].bands).toEqual([
+      {from: grid.from, to: MOVED - 1, min: 10, max: 13},
+      {from: MOVED, to: NOW - DAY - 1, min: 2, max: 5},
+    ]);
+    expect(series[0].sensorSummary).toMatchObject({count: 240, min: 4, max: 12});
+    expect(series[0].judged).toEqual({hours: 216, inTarget: 215});
+    expect(marks).toHaveLength(1);
+  });
+
+  test('of a cave runs from its first record, and is judged by the cave’s targets', async () => {
+    const {series, grid, outside} = await chartOf(
+      {
+        caveReadings: [aCaveReading(cellar, {takenAt: NOW - 100 * DAY})],
+        sensorImports: [cellars],
+        sensorHours: sensorHoursOf(cellars, 10, ago => ({tempMeanC: ago < 3 ? 10 : 14})),
+      },
+      {owner: {caveId: cellar.id}},
+    );
+    expect([dateOf(grid.from), dateOf(grid.to)]).toEqual(['2026-03-07', '2026-06-15']);
+    expect(series[0].judged).toEqual({hours: 10, inTarget: 7});
+    expect(outside).toBeNull();
+  });
+
+  test('asks for a first reading only with no entry, cave reading or sensor hour', async () => {
+    const stateOf = async rows => (await chartOf(rows, {range: '1W'})).state;
+    const takenAt = NOW - 20 * DAY;
+    const sensorHours = sensorHoursOf(cellars, 1, () => ({tempMeanC: 12}), takenAt);
+    expect(await stateOf({caveReadings: [aCaveReading(fridge, {takenAt})]})).toBe('unused');
+    expect(await stateOf({caveReadings: [aCaveReading(cellar, {takenAt})]})).toBe('blank');
+    expect(await stateOf({agingEntries: [anEntry(batch, {takenAt})]})).toBe('blank');
+    expect(await stateOf({sensorImports: [cellars], sensorHours})).toBe('blank');
+  });
+
+  test('counts what All leaves out', async () => {
+    const earliest = NOW - 30 * DAY;
+    const {outside} = await chartOf({
+      batches: [{...batch, agingStartDate: '2026-06-01'}],
+      agingEntries: [anEntry(batch, {takenAt: earliest}), anEntry(batch, {takenAt: NOW + DAY})],
+      caveReadings: [aCaveReading(cellar, {takenAt: earliest + DAY})],
+    });
+    expect(outside).toEqual({before: 2, after: 1, sensorBefore: false, earliest});
+  });
+
+  test('of one day has each hour, and the readings on either side', async () => {
+    const {series} = await chartOf(
+      {
+        agingEntries: [9, 8, 1, 0].map(days => anEntry(batch, {takenAt: NOW - days * DAY})),
+        sensorImports: [fridges],
+        sensorHours: sensorHoursOf(fridges, 200, () => ({tempMeanC: 4})),
+      },
+      {range: dayAround(NOW - 3 * DAY)},
+    );
+    expect(series[0].sensor).toHaveLength(24);
+    expect(series[0].beside.map(({at}) => (NOW - at) / DAY)).toEqual([8, 1]);
+  });
+});

@@ -1,0 +1,64 @@
+import type {Extent} from './chartQueries';
+import type {BatchDates} from './rangeRules';
+import {ALL_TIME, dateOf, type Instant} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import {existingBatch} from '../batches/batchReads';
+import type {Stay} from '../caves/caveTables';
+import type {Database} from '../database/types';
+import {caveLog, sourcesOf, wheelLog, type Log, type Owner, type Source} from '../log/logRules';
+
+/** Something that happened to a wheel, and stands on the time axis. */
+export type Mark = {at: Instant} & ({kind: 'cut'} | {kind: 'move'; cave: string | null});
+
+/** The wheel or cave that a chart is of, whatever its period. */
+export interface Subject {
+  log: Log;
+  sources: (Source & Extent)[];
+  dates: BatchDates;
+  /** In time order. */
+  marks: Mark[];
+}
+
+async function sourcesWithExtents(db: Database, log: Log): Promise<Subject['sources']> {
+  const sources = sourcesOf(log);
+  const extents = await db.extentsOf(sources);
+  return sources.map((source, index) => ({...source, ...extents[index]!}));
+}
+
+/** A stay that only changes the targets is no move. */
+async function movesOf(db: Database, stays: Stay[]): Promise<Mark[]> {
+  const moves = stays.filter(
+    ({since, caveId}, index) =>
+      since > ALL_TIME.from && caveId !== (stays[index - 1]?.caveId ?? null),
+  );
+  const caves = moves.length > 0 ? await db.caves.find() : [];
+  return moves.map(({since, caveId}) => ({
+    at: since,
+    kind: 'move',
+    cave: caves.find(cave => cave.id === caveId)?.name ?? null,
+  }));
+}
+
+async function readWheel(db: Database, batchId: string): Promise<Subject> {
+  const batch = await existingBatch(db, batchId);
+  const stays = await db.stays.find({batchId});
+  const log = wheelLog(batch, stays);
+  const cuts = (await db.cutTimes(batchId)).map((at): Mark => ({at, kind: 'cut'}));
+  const marks = [...(await movesOf(db, stays)), ...cuts].sort((a, b) => a.at - b.at);
+  return {log, sources: await sourcesWithExtents(db, log), dates: batch, marks};
+}
+
+/** A cave's whole period begins on the day of its earliest record. */
+async function readCave(db: Database, id: string): Promise<Subject> {
+  const cave = await db.caves.one({id});
+  if (!cave) throw new InputError('That cave no longer exists.');
+  const log = caveLog(cave);
+  const sources = await sourcesWithExtents(db, log);
+  const starts = sources.flatMap(({typed, hours}) => [typed?.from ?? [], hours?.from ?? []].flat());
+  const makeDate = dateOf(starts.length > 0 ? Math.min(...starts) : cave.createdAt);
+  return {log, sources, dates: {makeDate, agingStartDate: null, completedDate: null}, marks: []};
+}
+
+export function readSubject(db: Database, owner: Owner): Promise<Subject> {
+  return 'caveId' in owner ? readCave(db, owner.caveId) : readWheel(db, owner.batchId);
+}

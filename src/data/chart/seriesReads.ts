@@ -1,0 +1,160 @@
+import type {Bounds, ChartField, EntryColumn, Grid, SensorColumn} from './chartQueries';
+import type {Subject} from './chartSubject';
+import {
+  columnOfOne,
+  columnStarts,
+  joinEntryColumns,
+  joinSensorColumns,
+  overlapOf,
+  splitAt,
+} from './columnRules';
+import {valueOf} from './pickRules';
+import {bandsOf, boundsOf, isOpen, summarize, type Series} from './seriesRules';
+import type {Period} from '../../utils/dates';
+import {DAY} from '../../utils/zone';
+import {targetsAt} from '../caves/stayRules';
+import type {Repository} from '../database/types';
+import {CLIMATE_FIELDS, sourcesOf, type ClimateField, type Source} from '../log/logRules';
+
+/** The most sensor history that is read in one turn, and so the most that a write can wait for. */
+const TURN = 400 * DAY;
+
+/** Typed readings lead out of the grid to their neighbours within `reach`. */
+export interface Frame {
+  grid: Grid;
+  reach: Period;
+}
+
+type Reader = Pick<Repository, 'read'>;
+
+/** The sources that have such records in the period, each cut down to them. */
+function holding({sources}: Subject, kind: 'typed' | 'hours', period: Period): Source[] {
+  return sources.flatMap(({ownerId, yieldsTo, [kind]: extent}) => {
+    const span = extent && overlapOf(extent, period);
+    return span ? {ownerId, yieldsTo, ...span} : [];
+  });
+}
+
+async function readBeside(
+  {read}: Reader,
+  {log}: Subject,
+  {grid, reach}: Frame,
+  fields: readonly ChartField[],
+): Promise<(field: ChartField) => EntryColumn[]> {
+  const sides = [
+    {end: 'last', from: reach.from, to: grid.from - 1},
+    {end: 'first', from: grid.to + 1, to: reach.to},
+  ] as const;
+  const rows = await read(db =>
+    Promise.all(
+      sides
+        .filter(({from, to}) => from <= to)
+        .map(({end, ...side}) => db.pickRow(sourcesOf(log, side), {end, fields})),
+    ),
+  );
+  return field => rows.flatMap(row => (row ? columnOfOne(row.takenAt, valueOf(row, field)) : []));
+}
+
+/** A mean of values on a target's edge must not fall outside it by a rounding error. */
+const SLACK = 1e-9;
+
+const slackened = ({min, max}: Bounds): Bounds => ({
+  min: min === null ? null : min - SLACK,
+  max: max === null ? null : max + SLACK,
+});
+
+type SensorPart = Record<ClimateField, {columns: SensorColumn[]; target: Bounds}>;
+
+/** In parts that each have one target, and are short enough for one turn. */
+async function readSensor({read}: Reader, subject: Subject, grid: Grid): Promise<SensorPart[]> {
+  const steps = subject.log.targets;
+  const turns = columnStarts({...grid, step: Math.ceil(TURN / grid.step) * grid.step}, grid);
+  const starts = [...turns, ...steps.map(step => step.since)].sort((a, b) => a - b);
+  const parts: SensorPart[] = [];
+  for (const source of holding(subject, 'hours', grid)) {
+    for (const span of splitAt(source, starts)) {
+      const targets = targetsAt(steps, span.from);
+      const tempC = slackened(boundsOf(targets, 'tempC'));
+      const humidityPct = slackened(boundsOf(targets, 'humidityPct'));
+      const found = await read(db =>
+        db.sensorColumns({...source, ...span}, grid, {tempC, humidityPct}),
+      );
+      parts.push({
+        tempC: {columns: found.tempC, target: tempC},
+        humidityPct: {columns: found.humidityPct, target: humidityPct},
+      });
+    }
+  }
+  return parts;
+}
+
+function judgedIn(parts: SensorPart[ClimateField][]): Series['judged'] {
+  const judged = {hours: 0, inTarget: 0};
+  for (const {columns} of parts.filter(({target}) => !isOpen(target))) {
+    for (const column of columns) {
+      judged.hours += column.count;
+      judged.inTarget += column.hoursInTarget;
+    }
+  }
+  return judged;
+}
+
+/** Temperature and humidity. Only a row with one of them counts as a reading. */
+export async function readClimate(
+  reader: Reader,
+  subject: Subject,
+  frame: Frame,
+): Promise<Series[]> {
+  const {grid} = frame;
+  const typed: Record<ClimateField, EntryColumn[]>[] = [];
+  for (const source of holding(subject, 'typed', grid)) {
+    const table = source.ownerId === subject.log.batchId ? 'agingEntries' : 'caveReadings';
+    typed.push(await reader.read(db => db.typedColumns(table, CLIMATE_FIELDS, source, grid)));
+  }
+  const beside = await readBeside(reader, subject, frame, CLIMATE_FIELDS);
+  const sensed = await readSensor(reader, subject, grid);
+  return CLIMATE_FIELDS.map(field => {
+    const answers = typed.map(answer => answer[field]);
+    const parts = sensed.map(part => part[field]);
+    const entries = joinEntryColumns(answers, grid);
+    const sensor = joinSensorColumns(
+      parts.map(part => part.columns),
+      grid,
+    );
+    return {
+      field,
+      bands: bandsOf(subject.log.targets, field, grid),
+      entries,
+      beside: beside(field),
+      entrySummary: summarize(entries),
+      sensor,
+      sensorSummary: summarize(sensor),
+      judged: judgedIn(parts),
+    };
+  });
+}
+
+/** A wheel's weighings. A cut splits its column in two, so that no column holds both sides of one. */
+export async function readWeight(reader: Reader, subject: Subject, frame: Frame): Promise<Series> {
+  const {grid} = frame;
+  const fields = ['weightG'] as const;
+  const cuts = subject.marks.flatMap(({kind, at}) => (kind === 'cut' ? at : []));
+  const own = holding(subject, 'typed', grid).filter(
+    ({ownerId}) => ownerId === subject.log.batchId,
+  );
+  const entries: EntryColumn[] = [];
+  for (const source of own.flatMap(one => splitAt(one, cuts).map(span => ({...one, ...span})))) {
+    const found = await reader.read(db => db.typedColumns('agingEntries', fields, source, grid));
+    entries.push(...found.weightG);
+  }
+  return {
+    field: 'weightG',
+    bands: [],
+    entries,
+    beside: (await readBeside(reader, subject, frame, fields))('weightG'),
+    entrySummary: summarize(entries),
+    sensor: [],
+    sensorSummary: null,
+    judged: {hours: 0, inTarget: 0},
+  };
+}

@@ -1,0 +1,47 @@
+import type {ChartPoint} from './chartPoint';
+import {describeBounds, measureOf, valueIn, type Measure} from './measures';
+import {targetsAt, type TargetStep} from '../../data/caves/stayRules';
+import {humidityStanding, temperatureStanding, type Standing} from '../../data/caves/targetRules';
+import {CHART_FIELDS} from '../../data/chart/chartQueries';
+import {countOf} from '../../utils/numbers';
+import type {TemperatureUnit} from '../../utils/units';
+
+export interface ReadValue {
+  measure: Measure;
+  text: string;
+  /** From the sensor's lowest to its highest, where they differ. */
+  spread: string | null;
+  /** Against the target of its own time. */
+  standing: Standing | null;
+}
+
+export function readValues(
+  point: ChartPoint,
+  steps: readonly TargetStep[],
+  unit: TemperatureUnit,
+): ReadValue[] {
+  const targets = targetsAt(steps, point.at);
+  const standings = {
+    tempC: (value: number) => temperatureStanding(value, targets, unit),
+    humidityPct: (value: number) => humidityStanding(value, targets),
+    weightG: () => null,
+  };
+  return CHART_FIELDS.flatMap(field => {
+    const [measure, value] = [measureOf(field, unit), point.values[field] ?? null];
+    if (value === null) return [];
+    const extremes = point.row ? undefined : point.extremes[field];
+    return {
+      measure,
+      text: valueIn(measure, value),
+      spread: extremes && extremes.min !== extremes.max ? describeBounds(measure, extremes) : null,
+      standing: standings[field](value),
+    };
+  });
+}
+
+/** Where the values come from, or what the entry says. */
+export function noteOn(point: ChartPoint, caveName: string | undefined): string {
+  if (!point.row) return `Sensor, mean of ${countOf(point.hours, 'hour')}`;
+  if ('caveId' in point.row) return caveName ?? '';
+  return [point.row.cut && 'Cut', point.row.memo].filter(Boolean).join(' · ');
+}
