@@ -14,7 +14,7 @@ function open(navigator: Navigator, subject: Subject): void {
   if (subject.kind === 'test') return;
   const {batchId} = subject;
   const [name, params] =
-    subject.kind === 'timer' ? ['Timer', {batchId}] : ['BatchDetail', {batchId, screen: 'Tasks'}];
+    subject.kind === 'task' ? ['BatchDetail', {batchId, screen: 'Tasks'}] : ['Timer', {batchId}];
   const top = navigator.getRootState()?.routes.at(-1);
   const alreadyThere = top?.name === name && (top.params as {batchId: string}).batchId === batchId;
   navigator.dispatch(

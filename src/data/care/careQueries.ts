@@ -1,10 +1,13 @@
 import type {CareTask, TaskCompletion} from './careTables';
+import type {Instant} from '../../utils/dates';
 
 export type DueTask = Omit<CareTask, 'intervalDays' | 'paused'> & {batchName: string};
 
 export interface CareQueries {
   /** The unpaused tasks of batches that are not complete, soonest first. */
   soonestTasks(limit: number): Promise<DueTask[]>;
+  /** A task's latest completion at or before that moment. */
+  lastCompletion(taskId: string, until: Instant): Promise<TaskCompletion | null>;
   /** The latest completions of a batch's tasks, newest first. */
   latestCompletions(batchId: string, limit: number): Promise<TaskCompletion[]>;
 }

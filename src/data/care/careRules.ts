@@ -1,6 +1,6 @@
 import type {CareTask} from './careTables';
 import {formatDate} from '../../utils/dateFormat';
-import {daysBetween, type LocalDate} from '../../utils/dates';
+import {dateOf, daysBetween, plusDays, type Instant, type LocalDate} from '../../utils/dates';
 import {countOf} from '../../utils/numbers';
 import type {Batch} from '../batches/batchTables';
 
@@ -22,6 +22,10 @@ export function isActive(task: CareTask, batch: Batch): boolean {
 
 export function isOverdue(task: CareTask, batch: Batch, today: LocalDate): boolean {
   return isActive(task, batch) && task.nextDue < today;
+}
+
+export function dueAfter({intervalDays}: CareTask, doneAt: Instant): LocalDate {
+  return plusDays(dateOf(doneAt), intervalDays);
 }
 
 export function soonestFirst(a: CareTask, b: CareTask): number {

@@ -16,7 +16,16 @@ const careTaskSchema = z.object({
 });
 export type CareTask = z.infer<typeof careTaskSchema>;
 
-const taskCompletionSchema = z.object({id, taskId: id, doneAt: instant});
+const taskCompletionSchema = z.object({
+  id,
+  taskId: id,
+  doneAt: instant,
+  /** What the task was called at the time. */
+  name: text(LENGTHS.name).default('Task'),
+  /** The due date that it answered, and the one that it set. Format 1 kept neither. */
+  due: maybe(date),
+  nextDue: maybe(date),
+});
 export type TaskCompletion = z.infer<typeof taskCompletionSchema>;
 
 export const CARE_TABLES = {

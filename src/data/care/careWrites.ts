@@ -1,8 +1,8 @@
 import {taskReminderId} from './careRules';
 import type {CareTask} from './careTables';
-import {dateOf, plusDays, type LocalDate} from '../../utils/dates';
+import {logDone, type DoneReceipt} from './completionWrites';
+import type {LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {MINUTE} from '../../utils/zone';
 import type {Services} from '../services';
 
 export type TaskFields = Pick<CareTask, 'type' | 'label' | 'intervalDays' | 'nextDue' | 'paused'>;
@@ -39,22 +39,12 @@ export function deleteTask(services: Services, id: string): Promise<void> {
   return services.repository.transact(db => db.careTasks.remove({id}));
 }
 
-/**
- * `due` is the date that the button or notification showed. If the task has moved on since, or
- * this is the second half of a double tap, nothing more is logged and the result is false.
- */
-export function completeTask(services: Services, id: string, due: LocalDate): Promise<boolean> {
-  const doneAt = services.now();
-  return services.repository.transact(async db => {
-    const task = await db.careTasks.one({id, nextDue: due});
-    if (!task) return false;
-    const nextDue = plusDays(dateOf(doneAt), task.intervalDays);
-    if (nextDue === due) {
-      const history = await db.taskCompletions.find({taskId: id});
-      if (history.some(done => Math.abs(doneAt - done.doneAt) < MINUTE)) return false;
-    }
-    await db.taskCompletions.put({id: services.newId(), taskId: id, doneAt});
-    await db.careTasks.put({...task, nextDue});
-    return true;
-  });
+/** Null if nothing was written: see `logDone`. */
+export function completeTask(
+  {repository, now, newId}: Services,
+  taskId: string,
+  due: LocalDate,
+): Promise<DoneReceipt | null> {
+  const done = {id: newId(), taskId, due, doneAt: now()};
+  return repository.transact(db => logDone(db, done));
 }

@@ -13,6 +13,10 @@ export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
         })
         .sort((a, b) => Date.parse(a.nextDue) - Date.parse(b.nextDue))
         .slice(0, limit),
+    lastCompletion: async (taskId, until) =>
+      rowsOf('taskCompletions')
+        .filter(done => done.taskId === taskId && done.doneAt <= until)
+        .sort((a, b) => b.doneAt - a.doneAt)[0] ?? null,
     async latestCompletions(batchId, limit) {
       const tasks = rowsOf('careTasks').filter(task => task.batchId === batchId);
       return rowsOf('taskCompletions')

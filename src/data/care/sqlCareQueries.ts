@@ -1,4 +1,5 @@
 import type {CareQueries} from './careQueries';
+import type {TaskCompletion} from './careTables';
 import type {SqlConnection} from '../../services/sqlite/connection';
 
 export function sqlCareQueries(sql: SqlConnection): CareQueries {
@@ -10,9 +11,16 @@ export function sqlCareQueries(sql: SqlConnection): CareQueries {
          WHERE NOT paused AND status <> 'complete' ORDER BY nextDue, task.id LIMIT ?`,
         [limit],
       ),
+    async lastCompletion(taskId, until) {
+      const [last] = await sql.getAllAsync<TaskCompletion>(
+        'SELECT * FROM taskCompletions WHERE taskId = ? AND doneAt <= ? ORDER BY doneAt DESC, id LIMIT 1',
+        [taskId, until],
+      );
+      return last ?? null;
+    },
     latestCompletions: (batchId, limit) =>
       sql.getAllAsync(
-        `SELECT id, taskId, doneAt FROM taskCompletions
+        `SELECT * FROM taskCompletions
          WHERE taskId IN (SELECT id FROM careTasks WHERE batchId = ?)
          ORDER BY doneAt DESC, id LIMIT ?`,
         [batchId, limit],

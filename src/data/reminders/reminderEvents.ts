@@ -15,7 +15,7 @@ let waiting: Subject | undefined;
 async function carryOut(services: Services, {action, subject}: ReminderEvent): Promise<boolean> {
   if (action === 'extend' && subject.kind === 'timer') return snoozeTimer(services, subject);
   if (action === 'done' && subject.kind === 'task') {
-    return completeTask(services, subject.taskId, subject.due);
+    return (await completeTask(services, subject.taskId, subject.due)) !== null;
   }
   return false;
 }

@@ -1,4 +1,5 @@
 import {Linking, Platform} from 'react-native';
+import * as z from 'zod';
 
 import {
   AndroidImportance,
@@ -49,7 +50,9 @@ export function createNotifeeAccess(preferences: Preferences): ReminderAccess {
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
     if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
     // Android reports "denied" before it was ever asked.
-    return Platform.OS === 'android' && !(await preferences.get(ASKED_KEY)) ? 'unasked' : 'denied';
+    return Platform.OS === 'android' && !(await preferences.get(ASKED_KEY, z.boolean()))
+      ? 'unasked'
+      : 'denied';
   }
 
   return {

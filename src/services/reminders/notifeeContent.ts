@@ -15,7 +15,7 @@ import {SNOOZE_MINUTES, subjectSchema, type Subject, type TimerSubject} from './
 export const CHANNELS = {
   timer: {
     id: 'timer',
-    name: 'Coagulation timer',
+    name: 'Timer',
     importance: AndroidImportance.HIGH,
     visibility: AndroidVisibility.PUBLIC,
     sound: 'default',
@@ -35,6 +35,7 @@ export const CHANNELS = {
 const BUTTONS = {
   timer: [{id: 'extend', title: `+${SNOOZE_MINUTES} min`}],
   task: [{id: 'done', title: 'Done'}],
+  prompt: [],
   test: [],
 };
 
@@ -59,7 +60,6 @@ const RINGING: NotificationAndroid = {
   category: AndroidCategory.ALARM,
   importance: AndroidImportance.HIGH,
   visibility: AndroidVisibility.PUBLIC,
-  loopSound: true,
 };
 
 /** Android reads a notification's text as HTML. */
@@ -83,6 +83,7 @@ export function alertContent(
     android: {
       ...ANDROID_BASE,
       ...(urgent ? RINGING : {channelId: CHANNELS.task.id, category: AndroidCategory.REMINDER}),
+      loopSound: urgent && subject.kind !== 'prompt',
       // Android 7 has no channels, and takes the sound from here.
       sound: 'default',
       actions: BUTTONS[subject.kind].map(button => ({

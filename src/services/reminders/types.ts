@@ -5,6 +5,7 @@ import type {Instant} from '../../utils/dates';
 /** What a notification is about. `endsAt` and `due` let a handler ignore one that is out of date. */
 export const subjectSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('timer'), batchId: z.string(), endsAt: z.number()}),
+  z.object({kind: z.literal('prompt'), batchId: z.string()}),
   z.object({kind: z.literal('task'), batchId: z.string(), taskId: z.string(), due: z.string()}),
   z.object({kind: z.literal('test')}),
 ]);
