@@ -36,6 +36,12 @@ const config: ExpoConfig = {
   web: {output: 'single', favicon: './assets/favicon.png'},
   plugins: [
     './plugins/withNotificationIcon',
+    './plugins/withAlarmSound',
+    // The alarm plays only with the app in front, and nothing is recorded.
+    [
+      'expo-audio',
+      {microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false},
+    ],
     'expo-iap',
     // Its link scheme would go into releases too.
     ['expo-dev-client', {addGeneratedScheme: false}],
