@@ -26,6 +26,7 @@ const FEATURES = [
 
 /** Each service's native packages, which nothing else may import. */
 const PACKAGES = {
+  alarm: ['expo-audio'],
   billing: ['expo-iap', 'expo-secure-store'],
   documents: ['expo-document-picker', 'expo-file-system', 'expo-sharing'],
   files: ['expo-file-system'],
