@@ -12,11 +12,22 @@ export function toCelsius(degrees: number, unit: TemperatureUnit): number {
   return unit === 'C' ? degrees : ((degrees - 32) * 5) / 9;
 }
 
+/** Far above the error that a change of unit leaves, and far below any measurement. */
+export const NOISE = 1e-9;
+
+/**
+ * The one rounding, for showing a value and for judging it. A half goes up, also where a change of
+ * unit has left it a hair short.
+ */
+export function asShown(value: number, decimals = 1): number {
+  return Math.round((value + NOISE) * 10 ** decimals) / 10 ** decimals;
+}
+
 /** "12.5 L", or null for no value, which makes a `ValueRow` vanish. */
 export function withUnit(value: number, unit: string, decimals?: number): string;
 export function withUnit(value: number | null, unit: string, decimals?: number): string | null;
 export function withUnit(value: number | null, unit: string, decimals = 1): string | null {
-  return value === null ? null : `${formatNumber(value, decimals)} ${unit}`;
+  return value === null ? null : `${formatNumber(asShown(value, decimals), decimals)} ${unit}`;
 }
 
 export function formatTemperature(celsius: number, unit: TemperatureUnit): string;

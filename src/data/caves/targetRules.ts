@@ -1,8 +1,17 @@
 import type {Stay} from './caveTables';
 import {InputError} from '../../utils/errors';
 import {formatNumber} from '../../utils/numbers';
-import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
+import {
+  NOISE,
+  asShown,
+  degreeSign,
+  fromCelsius,
+  toCelsius,
+  withUnit,
+  type TemperatureUnit,
+} from '../../utils/units';
 import {familyOf} from '../batches/cheeseFamilies';
+import type {ClimateField} from '../log/logRules';
 
 const TEMPERATURE = ['targetTempMinC', 'targetTempMaxC'] as const;
 const HUMIDITY = ['targetHumidityMinPct', 'targetHumidityMaxPct'] as const;
@@ -39,14 +48,17 @@ export function suggestedTargets(cheeseType: string): Targets | null {
   };
 }
 
-/** A target has both ends, in order, or neither. */
+/** A form shows a target's ends with this many decimals. */
+const FIELD_DECIMALS = 2;
+
+/** A target has both ends, in order as a form shows them, or neither. */
 export function checkTargets(targets: Targets): void {
   for (const [lowField, highField] of [TEMPERATURE, HUMIDITY]) {
     const [low, high] = [targets[lowField], targets[highField]];
     if ((low === null) !== (high === null)) {
       throw new InputError('Enter both ends, or clear both.', low === null ? lowField : highField);
     }
-    if (low !== null && high !== null && low > high) {
+    if (low !== null && high !== null && asShown(low - high, FIELD_DECIMALS) > 0) {
       throw new InputError('The highest cannot be below the lowest.', highField);
     }
   }
@@ -54,25 +66,24 @@ export function checkTargets(targets: Targets): void {
 
 type Span = [low: number, high: number];
 
-function spanOf(low: number | null, high: number | null): Span | null {
-  return low === null || high === null ? null : [low, high];
-}
+const shownValue = (field: ClimateField, stored: number, unit: TemperatureUnit): number =>
+  asShown(field === 'tempC' ? fromCelsius(stored, unit) : stored);
 
-function temperatureSpan(targets: Targets, unit: TemperatureUnit): Span | null {
-  const span = spanOf(targets.targetTempMinC, targets.targetTempMaxC);
-  return span && [fromCelsius(span[0], unit), fromCelsius(span[1], unit)];
+function shownSpan(field: ClimateField, targets: Targets, unit: TemperatureUnit): Span | null {
+  const [lowField, highField] = field === 'tempC' ? TEMPERATURE : HUMIDITY;
+  const [low, high] = [targets[lowField], targets[highField]];
+  if (low === null || high === null) return null;
+  // Ends that a form shows as equal can be stored a hair out of order.
+  return [shownValue(field, Math.min(low, high), unit), shownValue(field, high, unit)];
 }
-
-const humiditySpan = (targets: Targets): Span | null =>
-  spanOf(targets.targetHumidityMinPct, targets.targetHumidityMaxPct);
 
 /** "10–13 °C, 80–90 %", or empty with no targets. */
 export function describeTargets(targets: Targets, unit: TemperatureUnit): string {
   const words = (span: Span | null, sign: string): string | null =>
     span && `${span.map(end => formatNumber(end)).join(span[0] < 0 ? ' to ' : '–')} ${sign}`;
   return [
-    words(temperatureSpan(targets, unit), degreeSign(unit)),
-    words(humiditySpan(targets), '%'),
+    words(shownSpan('tempC', targets, unit), degreeSign(unit)),
+    words(shownSpan('humidityPct', targets, unit), '%'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -83,32 +94,45 @@ export interface Standing {
   words: string;
 }
 
-/** Judged to the tenth that is shown, so that 50 °F is never "0 °F too cold" for 10 °C. */
-function standing(
-  value: number,
-  [low, high]: Span,
-  miss: (by: number, above: boolean) => string,
-): Standing {
-  const by = Math.round(Math.max(low - value, value - high) * 10) / 10;
-  return by > 0
-    ? {onTarget: false, words: miss(by, value > high)}
-    : {onTarget: true, words: 'On target'};
-}
-
-export function temperatureStanding(
-  tempC: number,
+/** Sets the value as it is shown against the target as it is shown. Null with no target. */
+export function standingOf(
+  field: ClimateField,
+  stored: number,
   targets: Targets,
   unit: TemperatureUnit,
 ): Standing | null {
-  const span = temperatureSpan(targets, unit);
-  const miss = (by: number, above: boolean): string =>
-    `${formatNumber(by)} ${degreeSign(unit)} too ${above ? 'warm' : 'cold'}`;
-  return span && standing(fromCelsius(tempC, unit), span, miss);
+  const span = shownSpan(field, targets, unit);
+  if (!span) return null;
+  const value = shownValue(field, stored, unit);
+  const by = asShown(Math.max(span[0] - value, value - span[1]));
+  if (by <= 0) return {onTarget: true, words: 'On target'};
+  const above = value > span[1];
+  const words =
+    field === 'tempC'
+      ? `${withUnit(by, degreeSign(unit))} too ${above ? 'warm' : 'cold'}`
+      : `${withUnit(by, by === 1 ? 'point' : 'points')} too ${above ? 'humid' : 'dry'}`;
+  return {onTarget: false, words};
 }
 
-export function humidityStanding(humidityPct: number, targets: Targets): Standing | null {
-  const span = humiditySpan(targets);
-  const miss = (by: number, above: boolean): string =>
-    `${formatNumber(by)} ${by === 1 ? 'point' : 'points'} too ${above ? 'humid' : 'dry'}`;
-  return span && standing(humidityPct, span, miss);
+export const temperatureStanding = (
+  tempC: number,
+  targets: Targets,
+  unit: TemperatureUnit,
+): Standing | null => standingOf('tempC', tempC, targets, unit);
+
+export const humidityStanding = (humidityPct: number, targets: Targets): Standing | null =>
+  standingOf('humidityPct', humidityPct, targets, 'C');
+
+const HALF_A_TENTH = 0.05;
+
+/** The stored values that `standingOf` finds on target, for a query: from `min` to just short of `below`. */
+export function onTargetBounds(
+  field: ClimateField,
+  targets: Targets,
+  unit: TemperatureUnit,
+): {min: number; below: number} | null {
+  const span = shownSpan(field, targets, unit);
+  const stored = (shown: number): number =>
+    field === 'tempC' ? toCelsius(shown - NOISE, unit) : shown - NOISE;
+  return span && {min: stored(span[0] - HALF_A_TENTH), below: stored(span[1] + HALF_A_TENTH)};
 }

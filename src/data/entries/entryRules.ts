@@ -2,20 +2,22 @@ import type {AgingEntry} from './entryTables';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf, daysBetween, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {formatNumber} from '../../utils/numbers';
+import {countOf, formatNumber} from '../../utils/numbers';
 import {toCelsius} from '../../utils/units';
 import {MINUTE} from '../../utils/zone';
 import type {Batch} from '../batches/batchTables';
 
-export type EntryFields = Omit<AgingEntry, 'id' | 'batchId' | 'cut'>;
+export type EntryFields = Omit<AgingEntry, 'id' | 'batchId' | 'cut'> & {cut?: boolean};
 
 export const CLOCK_GRACE = 5 * MINUTE;
 const WARMEST_CAVE_C = 30;
 
-export function checkNotEmpty({tempC, humidityPct, weightG, photoPath, memo}: EntryFields): void {
-  if ([tempC, humidityPct, weightG, photoPath, memo].every(value => value === null)) {
-    throw new InputError('Enter a temperature, humidity, weight, photo or memo.', 'tempC');
-  }
+export function checkNotEmpty(fields: EntryFields): void {
+  const {tempC, humidityPct, weightG, photoPath, memo} = fields;
+  if ([tempC, humidityPct, weightG, photoPath, memo].some(value => value !== null)) return;
+  throw fields.cut
+    ? new InputError('Enter what the wheel weighs now, or a memo.', 'weightG')
+    : new InputError('Enter a temperature, humidity, weight, photo or memo.', 'tempC');
 }
 
 export function checkNotFuture(takenAt: Instant, now: Instant): void {
@@ -24,16 +26,24 @@ export function checkNotFuture(takenAt: Instant, now: Instant): void {
   throw new InputError(`The ${field} cannot be in the future.`, field);
 }
 
-export const hasClimate = ({tempC, humidityPct}: EntryFields): boolean =>
-  tempC !== null || humidityPct !== null;
+export const hasClimate = ({
+  tempC,
+  humidityPct,
+}: Pick<EntryFields, 'tempC' | 'humidityPct'>): boolean => tempC !== null || humidityPct !== null;
 
-/** "Day 12", or null before the make date. */
-export function dayLabel({makeDate}: Pick<Batch, 'makeDate'>, takenAt: Instant): string | null {
-  const day = daysBetween(makeDate, dateOf(takenAt));
+type Life = Pick<Batch, 'makeDate' | 'completedDate'>;
+
+/** "Day 12", or null before the make date. The count stops at completion, as the batch's own does. */
+export function dayLabel({makeDate, completedDate}: Life, takenAt: Instant): string | null {
+  const date = dateOf(takenAt);
+  if (completedDate && date > completedDate) {
+    return `${countOf(daysBetween(completedDate, date), 'day')} after completion`;
+  }
+  const day = daysBetween(makeDate, date);
   return day < 0 ? null : `Day ${day}`;
 }
 
-export const dayOrDate = (batch: Pick<Batch, 'makeDate'>, takenAt: Instant): string =>
+export const dayOrDate = (batch: Life, takenAt: Instant): string =>
   dayLabel(batch, takenAt) ?? formatDate(dateOf(takenAt));
 
 /** The batch's dates moved back to take in an entry from before the make, or null if it is not. */
@@ -50,7 +60,7 @@ export function datesMovedBack(
 export const looksLikeFahrenheit = (degrees: number): boolean =>
   degrees > WARMEST_CAVE_C && toCelsius(degrees, 'F') <= WARMEST_CAVE_C;
 
-/** "5.3 % lost". Wax and washing can add weight. */
+/** "5.3 % lost", for a wheel that was never cut. `describeLoss` takes cuts into account. */
 export function weightChange(firstG: number, weightG: number): string {
   const lost = ((firstG - weightG) / firstG) * 100;
   return `${formatNumber(Math.abs(lost))} % ${lost <= -0.05 ? 'gained' : 'lost'}`;

@@ -1,34 +1,29 @@
-import {checkNotEmpty, checkNotFuture, hasClimate, type EntryFields} from './entryRules';
+import {checkNotEmpty, checkNotFuture, type EntryFields} from './entryRules';
 import {discardFiles} from '../../services/files/discardFiles';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
 import type {Services} from '../services';
 
-/**
- * Adds an entry, and copies its time, temperature and humidity to the `alsoFor` batches: all or
- * nothing. Returns the number of copies.
- */
-export async function addEntry(
+/** All of them or none. */
+export async function addEntries(
   services: Services,
   batchId: string,
-  fields: EntryFields,
-  alsoFor: readonly string[] = [],
-): Promise<number> {
-  checkNotEmpty(fields);
-  checkNotFuture(fields.takenAt, services.now());
-  const climate = {...fields, weightG: null, photoPath: null, memo: null};
-  const copies = hasClimate(fields) ? alsoFor.map(other => ({...climate, batchId: other})) : [];
-  const entries = [{...fields, batchId}, ...copies].map(entry => ({
-    ...entry,
-    id: services.newId(),
-    cut: false,
-  }));
+  entries: readonly EntryFields[],
+): Promise<void> {
+  for (const fields of entries) {
+    checkNotEmpty(fields);
+    checkNotFuture(fields.takenAt, services.now());
+  }
   await services.repository.transact(async db => {
-    for (const entry of entries) await existingBatch(db, entry.batchId);
-    await db.agingEntries.putAll(entries);
+    await existingBatch(db, batchId);
+    await db.agingEntries.putAll(
+      entries.map(fields => ({...fields, cut: !!fields.cut, batchId, id: services.newId()})),
+    );
   });
-  return copies.length;
 }
+
+export const addEntry = (services: Services, batchId: string, fields: EntryFields): Promise<void> =>
+  addEntries(services, batchId, [fields]);
 
 /** A photo that was replaced or removed is deleted once the row no longer names it. */
 export async function updateEntry(

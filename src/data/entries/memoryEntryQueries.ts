@@ -1,9 +1,6 @@
-import type {EntryKey, EntryQueries} from './entryQueries';
+import {END_OF_LOG, isOlder, type EntryQueries} from './entryQueries';
 import type {AgingEntry} from './entryTables';
 import type {RowsOf} from '../schema/memoryRows';
-
-const isOlder = (a: EntryKey, b: EntryKey): boolean =>
-  a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt;
 
 export function memoryEntryQueries(rowsOf: RowsOf): EntryQueries {
   const newestFirst = (batchId: string): AgingEntry[] =>
@@ -22,12 +19,23 @@ export function memoryEntryQueries(rowsOf: RowsOf): EntryQueries {
         photoPath === null ? [] : {id, takenAt, photoPath},
       ),
 
-    async weighings(batchId) {
-      const all = newestFirst(batchId).flatMap(({id, takenAt, weightG}) =>
+    async weighings(batchId, until = END_OF_LOG) {
+      const entries = newestFirst(batchId)
+        .filter(entry => isOlder(entry, until))
+        .reverse();
+      const all = entries.flatMap(({id, takenAt, weightG}) =>
         weightG === null ? [] : {id, takenAt, weightG},
       );
-      const [first, last] = [all.at(-1), all[0]];
-      return first && last ? {first, last} : null;
+      const cuts = entries
+        .filter(entry => entry.cut)
+        .map(cut => ({
+          id: cut.id,
+          takenAt: cut.takenAt,
+          before: all.findLast(weighing => isOlder(weighing, cut)) ?? null,
+          after: all.find(weighing => !isOlder(weighing, cut)) ?? null,
+        }));
+      const [first, last] = [all[0], all.at(-1)];
+      return first && last ? {first, last, cuts} : null;
     },
   };
 }

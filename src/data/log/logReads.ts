@@ -1,4 +1,4 @@
-import type {FieldTotals} from './logQueries';
+import type {FieldTotals, LatestValue} from './logQueries';
 import {caveLog, wheelLog, type Owner, type Log, type ClimateField} from './logRules';
 import type {Batch} from '../batches/batchTables';
 import type {Database} from '../database/types';
@@ -11,6 +11,22 @@ export async function readLog(db: Database, owner: Owner): Promise<Log | null> {
   }
   const batch = await db.batches.one({id: owner.batchId});
   return batch && wheelLog(batch, await db.stays.find({batchId: batch.id}));
+}
+
+/** Null where the log has no such reading. */
+export type Latest = Record<ClimateField, LatestValue | null>;
+
+/** At equal times the wheel's own counts before its cave's, and a typed value before an hour. */
+const newestOf = (values: LatestValue[]): LatestValue | null =>
+  values.reduce<LatestValue | null>(
+    (best, next) => (best && best.at >= next.at ? best : next),
+    null,
+  );
+
+/** Each measure's newest value in the whole log, typed or from a sensor. */
+export async function readLatest(db: Database, log: Log): Promise<Latest> {
+  const {tempC, humidityPct} = await db.newestValues(log);
+  return {tempC: newestOf(tempC), humidityPct: newestOf(humidityPct)};
 }
 
 /** Null where the log has no such reading. */

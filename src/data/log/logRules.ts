@@ -5,6 +5,7 @@ import type {Stay, Cave} from '../caves/caveTables';
 import type {TargetStep} from '../caves/stayRules';
 import {targetsOf} from '../caves/targetRules';
 import type {TableName} from '../database/tables';
+import {isOlder, type EntryKey} from '../entries/entryQueries';
 
 export const CLIMATE_FIELDS = ['tempC', 'humidityPct'] as const;
 export type ClimateField = (typeof CLIMATE_FIELDS)[number];
@@ -90,3 +91,5 @@ export function sourcesOf({batchId, caves}: Log, period: Period = ALL_TIME): Sou
 
 /** A sensor hour is placed at its middle. */
 export const TO_MIDDLE = HOUR / 2;
+
+export const newestFirst = (a: EntryKey, b: EntryKey): number => (isOlder(a, b) ? 1 : -1);

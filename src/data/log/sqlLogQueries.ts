@@ -1,7 +1,12 @@
-import type {FieldTotals, LogQueries} from './logQueries';
-import {CLIMATE_FIELDS, sourcesOf, type ClimateField} from './logRules';
+import type {FieldTotals, LatestValue, LogPage, LogQueries} from './logQueries';
+import {CLIMATE_FIELDS, TO_MIDDLE, newestFirst, sourcesOf, type ClimateField} from './logRules';
 import {WITH_SOURCE, SOURCE_TYPED, sourceHours, sourcesParam} from './sqlSources';
 import type {SqlConnection} from '../../services/sqlite/connection';
+import {CARE_TABLES} from '../care/careTables';
+import {CAVE_TABLES, type CaveReading} from '../caves/caveTables';
+import {END_OF_LOG} from '../entries/entryQueries';
+import {sqlEntryQueries} from '../entries/sqlEntryQueries';
+import {HOUR_COLUMNS} from '../sensor/sensorTables';
 
 const TOTALS = `${WITH_SOURCE} SELECT ${CLIMATE_FIELDS.map(
   field => `json_object(
@@ -22,8 +27,87 @@ function added(rows: Record<ClimateField, string>[], field: ClimateField): Field
   return totals;
 }
 
+const newestTyped = (field: ClimateField, table: string, owner: string): string => `(
+  SELECT json_object('at', takenAt, 'value', ${field}) FROM ${table}
+  WHERE ${owner} = source.ownerId AND takenAt BETWEEN source.first AND source.last
+    AND ${field} IS NOT NULL
+  ORDER BY takenAt DESC, id DESC LIMIT 1)`;
+
+function newestHour(field: ClimateField): string {
+  const {count, mean} = HOUR_COLUMNS[field];
+  return `(
+    SELECT json_object('at', hourAt + ${TO_MIDDLE},
+      'value', iif(count(*) = 1, ${mean}, total(${mean} * ${count}) / total(${count})))
+    FROM sensorHours
+    WHERE ownerId = source.ownerId AND ${mean} IS NOT NULL
+      AND hourAt BETWEEN source.first - ${TO_MIDDLE} AND source.last - ${TO_MIDDLE}
+    GROUP BY hourAt ORDER BY hourAt DESC LIMIT 1)`;
+}
+
+const NEWEST = `${WITH_SOURCE} SELECT ownerId, ${CLIMATE_FIELDS.map(
+  field => `coalesce(
+      ${newestTyped(field, 'agingEntries', 'batchId')}, ${newestTyped(field, 'caveReadings', 'caveId')}
+    ) AS ${field}Typed, ${newestHour(field)} AS ${field}Hour`,
+).join()} FROM source ORDER BY place`;
+
+type NewestRow = {ownerId: string} & Record<`${ClimateField}${'Typed' | 'Hour'}`, string | null>;
+
+const CAVE_PAGE = `SELECT ${CAVE_TABLES.caveReadings.columns.join()} FROM caveReadings
+  WHERE caveId = ? AND takenAt >= ? AND (takenAt, id) < (?, ?)
+  ORDER BY takenAt DESC, id DESC LIMIT ?`;
+
+/** The index is by task, so each task gives a page, and the newest of those make the answer. */
+const DONE_PAGE = `SELECT ${CARE_TABLES.taskCompletions.columns.map(column => `done.${column}`).join()}
+  FROM careTasks AS task CROSS JOIN taskCompletions AS done ON done.id IN (
+    SELECT id FROM taskCompletions WHERE taskId = task.id AND (doneAt, id) < (?, ?)
+    ORDER BY doneAt DESC, id DESC LIMIT ?)
+  WHERE task.batchId = ? ORDER BY done.doneAt DESC, done.id DESC LIMIT ?`;
+
 export function sqlLogQueries(sql: SqlConnection): LogQueries {
+  const {entryPage} = sqlEntryQueries(sql);
+
+  /** Goes back through the stays only until the page is full. */
+  async function cavePage({log, after, limit}: LogPage): Promise<CaveReading[]> {
+    const cursor = after ?? END_OF_LOG;
+    const readings: CaveReading[] = [];
+    for (const {caveId, from, to} of log.caves
+      .filter(span => span.from <= cursor.takenAt)
+      .reverse()) {
+      if (readings.length === limit) break;
+      const {takenAt, id} = to < cursor.takenAt ? {takenAt: to + 1, id: ''} : cursor;
+      const params = [caveId, from, takenAt, id, limit - readings.length];
+      readings.push(...CAVE_TABLES.caveReadings.fromSql(await sql.getAllAsync(CAVE_PAGE, params)));
+    }
+    return readings;
+  }
+
   return {
+    async logPage(page) {
+      const {log, after, limit} = page;
+      const own = log.batchId === null ? [] : await entryPage({batchId: log.batchId, after, limit});
+      return [...own, ...(await cavePage(page))].sort(newestFirst).slice(0, limit);
+    },
+
+    async donePage({log, after, limit}) {
+      const {takenAt, id} = after ?? END_OF_LOG;
+      return CARE_TABLES.taskCompletions.fromSql(
+        await sql.getAllAsync(DONE_PAGE, [takenAt, id, limit, log.batchId, limit]),
+      );
+    },
+
+    async newestValues(log) {
+      const rows = await sql.getAllAsync<NewestRow>(NEWEST, [sourcesParam(sourcesOf(log))]);
+      const valuesOf = (field: ClimateField): LatestValue[] =>
+        rows.flatMap(row =>
+          (['Typed', 'Hour'] as const).flatMap(kind => {
+            const found = row[`${field}${kind}`];
+            const caveId = row.ownerId === log.batchId ? null : row.ownerId;
+            return found === null ? [] : {...JSON.parse(found), caveId, sensor: kind === 'Hour'};
+          }),
+        );
+      return {tempC: valuesOf('tempC'), humidityPct: valuesOf('humidityPct')};
+    },
+
     async logTotals(logs) {
       const sources = logs.map(log => sourcesOf(log));
       const rows = await sql.getAllAsync<Record<ClimateField, string>>(TOTALS, [

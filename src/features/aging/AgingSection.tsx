@@ -1,61 +1,54 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useCallback, useMemo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {AgingHeader} from './AgingHeader';
-import {EntryRow} from './EntryRow';
-import {useEntries, useLatestQuery} from './agingViews';
+import {LatestValues} from './LatestValues';
+import {PhotoStrip} from './PhotoStrip';
+import {PlaceRows} from './PlaceRows';
+import {useWheelLog} from '../../app/heldSelectors';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
-import {NO_ANCHOR} from '../../components/ListRow';
-import {Loaded} from '../../components/Loaded';
 import {Footer} from '../../components/Screen';
+import {SPACE} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
-import type {AgingEntry} from '../../data/entries/entryTables';
+import {ChartCard} from '../chart/ChartCard';
+import {ReadingFilesRow} from '../sensor/ReadingFilesRow';
 
+/** How the wheel is doing, at a glance. What happened to it is one tap away. */
 export function AgingSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;
   const navigation = useAppNavigation();
-  const entries = useEntries({batchId});
-  const firstWeighing = useLatestQuery(batchId).data?.weighings?.first;
-  const hasEntries = !!entries.data?.length;
-  const header = useMemo(
-    () => <AgingHeader batch={batch} hasEntries={hasEntries} />,
-    [batch, hasEntries],
-  );
-  const renderItem = useCallback(
-    ({item}: ListRenderItemInfo<AgingEntry>) => (
-      <EntryRow batch={batch} entry={item} firstWeighing={firstWeighing} />
-    ),
-    [batch, firstWeighing],
-  );
   return (
     <>
-      <View style={styles.list}>
-        <Loaded query={entries}>
-          {data => (
-            // Rows are keyed by place, or a browser would read a new entry out after the old ones.
-            <FlashList
-              data={data}
-              renderItem={renderItem}
-              ListHeaderComponent={header}
-              onEndReached={entries.loadMore}
-              onEndReachedThreshold={1}
-              maintainVisibleContentPosition={NO_ANCHOR}
-            />
-          )}
-        </Loaded>
-      </View>
+      <ScrollView>
+        <LatestValues log={useWheelLog(batch)} />
+        <ChartCard batch={batch} />
+        <PhotoStrip batch={batch} />
+        <PlaceRows batch={batch} />
+        <ReadingFilesRow batch={batch} hasEntries />
+      </ScrollView>
       <Footer>
-        <Button
-          mode="contained"
-          icon="plus"
-          onPress={() => navigation.navigate('EntryForm', {batchId})}>
-          Add entry
-        </Button>
+        <View style={styles.buttons}>
+          <Button
+            mode="outlined"
+            icon="timeline-text-outline"
+            style={styles.button}
+            onPress={() => navigation.navigate('Timeline', {batchId})}>
+            Timeline
+          </Button>
+          <Button
+            mode="contained"
+            icon="plus"
+            style={styles.button}
+            onPress={() => navigation.navigate('EntryForm', {batchId})}>
+            Add entry
+          </Button>
+        </View>
       </Footer>
     </>
   );
 }
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s},
+  button: {flexGrow: 1},
+});

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 
-import {ClimateFields, lastHint} from './ClimateFields';
+import {ClimateFields} from './ClimateFields';
 import {FieldPair} from './FieldPair';
+import {WeightFields} from './WeightFields';
 import {useLatestQuery} from './agingViews';
 import {useEntryEditor} from './useEntryEditor';
 import {useMoveDatesOffer} from './useMoveDatesOffer';
+import {useWheelLog} from '../../app/heldSelectors';
 import {useServices} from '../../app/hooks';
-import {AlsoLogFor} from '../../components/AlsoLogFor';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {DateField} from '../../components/form/DateField';
@@ -15,12 +16,9 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TimeField} from '../../components/form/TimeField';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {showStatus} from '../../components/messages';
-import {useAlsoLogFor} from '../../components/useAlsoLogFor';
 import type {Batch} from '../../data/batches/batchTables';
 import type {AgingEntry} from '../../data/entries/entryTables';
 import {addEntry, deleteEntry, updateEntry} from '../../data/entries/entryWrites';
-import {countOf} from '../../utils/numbers';
-import {withUnit} from '../../utils/units';
 import {FormPhotoRow} from '../photos/FormPhotoRow';
 import {PhotoButtons} from '../photos/PhotoButtons';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
@@ -34,13 +32,11 @@ interface Props {
 export function EntryForm({batch, entry}: Props): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
-  const latest = useLatestQuery(batch.id, {skip: !!entry}).data;
+  const latest = useLatestQuery(useWheelLog(batch), {skip: !!entry}).data;
   const {editor, toFields} = useEntryEditor(entry);
-  const also = useAlsoLogFor(batch.id);
   const photos = usePhotoForm({
     saved: entry?.photoPath ? [{path: entry.photoPath, tag: null}] : [],
     editor,
-    extra: {value: also.ticked, restore: also.setTicked},
   });
   const path = photos.photos[0]?.path;
   const {leave, leaving} = useLeaveGuard(editor.edited || photos.edited);
@@ -49,14 +45,10 @@ export function EntryForm({batch, entry}: Props): ReactElement {
   const save = useSaveWhenReady(photos, ([photo]) =>
     editor.submit(async values => {
       const fields = toFields(values, photo?.path ?? null);
-      let copies = 0;
       if (entry) await updateEntry(services, entry.id, fields);
-      else copies = await addEntry(services, batch.id, fields, also.ticked);
+      else await addEntry(services, batch.id, fields);
       leave();
-      showStatus(
-        copies ? `Entry saved, and copied to ${countOf(copies, 'other wheel')}` : 'Entry saved',
-      );
-      if (!entry) also.remember();
+      showStatus('Entry saved');
       if (fields.takenAt !== entry?.takenAt) offerToMoveDates(fields.takenAt);
     })(),
   );
@@ -74,22 +66,11 @@ export function EntryForm({batch, entry}: Props): ReactElement {
   return (
     <FormScreen title={entry ? 'Edit entry' : 'Add entry'} onSave={save} disabled={leaving}>
       <ClimateFields editor={editor} autoFocus={!entry} latest={latest} />
-      {!entry && (
-        <AlsoLogFor
-          choice={also}
-          explanation="Ticked wheels get the time, temperature and humidity."
-        />
-      )}
       {path ? (
         <FormPhotoRow path={path} label="Photo" onRemove={() => photos.remove(path)} />
       ) : null}
       <PhotoButtons form={photos} tag={null} replaces={path} />
-      <Field
-        editor={editor}
-        name="weightG"
-        label="Weight"
-        hint={lastHint(withUnit(latest?.weighings?.last.weightG ?? null, 'g'))}
-      />
+      <WeightFields editor={editor} batchId={batch.id} entry={entry} />
       <Field editor={editor} name="memo" label="Memo" multiline />
       <FieldPair>
         <DateField editor={editor} name="date" label="Date" />

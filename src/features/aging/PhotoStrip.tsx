@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
-import {useEntries} from './agingViews';
+import {usePhotoPages} from './agingViews';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Heading} from '../../components/Typography';
@@ -15,7 +15,7 @@ import {Thumbnail} from '../photos/Thumbnail';
 export function PhotoStrip({batch}: {batch: Batch}): ReactElement | null {
   const batchId = batch.id;
   const navigation = useAppNavigation();
-  const {data, loadMore} = useEntries({batchId, onlyPhotos: true});
+  const {data, loadMore} = usePhotoPages(batchId);
   if (!data?.length) return null;
 
   function renderItem({item: {id, takenAt, photoPath}}: {item: AgingEntry}): ReactElement | null {

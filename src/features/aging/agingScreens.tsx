@@ -3,10 +3,15 @@ import type {ReactNode} from 'react';
 import {AgingPhotosScreen} from './AgingPhotosScreen';
 import {CompareScreen} from './CompareScreen';
 import {EntryFormScreen} from './EntryFormScreen';
+import {TimelineScreen} from './TimelineScreen';
 import {Stack} from '../../app/Stack';
 
 declare module '../../app/routes' {
   interface RouteParams {
+    Timeline: {batchId: string};
+    CaveReading: {caveId: string; readingId?: string};
+    Move: {batchId: string};
+    Stays: {batchId: string};
     /** Without an `entryId`, a new entry. */
     EntryForm: {batchId: string; entryId?: string};
     /** Opens on that entry's photo. */
@@ -18,6 +23,7 @@ declare module '../../app/routes' {
 
 export const agingScreens: ReactNode = (
   <>
+    <Stack.Screen name="Timeline" component={TimelineScreen} />
     <Stack.Screen name="EntryForm" component={EntryFormScreen} />
     <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
     <Stack.Screen name="ComparePhotos" component={CompareScreen} />

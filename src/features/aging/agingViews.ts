@@ -1,69 +1,77 @@
 import {useMemo} from 'react';
 
 import {liveQuery, queries} from '../../app/queries';
-import type {Database} from '../../data/database/types';
-import type {EntryKey, EntryPage, Weighing} from '../../data/entries/entryQueries';
-import {hasClimate} from '../../data/entries/entryRules';
+import type {EntryKey} from '../../data/entries/entryQueries';
 import type {AgingEntry} from '../../data/entries/entryTables';
+import {readLatest} from '../../data/log/logReads';
+import {LOG_TABLES, type Log} from '../../data/log/logRules';
+import {TIMELINE_TABLES, readTimeline, type LogEvent} from '../../data/log/timelineReads';
 
-const PAGE_SIZE = 30;
+/** Folded, these fill about a screen. */
+const EVENTS_PER_PAGE = 120;
+const PHOTOS_PER_PAGE = 12;
 
-type Log = Pick<EntryPage, 'batchId' | 'onlyPhotos'>;
+type PageArg<Arg> = {queryArg: Arg; pageParam: EntryKey | null};
 
-export interface Latest {
-  /** The newest entry with a temperature or a humidity. */
-  reading: AgingEntry | null;
-  /** Each field's newest value. */
-  tempC: number | null;
-  humidityPct: number | null;
-  weighings: {first: Weighing; last: Weighing} | null;
+interface Paging {
+  initialPageParam: null;
+  getNextPageParam(page: EntryKey[]): EntryKey | undefined;
 }
 
-/** Looks for readings in the newest page only: an older one says little about the cave today. */
-async function readLatest(db: Database, batchId: string): Promise<Latest> {
-  const recent = await db.entryPage({batchId, after: null, limit: PAGE_SIZE});
-  return {
-    reading: recent.find(hasClimate) ?? null,
-    tempC: recent.find(entry => entry.tempC !== null)?.tempC ?? null,
-    humidityPct: recent.find(entry => entry.humidityPct !== null)?.humidityPct ?? null,
-    weighings: await db.weighings(batchId),
-  };
-}
-
-function keyAfter(page: AgingEntry[]): EntryKey | undefined {
-  const last = page[PAGE_SIZE - 1];
-  return last && {takenAt: last.takenAt, id: last.id};
-}
+const pagesOf = (size: number): Paging => ({
+  initialPageParam: null,
+  getNextPageParam(page) {
+    const last = page[size - 1];
+    return last && {takenAt: last.takenAt, id: last.id};
+  },
+});
 
 const agingQueries = queries.injectEndpoints({
   endpoints: build => ({
-    entries: build.infiniteQuery<AgingEntry[], Log, EntryKey | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: keyAfter},
-      ...liveQuery(['agingEntries'], (db, arg: {queryArg: Log; pageParam: EntryKey | null}) =>
-        db.entryPage({...arg.queryArg, after: arg.pageParam, limit: PAGE_SIZE}),
+    timeline: build.infiniteQuery<LogEvent[], Log, EntryKey | null>({
+      infiniteQueryOptions: pagesOf(EVENTS_PER_PAGE),
+      ...liveQuery(TIMELINE_TABLES, (db, {queryArg: log, pageParam: after}: PageArg<Log>) =>
+        readTimeline(db, {log, after, limit: EVENTS_PER_PAGE}),
+      ),
+    }),
+    photoPages: build.infiniteQuery<AgingEntry[], string, EntryKey | null>({
+      infiniteQueryOptions: pagesOf(PHOTOS_PER_PAGE),
+      ...liveQuery(['agingEntries'], (db, {queryArg: batchId, pageParam: after}: PageArg<string>) =>
+        db.entryPage({batchId, after, limit: PHOTOS_PER_PAGE, onlyPhotos: true}),
       ),
     }),
     entry: build.query(liveQuery(['agingEntries'], (db, id: string) => db.agingEntries.one({id}))),
-    latest: build.query(liveQuery(['agingEntries'], readLatest)),
+    latest: build.query(liveQuery(LOG_TABLES, readLatest)),
+    weighings: build.query(
+      liveQuery(['agingEntries'], (db, {batchId, until}: {batchId: string; until?: EntryKey}) =>
+        db.weighings(batchId, until),
+      ),
+    ),
     entryPhotos: build.query(
       liveQuery(['agingEntries'], (db, batchId: string) => db.entryPhotos(batchId)),
     ),
   }),
 });
 
-export const {useEntryQuery, useLatestQuery, useEntryPhotosQuery} = agingQueries;
+export const {useEntryQuery, useLatestQuery, useWeighingsQuery, useEntryPhotosQuery} = agingQueries;
 
-interface Entries {
+interface Pages<Row> {
+  data?: {pages: Row[][]};
+  error?: unknown;
+  hasNextPage: boolean;
+  refetch(): unknown;
+  fetchNextPage(): unknown;
+}
+
+interface Paged<Row> {
   /** The pages that were asked for so far, newest first. */
-  data: AgingEntry[] | undefined;
+  data: Row[] | undefined;
   error: unknown;
   refetch(): unknown;
   loadMore(): void;
 }
 
-export function useEntries(log: Log): Entries {
-  const {data, error, refetch, hasNextPage, fetchNextPage} =
-    agingQueries.useEntriesInfiniteQuery(log);
+function useRows<Row>({data, error, refetch, hasNextPage, fetchNextPage}: Pages<Row>): Paged<Row> {
   return {
     data: useMemo(() => data?.pages.flat(), [data]),
     error,
@@ -71,3 +79,9 @@ export function useEntries(log: Log): Entries {
     loadMore: () => hasNextPage && fetchNextPage(),
   };
 }
+
+export const useTimeline = (log: Log): Paged<LogEvent> =>
+  useRows(agingQueries.useTimelineInfiniteQuery(log));
+
+export const usePhotoPages = (batchId: string): Paged<AgingEntry> =>
+  useRows(agingQueries.usePhotoPagesInfiniteQuery(batchId));

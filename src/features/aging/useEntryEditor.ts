@@ -9,6 +9,7 @@ import {
   optionalTextCodec,
   temperatureCodec,
   timeCodec,
+  type Codec,
 } from '../../components/form/codecs';
 import {useEditor, type Editor} from '../../components/form/useEditor';
 import type {EntryFields} from '../../data/entries/entryRules';
@@ -16,12 +17,15 @@ import type {AgingEntry} from '../../data/entries/entryTables';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
 import {dateOf, instantAt, timeOf, type LocalDate, type LocalTime} from '../../utils/dates';
 
-export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath'> & {
+export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath' | 'cut'> & {
+  cut: boolean;
   date: LocalDate;
   time: LocalTime;
 };
 
-const BLANK = {tempC: null, humidityPct: null, weightG: null, memo: null};
+const BLANK = {tempC: null, humidityPct: null, weightG: null, memo: null, cut: false};
+
+const tickCodec: Codec<boolean> = {show: ticked => (ticked ? 'yes' : ''), read: typed => !!typed};
 
 interface EntryEditor {
   editor: Editor<EntryValues>;
@@ -42,6 +46,7 @@ export function useEntryEditor(entry: AgingEntry | null): EntryEditor {
       humidityPct: numberCodec(RANGES.humidityPct, '%'),
       weightG: numberCodec(RANGES.weightG, 'g'),
       memo: optionalTextCodec(LENGTHS.notes),
+      cut: tickCodec,
       date: dateCodec(useAppSelector(selectToday)),
       time: timeCodec,
     },

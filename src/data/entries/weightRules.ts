@@ -1,0 +1,48 @@
+import {isOlder, type Weighing, type Weighings} from './entryQueries';
+import {asShown, withUnit} from '../../utils/units';
+
+/**
+ * The percentage that aging took from the wheel up to that weighing, whatever was cut off: the
+ * shares that each stretch between cuts kept are multiplied. Null until a stretch has two weighings.
+ */
+export function percentLost(weighings: Weighings, upTo: Weighing = weighings.last): number | null {
+  const stretches = [{start: weighings.first, end: upTo}];
+  for (const cut of weighings.cuts) {
+    const open = stretches.at(-1)!;
+    if (isOlder(upTo, cut) || !cut.before || !cut.after || !isOlder(open.start, cut)) continue;
+    open.end = cut.before;
+    stretches.push({start: cut.after, end: upTo});
+  }
+  if (stretches.every(({start, end}) => start.id === end.id)) return null;
+  return 100 - stretches.reduce((kept, {start, end}) => (kept * end.weightG) / start.weightG, 100);
+}
+
+/** "5.3 % lost". Wax and washing can add weight. */
+export function describeLoss(weighings: Weighings | null, upTo?: Weighing): string | null {
+  const lost = weighings && percentLost(weighings, upTo);
+  if (lost === null) return null;
+  return `${withUnit(Math.abs(lost), '%')} ${asShown(-lost) > 0 ? 'gained' : 'lost'}`;
+}
+
+/** What a new weight should be near. Null if the wheel was cut since it was last weighed. */
+export function weightToCompare(weighings: Weighings | null): number | null {
+  return weighings && weighings.cuts.at(-1)?.after !== null ? weighings.last.weightG : null;
+}
+
+/** Aging seldom changes a wheel by more than this share between two weighings. */
+const USUAL_CHANGE = 0.2;
+
+export interface WeightDoubt {
+  /** The weight that a slip of the unit or the decimal point would explain. */
+  meantG: number | null;
+}
+
+/** Null if the weight is plausible after `lastG`. A wheel that was `cut` may be any amount lighter. */
+export function doubtWeight(weightG: number, lastG: number, cut = false): WeightDoubt | null {
+  const tooHeavy = (grams: number): boolean => grams > lastG * (1 + USUAL_CHANGE);
+  const near = (grams: number): boolean => !tooHeavy(grams) && grams >= lastG * (1 - USUAL_CHANGE);
+  const fromKilograms = asShown(weightG * 1000);
+  if (!tooHeavy(fromKilograms)) return {meantG: fromKilograms};
+  if (near(weightG) || (cut && !tooHeavy(weightG))) return null;
+  return {meantG: [10, 0.1].map(slip => asShown(weightG * slip)).find(near) ?? null};
+}

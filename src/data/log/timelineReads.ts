@@ -1,0 +1,60 @@
+import type {LogPage} from './logQueries';
+import {newestFirst} from './logRules';
+import {ALL_TIME} from '../../utils/dates';
+import {taskName} from '../care/careRules';
+import type {CaveReading, Stay} from '../caves/caveTables';
+import type {TableName} from '../database/tables';
+import type {Database} from '../database/types';
+import {END_OF_LOG, isOlder, type EntryKey} from '../entries/entryQueries';
+import type {AgingEntry} from '../entries/entryTables';
+
+/** Something that happened to a wheel, or in a cave. */
+export type LogEvent =
+  | ({kind: 'entry'} & AgingEntry)
+  | ({kind: 'reading'} & CaveReading)
+  | ({kind: 'move'; stay: Stay; fromCaveId: string | null} & EntryKey)
+  | ({kind: 'done'; name: string} & EntryKey);
+
+export const TIMELINE_TABLES: TableName[] = [
+  'agingEntries',
+  'caveReadings',
+  'stays',
+  'careTasks',
+  'taskCompletions',
+];
+
+async function readMoves(db: Database, batchId: string): Promise<LogEvent[]> {
+  const stays = await db.stays.find({batchId});
+  return stays.flatMap((stay, index) => {
+    const fromCaveId = stays[index - 1]?.caveId ?? null;
+    // This id sorts first, so a move comes before the readings of its own instant.
+    const key = {id: `!${stay.since}`, takenAt: stay.since};
+    return stay.since === ALL_TIME.from ? [] : {kind: 'move', stay, fromCaveId, ...key};
+  });
+}
+
+async function readDone(db: Database, batchId: string, page: LogPage): Promise<LogEvent[]> {
+  const tasks = await db.careTasks.find({batchId});
+  const names = new Map(tasks.map(task => [task.id, taskName(task)]));
+  return (await db.donePage(page)).map(({id, taskId, doneAt}) => ({
+    kind: 'done',
+    id,
+    takenAt: doneAt,
+    name: names.get(taskId)!,
+  }));
+}
+
+/** Newest first. Each kind is read from an index, so a page costs the same however long the log is. */
+export async function readTimeline(db: Database, page: LogPage): Promise<LogEvent[]> {
+  const {batchId} = page.log;
+  const typed = (await db.logPage(page)).map((row): LogEvent =>
+    'caveId' in row ? {kind: 'reading', ...row} : {kind: 'entry', ...row},
+  );
+  if (batchId === null) return typed;
+  const moves = (await readMoves(db, batchId)).filter(move =>
+    isOlder(move, page.after ?? END_OF_LOG),
+  );
+  return [...typed, ...moves, ...(await readDone(db, batchId, page))]
+    .sort(newestFirst)
+    .slice(0, page.limit);
+}
