@@ -105,6 +105,16 @@ describe.each(REPOSITORIES)('a chart from the %s repository', (_kind, create) =>
     expect(outside).toEqual({before: 2, after: 1, sensorBefore: false, earliest});
   });
 
+  test('of one day leads to no weighing beyond a cut', async () => {
+    const agingEntries = [
+      anEntry(batch, {takenAt: NOW - 6 * DAY, weightG: 1000}),
+      anEntry(batch, {takenAt: NOW, weightG: 450, cut: true}),
+    ];
+    const range = dayAround(NOW - 3 * DAY);
+    const {series} = await chartOf({agingEntries}, {range, withWeight: true});
+    expect(series[2].beside).toMatchObject([{first: 1000}]);
+  });
+
   test('of one day has each hour, and the readings on either side', async () => {
     const {series} = await chartOf(
       {

@@ -147,11 +147,14 @@ export async function readWeight(reader: Reader, subject: Subject, frame: Frame)
     const found = await reader.read(db => db.typedColumns('agingEntries', fields, source, grid));
     entries.push(...found.weightG);
   }
+  // No line leads across a cut, so a weighing beyond one is no neighbour.
+  const uncut = splitAt(frame.reach, cuts).filter(span => overlapOf(span, grid));
+  const reach = {from: uncut[0]?.from ?? grid.from, to: uncut.at(-1)?.to ?? grid.to};
   return {
     field: 'weightG',
     bands: [],
     entries,
-    beside: (await readBeside(reader, subject, frame, fields))('weightG'),
+    beside: (await readBeside(reader, subject, {grid, reach}, fields))('weightG'),
     entrySummary: summarize(entries),
     sensor: [],
     sensorSummary: null,

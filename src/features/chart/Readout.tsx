@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, Text, TouchableRipple} from 'react-native-paper';
+import {Icon, IconButton, Text, TouchableRipple} from 'react-native-paper';
 
 import type {ChartPoint} from './chartPoint';
 import {noteOn, readValues} from './readoutRules';
@@ -9,9 +9,9 @@ import {useBatch, useCave} from '../../app/heldSelectors';
 import {useAppNavigation} from '../../app/routes';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
 import type {TypedRow} from '../../data/chart/chartQueries';
+import {dayLabel} from '../../data/entries/entryRules';
 import type {Log} from '../../data/log/logRules';
 import {formatDateTime} from '../../utils/dateFormat';
-import {dateOf, daysBetween} from '../../utils/dates';
 import type {TemperatureUnit} from '../../utils/units';
 import {Photo} from '../photos/Photo';
 
@@ -35,7 +35,10 @@ function Small({color, children}: {color?: string; children: string}): ReactElem
   );
 }
 
-/** The touched point in words. Pressing a typed one's opens it. */
+/**
+ * The touched point in words, and a button that opens a typed one. Touches pass through the words,
+ * since the next point to read often lies under them.
+ */
 export function Readout({log, point, unit, onClose}: Props): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
@@ -43,14 +46,14 @@ export function Readout({log, point, unit, onClose}: Props): ReactElement {
   const batch = useBatch(log.batchId ?? undefined);
   const cave = useCave(row && 'caveId' in row ? row.caveId : null);
   const at = row ? point.at : point.since;
-  const day = batch ? daysBetween(batch.makeDate, dateOf(at)) : -1;
-  const when = [...(day < 0 ? [] : [`Day ${day}`]), formatDateTime(at)];
+  const when = [(batch && dayLabel(batch, at)) ?? [], formatDateTime(at)].flat();
   const values = readValues(point, log.targets, unit);
   const note = noteOn(point, cave?.name);
   const photoPath = row && 'photoPath' in row ? row.photoPath : null;
   const misses = values.flatMap(({standing}) =>
     standing?.onTarget === false ? standing.words : [],
   );
+  const action = row && 'caveId' in row ? 'Open reading' : 'Open entry';
   const spoken = [when.join(' · '), ...values.map(({text}) => text), ...misses, note];
 
   function open(typed: TypedRow): void {
@@ -59,52 +62,52 @@ export function Readout({log, point, unit, onClose}: Props): ReactElement {
     } else navigation.navigate('EntryForm', {batchId: typed.batchId, entryId: typed.id});
   }
 
-  const content = (
-    <View style={styles.content}>
-      <View style={styles.when}>
-        {when.map(words => (
-          <Small key={words}>{words}</Small>
-        ))}
-      </View>
-      {values.map(({measure, text, spread, standing}) => (
-        <View key={measure.name} style={styles.value}>
-          <Text
-            variant="titleSmall"
-            maxFontSizeMultiplier={MAX_SCALE}
-            style={[styles.digits, {color: colors[measure.color]}]}>
-            {text}
-          </Text>
-          {spread ? <Small>{`(${spread})`}</Small> : null}
-          {standing?.onTarget === false ? (
-            <Small color={colors.warning}>{standing.words}</Small>
-          ) : null}
-        </View>
-      ))}
-      <View style={styles.note}>
-        {photoPath ? (
-          <Photo path={photoPath} label="Photo of this entry" style={styles.photo} />
-        ) : null}
-        <View style={styles.rest}>
-          {note ? <Small>{note}</Small> : null}
-          {row ? <Small color={colors.primary}>Open ›</Small> : null}
-        </View>
-      </View>
-    </View>
-  );
-
   return (
-    <View
-      style={[styles.box, {backgroundColor: colors.surfaceVariant, borderColor: colors.outline}]}>
+    <View style={styles.box}>
+      <View
+        style={[
+          styles.ground,
+          {backgroundColor: colors.surfaceVariant, borderColor: colors.outline},
+        ]}
+      />
+      <View accessible={!row} aria-hidden={!!row} style={styles.words}>
+        <View style={styles.when}>
+          {when.map(words => (
+            <Small key={words}>{words}</Small>
+          ))}
+        </View>
+        {values.map(({measure, text, spread, standing}) => (
+          <View key={measure.name} style={styles.value}>
+            <Text
+              variant="titleSmall"
+              maxFontSizeMultiplier={MAX_SCALE}
+              style={[styles.digits, {color: colors[measure.color]}]}>
+              {text}
+            </Text>
+            {spread ? <Small>{`(${spread})`}</Small> : null}
+            {standing?.onTarget === false ? (
+              <Small color={colors.warning}>{standing.words}</Small>
+            ) : null}
+          </View>
+        ))}
+        {row ? null : <Small>{note}</Small>}
+      </View>
       {row ? (
         <TouchableRipple
           role="button"
-          aria-label={`Open ${'caveId' in row ? 'reading' : 'entry'}: ${spoken.filter(Boolean).join(', ')}`}
+          aria-label={`${action}: ${spoken.filter(Boolean).join(', ')}`}
           onPress={() => open(row)}>
-          {content}
+          <View style={[styles.open, {borderColor: colors.outlineVariant}]}>
+            {photoPath ? (
+              <Photo path={photoPath} label="Photo of this entry" style={styles.photo} />
+            ) : null}
+            <View style={styles.rest}>
+              <Small color={colors.primary}>{note || action}</Small>
+            </View>
+            <Icon source="chevron-right" size={18} color={colors.primary} />
+          </View>
         </TouchableRipple>
-      ) : (
-        <View accessible>{content}</View>
-      )}
+      ) : null}
       <IconButton
         icon="close"
         size={18}
@@ -117,13 +120,27 @@ export function Readout({log, point, unit, onClose}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: {borderRadius: 8, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden'},
-  content: {padding: SPACE.s, gap: 2},
+  box: {pointerEvents: 'box-none'},
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: 8,
+    borderWidth: StyleSheet.hairlineWidth,
+    pointerEvents: 'none',
+  },
+  words: {padding: SPACE.s, pointerEvents: 'none'},
   when: {paddingRight: TOUCH - SPACE.l - SPACE.xs},
   value: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs},
   digits: {fontVariant: ['tabular-nums']},
-  note: {flexDirection: 'row', alignItems: 'center', gap: SPACE.s},
+  open: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginHorizontal: SPACE.s,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   rest: {flex: 1},
-  photo: {width: 44, height: 44, borderRadius: 4},
+  photo: {width: 40, height: 40, borderRadius: 4},
   close: {position: 'absolute', top: 0, right: 0, width: TOUCH, height: TOUCH, margin: 0},
 });

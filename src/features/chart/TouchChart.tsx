@@ -58,4 +58,4 @@ export function TouchChart(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({readout: {position: 'absolute'}});
+const styles = StyleSheet.create({readout: {position: 'absolute', pointerEvents: 'box-none'}});
