@@ -1,6 +1,6 @@
 import type {Grid} from './chartQueries';
 import {readSubject, type Mark, type Subject} from './chartSubject';
-import {periodOf, type ChartRange, type OutsideEntries} from './rangeRules';
+import {periodOf, type BatchDates, type ChartRange, type OutsideEntries} from './rangeRules';
 import {readClimate, readWeight} from './seriesReads';
 import {hasValues, isPlotted, type Series} from './seriesRules';
 import {ALL_TIME, type Instant, type Period} from '../../utils/dates';
@@ -29,6 +29,9 @@ export interface ChartRequest {
 export interface ChartData {
   log: Log;
   grid: Grid;
+  /** What the ranges are counted from. */
+  dates: BatchDates;
+  now: Instant;
   /** What All covers. */
   whole: Period;
   /** Temperature and humidity, then weight if it was asked for and there is any. */
@@ -90,5 +93,5 @@ export async function loadChart(
   );
   const used = sources.some(({typed, hours}) => typed ?? hours);
   const state = series.some(hasValues) ? 'drawn' : used ? 'blank' : 'unused';
-  return {log, grid, whole, series, photos, marks, state, outside};
+  return {log, grid, dates, now, whole, series, photos, marks, state, outside};
 }

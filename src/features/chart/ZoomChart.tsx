@@ -1,4 +1,4 @@
-import {useMemo, type Dispatch, type ReactElement, type SetStateAction} from 'react';
+import {useCallback, useMemo, type Dispatch, type ReactElement, type SetStateAction} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {PeriodLine} from './PeriodLine';
@@ -14,7 +14,7 @@ import {Choices} from '../../components/Choices';
 import {Note} from '../../components/Typography';
 import {SPACE} from '../../components/theme';
 import type {ChartData, ChartView} from '../../data/chart/chartData';
-import {CHART_RANGES, type ChartRange} from '../../data/chart/rangeRules';
+import {CHART_RANGES, periodOf, type ChartRange} from '../../data/chart/rangeRules';
 import {hasValues} from '../../data/chart/seriesRules';
 import {covers, dayAround, isOneDay, shifted, zoomed} from '../../data/chart/zoomRules';
 import type {Period} from '../../utils/dates';
@@ -38,15 +38,18 @@ interface Props {
 export function ZoomChart({data, view, setView, width, room, scale}: Props): ReactElement {
   const unit = useAppSelector(selectUnit);
   const touched = useTouch(data);
-  const {grid, whole} = data;
-  const period = typeof view === 'string' ? undefined : view;
-  const shown = period ?? grid;
+  const {dates, now, whole} = data;
+  const periodIn = useCallback(
+    (one: ChartView) => (typeof one === 'string' ? periodOf(dates, one, now) : one),
+    [dates, now],
+  );
+  const shown = useMemo(() => periodIn(view), [periodIn, view]);
   const canShift = !covers(shown, whole);
 
   const {zoom, move} = useMemo(() => {
     const move = (to: (shown: Period) => Period): void =>
       setView(before => {
-        const after = to(typeof before === 'string' ? grid : before);
+        const after = to(periodIn(before));
         return covers(after, whole) && covers(whole, after) ? 'All' : after;
       });
     const zoom: Zoom = {
@@ -55,7 +58,7 @@ export function ZoomChart({data, view, setView, width, room, scale}: Props): Rea
       pinch: (factor, share) => move(before => zoomed(before, whole, factor, share)),
     };
     return {zoom, move};
-  }, [setView, grid, whole, canShift]);
+  }, [setView, periodIn, whole, canShift]);
 
   const at = touched.point?.at;
   const focus = at !== undefined && covers(shown, {from: at, to: at}) ? at : undefined;
@@ -74,7 +77,7 @@ export function ZoomChart({data, view, setView, width, room, scale}: Props): Rea
       <ScrollView tabIndex={0} contentContainerStyle={styles.scroll}>
         <TouchChart
           data={data}
-          period={period}
+          period={shown}
           width={width}
           height={height}
           scale={scale}
