@@ -4,12 +4,15 @@ import {hide as hideSplashScreen, preventAutoHideAsync} from 'expo-splash-screen
 import {useEffect, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {AppState} from 'react-native';
 
-import {launch, resume} from './startup';
-import {useAppDispatch} from '../app/hooks';
+import {launch, resume, start} from './startup';
+import {useAppDispatch, useServices} from '../app/hooks';
 import {useMidnight} from '../app/useMidnight';
 import {Failure} from '../components/Failure';
 import {reportFailure} from '../components/messages';
 import {FONTS} from '../components/theme';
+import {isDamaged} from '../data/backup/repair/damage';
+import type {Services} from '../data/services';
+import {DamagedLogScreen} from '../features/backup/DamagedLogScreen';
 
 // Without it the splash screen only goes a moment sooner.
 preventAutoHideAsync().catch(() => undefined);
@@ -20,26 +23,34 @@ const FONT_FILES = {
   ...MaterialCommunityIcons.font,
 };
 
+type Outcome = 'opening' | 'open' | 'damaged' | {error: unknown};
+
+async function diagnose(services: Services, error: unknown): Promise<Outcome> {
+  return (await isDamaged(services).catch(() => false)) ? 'damaged' : {error};
+}
+
 /** Shows its children once the log is open, or says why it is not. */
 export function LaunchGate({children}: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
+  const services = useServices();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [outcome, setOutcome] = useState<'opening' | 'open' | {error: unknown}>('opening');
+  const [outcome, setOutcome] = useState<Outcome>('opening');
   const waiting = outcome === 'opening' || !(fontsLoaded || fontError);
   useMidnight();
+  useEffect(() => dispatch(start()), [dispatch]);
 
   useEffect(() => {
     if (outcome === 'opening') {
       dispatch(launch())
         .then(() => setOutcome('open'))
-        .catch(error => setOutcome({error}));
+        .catch(async error => setOutcome(await diagnose(services, error)));
     }
     if (outcome !== 'open') return;
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') dispatch(resume()).catch(reportFailure('Could not refresh'));
     });
     return () => subscription.remove();
-  }, [dispatch, outcome]);
+  }, [dispatch, outcome, services]);
 
   useEffect(() => {
     if (!waiting) hideSplashScreen();
@@ -47,6 +58,7 @@ export function LaunchGate({children}: PropsWithChildren): ReactNode {
 
   if (waiting) return null;
   if (outcome === 'open') return children;
+  if (outcome === 'damaged') return <DamagedLogScreen onRetry={() => setOutcome('opening')} />;
   return (
     <Failure
       title="Your log could not be opened"

@@ -1,15 +1,16 @@
-import {randomUUID} from 'expo-crypto';
+import {CryptoDigestAlgorithm, digest, randomUUID} from 'expo-crypto';
 
 import {keepFoundPhotos} from '../data/backup/foundPhotos';
 import {createSqliteRepository} from '../data/database/sqliteRepository';
 import type {Services} from '../data/services';
+import {createAlarm} from '../services/alarm/alarm';
 import {createBilling} from '../services/billing/billing';
 import {createDocuments} from '../services/documents/documents';
 import {createFileStore} from '../services/files/fileStore';
 import {createPhotoPicker} from '../services/photoPicker/photoPicker';
 import {createPreferences} from '../services/preferences/preferences';
 import {createReminders} from '../services/reminders/reminders';
-import {openDatabase} from '../services/sqlite/openDatabase';
+import {createDatabaseFiles} from '../services/sqlite/databaseFiles';
 
 let services: Services | undefined;
 
@@ -21,15 +22,19 @@ export function deviceServices(): Services {
 function createServices(): Services {
   const preferences = createPreferences();
   const files = createFileStore();
+  const databases = createDatabaseFiles(files);
   return {
-    repository: createSqliteRepository(async () => keepFoundPhotos(await openDatabase(), files)),
+    repository: createSqliteRepository(async () => keepFoundPhotos(await databases.open(), files)),
+    databases,
     files,
     documents: createDocuments(),
     photoPicker: createPhotoPicker(),
     preferences,
     reminders: createReminders(preferences),
+    alarm: createAlarm(),
     billing: createBilling(),
     now: () => Date.now(),
     newId: randomUUID,
+    digest: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
   };
 }

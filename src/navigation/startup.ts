@@ -2,6 +2,7 @@ import {reloadViews} from '../app/reloadViews';
 import {loadSettings} from '../app/settingsSlice';
 import type {AppThunk} from '../app/store';
 import {refreshToday} from '../app/todaySlice';
+import {noteChange} from '../data/backup/backupAge';
 import {recoverPhotos} from '../features/photos/recoverPhotos';
 import {refreshPro, storeAnswered} from '../features/pro/proSlice';
 import {refreshReminders} from '../features/reminders/remindersSlice';
@@ -21,6 +22,15 @@ export const launch = (): AppThunk<Promise<void>> => async (dispatch, _getState,
   services.billing.onOwned(() => dispatch(storeAnswered('owned')));
   await Promise.all([dispatch(loadSettings()), dispatch(resume())]);
   await dispatch(recoverPhotos());
-  // What stays behind is in the cache, which the system also clears.
+};
+
+/**
+ * Runs once, however many tries the launch takes: a backup that was shared between two may still be on
+ * its way. Returns a function that stops it.
+ */
+export const start = (): AppThunk<() => void> => (_dispatch, _getState, services) => {
+  // What stays behind is cleared by the next launch.
   services.documents.clearLeftovers().catch(() => undefined);
+  services.databases.clearLeftovers().catch(() => undefined);
+  return services.repository.onCommit(() => noteChange(services));
 };

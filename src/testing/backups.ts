@@ -2,9 +2,10 @@ import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {rowsOf, testServices} from './services';
-import {restoreBackup} from '../data/backup/backupWrites';
+import {rowsOf, testServices, withDatabase} from './services';
+import {openTestDatabase} from './sqlite';
 import {exportBackup} from '../data/backup/exportBackup';
+import {restoreBackup} from '../data/backup/restoreBackup';
 import {verifyBackup} from '../data/backup/verifyBackup';
 import {TABLE_NAMES, TABLES} from '../data/database/tables';
 
@@ -18,8 +19,17 @@ export const photoFor = (path: string) =>
   );
 
 /** A device that holds `rows`, and a file for every photo that they name. */
-export async function deviceWith(rows = {}, bytesFor = photoFor) {
-  const services = await testServices(rows);
+export const deviceWith = async (rows = {}, bytesFor = photoFor) =>
+  withPhotos(await testServices(rows), bytesFor);
+
+/** A device that was updated from 1.0.0, with a record of every kind that it knew. */
+export const deviceFromVersion1 = async (bytesFor = photoFor) =>
+  withPhotos(
+    withDatabase(await testServices(), openTestDatabase(fixture('version1.sqlite'))),
+    bytesFor,
+  );
+
+async function withPhotos(services, bytesFor) {
   for (const path of await services.repository.read(db => db.photoPaths())) {
     services.files.stored.set(path, bytesFor(path));
   }
@@ -28,7 +38,7 @@ export async function deviceWith(rows = {}, bytesFor = photoFor) {
 
 /** All that a device holds, with each photo's content in place of its name, and its stray files. */
 export async function logOf(services) {
-  const strays = new Map(services.files.stored);
+  const strays = new Map([...services.files.stored].filter(([path]) => path.startsWith('photos/')));
   const log = {};
   for (const table of TABLE_NAMES) {
     const {photo} = TABLES[table];
@@ -59,7 +69,8 @@ export async function importInto(services, bytes, watch?) {
   services.documents.picks.push({name: 'backup.zip', bytes});
   const file = await services.documents.pick();
   try {
-    await restoreBackup(services, await verifyBackup(services, file, watch), watch);
+    const backup = await verifyBackup(services, file, watch);
+    await restoreBackup(services, backup, watch).finally(backup.close);
   } finally {
     await file.close();
   }

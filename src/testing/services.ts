@@ -1,9 +1,10 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 
 import {NOW, insertRows} from './fixtures';
-import {openTestDatabase} from './sqlite';
+import {createTestDatabases, openTestDatabase} from './sqlite';
 import {keepFoundPhotos} from '../data/backup/foundPhotos';
 import {createSqliteRepository} from '../data/database/sqliteRepository';
+import {createFakeAlarm} from '../services/alarm/fakeAlarm';
 import {createFakeBilling} from '../services/billing/fakeBilling';
 import {createFakeDocuments} from '../services/documents/fakeDocuments';
 import {createFakeFileStore} from '../services/files/fakeFileStore';
@@ -11,24 +12,30 @@ import {createFakePhotoPicker} from '../services/photoPicker/fakePhotoPicker';
 import {createFakePreferences} from '../services/preferences/fakePreferences';
 import {createFakeReminders} from '../services/reminders/fakeReminders';
 
+function storageOn(sql, files) {
+  const databases = createTestDatabases(sql, files);
+  const connect = async () => keepFoundPhotos(await databases.open(), files);
+  return {sql, databases, repository: createSqliteRepository(connect)};
+}
+
 /** Real SQLite holding `rows`, stand-ins for the rest, and a clock that moves only when `clock.time` is set. */
 export async function testServices(rows = {}) {
-  const sql = openTestDatabase();
   const clock = {time: NOW};
   const now = () => clock.time;
   const files = createFakeFileStore();
   const services = {
-    sql,
+    ...storageOn(openTestDatabase(), files),
     clock,
-    repository: createSqliteRepository(() => keepFoundPhotos(sql, files)),
     files,
     documents: createFakeDocuments(),
     photoPicker: createFakePhotoPicker(files),
     preferences: createFakePreferences(),
     reminders: createFakeReminders(now),
+    alarm: createFakeAlarm(),
     billing: createFakeBilling(now),
     now,
     newId: randomUUID,
+    digest: async bytes => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
   };
   await insertRows(services.repository, rows);
   return services;
@@ -36,14 +43,20 @@ export async function testServices(rows = {}) {
 
 /** The same device after the app's process ended: what was not committed is gone. */
 export function afterKill(services) {
-  services.sql.onStatement = undefined;
-  if (services.sql.database.inTransaction) services.sql.database.exec('ROLLBACK');
-  const connect = () => keepFoundPhotos(services.sql, services.files);
-  return {...services, repository: createSqliteRepository(connect)};
+  const sql = services.databases.log;
+  sql.onStatement = undefined;
+  if (sql.database.inTransaction) sql.database.exec('ROLLBACK');
+  if (sql.database.pragma('database_list').some(({name}) => name === 'scratch')) {
+    sql.database.exec('DETACH scratch');
+  }
+  return withDatabase(services, sql);
 }
 
-/** The same device after its database file was emptied or removed. */
-export const withNewDatabase = services => afterKill({...services, sql: openTestDatabase()});
+/** The same device with another database file, by default an empty one. */
+export const withDatabase = (services, sql = openTestDatabase()) => ({
+  ...services,
+  ...storageOn(sql, services.files),
+});
 
 export const rowsOf = (services, table, match = {}) =>
   services.repository.read(db => db[table].find(match));

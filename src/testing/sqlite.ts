@@ -1,10 +1,15 @@
 import Database from 'better-sqlite3';
+import {randomUUID} from 'node:crypto';
+import {readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 
 /** Real SQLite behind the part of expo-sqlite's async API that the app uses. */
 export function openTestDatabase(file: string | Buffer = ':memory:') {
   const database = new Database(file);
-  // As in expo-sqlite, which leaves them to the app.
+  // As in expo-sqlite, which leaves foreign keys to the app and forbids no pragma.
   database.pragma('foreign_keys = OFF');
+  database.unsafeMode();
   // Errors from the addon belong to another realm, where Jest does not know them as errors.
   const attempt = async (statement: string, work) => {
     sql.onStatement?.(statement);
@@ -25,4 +30,36 @@ export function openTestDatabase(file: string | Buffer = ':memory:') {
       attempt(statement, () => database.prepare(statement).all(params)),
   };
   return sql;
+}
+
+/** The database files of a device whose log is `first`. A scratch database is a real file. */
+export function createTestDatabases(first, files) {
+  const databases = {
+    log: first,
+    /** The scratch databases that are open. */
+    scratches: new Set(),
+    open: async () => databases.log,
+    async moveOut(path) {
+      const {database} = databases.log;
+      const bytes = database.memory ? database.serialize() : readFileSync(database.name);
+      await files.write(path, Uint8Array.from(bytes));
+      database.close();
+      databases.log = openTestDatabase();
+    },
+    async openScratch() {
+      const file = join(tmpdir(), `cheese-scratch-${randomUUID()}`);
+      const sql = openTestDatabase(file);
+      databases.scratches.add(sql);
+      return {
+        ...sql,
+        async close() {
+          sql.database.close();
+          rmSync(file);
+          databases.scratches.delete(sql);
+        },
+      };
+    },
+    clearLeftovers: async () => undefined,
+  };
+  return databases;
 }

@@ -1,75 +1,114 @@
+import {DATA_FILE, checkFileCount, checkPhotoSize, recordsShare, sum} from './backupRules';
+import {openPhotoChecksums} from './photoChecksums';
+import {isDamaged} from './repair/damage';
+import {salvage, type Damage} from './repair/salvage';
 import {
-  DATA_FILE,
-  checkLimits,
-  photoPathsOf,
-  recordsShare,
-  rowCountOf,
-  sum,
-  type Rows,
-} from './backupRules';
-import {encodeData, encodeTables} from './writeData';
-import {createZipWriter} from './zip/zipWriter';
+  bringToFormat,
+  closeScratch,
+  copyTables,
+  countRows,
+  fillScratch,
+  whileAttached,
+} from './scratch';
+import {writeData} from './writeData';
+import {writeZip, type ZipWriter} from './zip/zipWriter';
 import type {OutgoingFile} from '../../services/documents/types';
+import type {SqlConnection} from '../../services/sqlite/connection';
 import {dateOf} from '../../utils/dates';
-import {createPace, stageOf, type Watch} from '../../utils/pacing';
-import {TABLE_NAMES} from '../database/tables';
-import type {Database} from '../database/types';
+import {createPace, stageOf, type Pace, type Watch} from '../../utils/pacing';
+import {photoPaths} from '../database/sqliteRepository';
 import type {Services} from '../services';
 
 export interface Exported {
   /** Complete, and waiting to be shared or discarded. */
   file: OutgoingFile;
   missingPhotos: string[];
+  /** Null if the log is sound. */
+  damage: Damage | null;
 }
 
-async function readRows(db: Database): Promise<Rows> {
-  const rows = {} as Rows;
-  for (const table of TABLE_NAMES) rows[table] = await db[table].find();
-  return rows;
+async function copyLog(
+  services: Services,
+  scratch: SqlConnection,
+  pace: Pace,
+): Promise<Damage | null> {
+  if (await isDamaged(services, pace)) return salvage(services, scratch, pace);
+  await bringToFormat(scratch);
+  // Within a read, the log has been opened and is in today's format.
+  await services.repository.read(async () => {
+    const log = await services.databases.open();
+    await whileAttached(log, scratch, () => copyTables(log, 'main', 'scratch', pace));
+  });
+  return null;
 }
 
-const lengthOf = (pieces: Uint8Array[]): number => sum(pieces.map(piece => piece.length));
+async function sizeOfPhotos({files}: Services, paths: string[], pace: Pace): Promise<number> {
+  let total = 0;
+  for (const path of paths) {
+    await pace(0);
+    const size = (await files.size(path)) ?? 0;
+    checkPhotoSize(size);
+    total += size;
+  }
+  return total;
+}
+
+/** Returns the paths that could not be read. */
+async function addPhotos(
+  services: Services,
+  zip: ZipWriter,
+  paths: string[],
+  pace: Pace,
+): Promise<string[]> {
+  const checksums = await openPhotoChecksums(services);
+  const missing: string[] = [];
+  for (const [index, path] of paths.entries()) {
+    const here = (): Promise<void> => pace(index / paths.length);
+    await here();
+    // One photo that is gone or unreadable must not cost the maker every backup from now on.
+    const bytes = await services.files.read(path).catch(() => null);
+    if (bytes) await zip.add(path, append => append(bytes), await checksums.of(bytes, here));
+    else missing.push(path);
+  }
+  await checksums.save();
+  return missing;
+}
+
+async function writeBackup(
+  services: Services,
+  scratch: SqlConnection,
+  pace: Pace,
+): Promise<Omit<Exported, 'damage'>> {
+  const exportedAt = services.now();
+  const paths = await photoPaths(scratch);
+  checkFileCount(1 + paths.length);
+  const rowCount = sum(Object.values(await countRows(scratch)));
+  const photosEnd = 1 - recordsShare(rowCount, await sizeOfPhotos(services, paths, pace));
+
+  let missingPhotos: string[] = [];
+  const file = await services.documents.create(`cheese-log-backup-${dateOf(exportedAt)}`, 'zip');
+  await writeZip(file, exportedAt, async zip => {
+    missingPhotos = await addPhotos(
+      services,
+      zip,
+      [...new Set(paths)],
+      stageOf(pace, 0, photosEnd),
+    );
+    // The records come last, since only now is it known which photos are missing.
+    await zip.add(DATA_FILE, append =>
+      writeData(scratch, {exportedAt, missingPhotos}, append, stageOf(pace, photosEnd, 1)),
+    );
+  });
+  return {file, missingPhotos};
+}
 
 /** Writes the log as it stands at the call. A save that arrives meanwhile is left to the next backup. */
-export async function exportBackup(services: Services, watch?: Watch): Promise<Exported> {
-  const {files} = services;
+export function exportBackup(services: Services, watch?: Watch): Promise<Exported> {
   const pace = createPace(watch);
-  const now = services.now();
-  const rows = await services.repository.read(readRows);
-
-  const owned = photoPathsOf(rows);
-  checkLimits(0, Array<number>(owned.length).fill(0));
-  const sizes: number[] = [];
-  for (const path of owned) {
-    await pace(0);
-    sizes.push((await files.size(path)) ?? 0);
-  }
-  checkLimits(0, sizes);
-  const records = recordsShare(rowCountOf(rows), sum(sizes));
-  const [photosFrom, photosTo] = [records * 0.8, 1 - records * 0.2];
-  const tables = await encodeTables(rows, stageOf(pace, 0, photosFrom));
-  checkLimits(lengthOf(tables), sizes);
-
-  const file = await services.documents.create(`cheese-log-backup-${dateOf(now)}`, 'zip');
-  try {
-    const zip = createZipWriter(file, now);
-    const paths = [...new Set(owned)];
-    const photoPace = stageOf(pace, photosFrom, photosTo);
-    const missingPhotos: string[] = [];
-    for (const [index, path] of paths.entries()) {
-      // One photo that is gone or unreadable must not cost the maker every backup from now on.
-      const bytes = await files.read(path).catch(() => null);
-      if (bytes) await zip.add(path, [bytes], () => photoPace(index / paths.length));
-      else missingPhotos.push(path);
-    }
-    // The records come last, since only now is it known which photos are missing.
-    const data = encodeData(tables, now, missingPhotos);
-    checkLimits(lengthOf(data), sizes);
-    await zip.add(DATA_FILE, data, stageOf(pace, photosTo, 1));
-    await zip.finish();
-    return {file, missingPhotos};
-  } catch (error) {
-    await file.discard().catch(() => undefined);
-    throw error;
-  }
+  return fillScratch(services, async scratch => {
+    const damage = await copyLog(services, scratch, () => pace(0));
+    const written = await writeBackup(services, scratch, pace);
+    await closeScratch(scratch);
+    return {...written, damage};
+  });
 }

@@ -3,9 +3,12 @@ import {strToU8, unzipSync, zipSync} from 'fflate';
 import {crc32 as zlibCrc32} from 'node:zlib';
 
 import version1 from './fixtures/version1.json';
-import {crc32} from './zip/crc32';
+import * as checksum from './zip/crc32';
+import {readDirectory} from './zip/zipDirectory';
+import * as zipReader from './zip/zipReader';
 import {
   dataOf,
+  deviceFromVersion1,
   deviceWith,
   edited,
   exportFrom,
@@ -15,12 +18,13 @@ import {
   onceRestored,
   photoFor,
 } from '../../testing/backups';
-import {aBatch, aRecipe, anEntry} from '../../testing/fixtures';
+import {aBatch, aCave, aCaveReading, aRecipe, anEntry, insertRows} from '../../testing/fixtures';
 import {rowsOf} from '../../testing/services';
 import {openTestDatabase} from '../../testing/sqlite';
 import {createSqliteRepository} from '../database/sqliteRepository';
-import {TABLE_NAMES} from '../database/tables';
+import {TABLE_NAMES, TABLES} from '../database/tables';
 
+const {crc32} = checksum;
 const ZIP = fixture('version1.zip');
 
 async function restored(zip) {
@@ -29,14 +33,27 @@ async function restored(zip) {
   return logOf(services);
 }
 
-const original = async () => onceRestored(await logOf(await deviceWith(version1)));
+const original = async () => onceRestored(await logOf(await deviceFromVersion1()));
 
 describe('what version 1 wrote (never write these fixtures again)', () => {
   test('its database opens with every value', async () => {
     const repository = createSqliteRepository(async () =>
       openTestDatabase(fixture('version1.sqlite')),
     );
-    for (const [table, rows] of Object.entries(version1)) {
+    // Format 2 moved a batch's targets to its stay, and counts an hour's rows by measure.
+    const isTarget = ([field]) => field.startsWith('target');
+    const only = (row, test) => Object.fromEntries(Object.entries(row).filter(test));
+    const expected = {
+      ...version1,
+      batches: version1.batches.map(batch => only(batch, field => !isTarget(field))),
+      stays: [{batchId: 'b1', caveId: null, ...only(version1.batches[0], isTarget)}],
+      sensorHours: version1.sensorHours.map(({rowCount, ...hour}) => ({
+        ...hour,
+        tempCount: rowCount,
+        humidityCount: rowCount,
+      })),
+    };
+    for (const [table, rows] of Object.entries(expected)) {
       expect(await rowsOf({repository}, table)).toMatchObject(rows);
     }
   });
@@ -47,17 +64,24 @@ describe('what version 1 wrote (never write these fixtures again)', () => {
 });
 
 test('every table and column of the real database is backed up', async () => {
-  const services = await deviceWith(version1);
+  const services = await deviceFromVersion1();
+  const cave = aCave();
+  await insertRows(services.repository, {caves: [cave], caveReadings: [aCaveReading(cave)]});
   const {schemaVersion, exportedAt, missingPhotos, ...tables} = dataOf(await exportFrom(services));
   const names = query => services.sql.database.prepare(query).pluck().all().sort();
   const stored = names(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
   expect(Object.keys(tables).sort()).toEqual(stored);
   for (const table of stored) {
-    expect(Object.keys(tables[table][0]).sort()).toEqual(
+    const [record] = tables[table];
+    expect((record ? Object.keys(record) : [...TABLES[table].columns]).sort()).toEqual(
       names(`SELECT name FROM pragma_table_xinfo('${table}')`),
     );
   }
-  expect([schemaVersion, exportedAt, missingPhotos]).toEqual([1, '2026-06-15T10:00:00.000Z', []]);
+  expect([schemaVersion, exportedAt, missingPhotos]).toEqual([
+    ...names('PRAGMA user_version'),
+    '2026-06-15T10:00:00.000Z',
+    [],
+  ]);
   expect(tables.batches[0]).toMatchObject({
     makeDate: '2026-01-10',
     createdAt: '2026-01-10T09:00:00.123Z',
@@ -85,7 +109,7 @@ test('the checksum is zlib’s at any length, alignment and split', () => {
 test.each([0, 65_534, 65_535, 65_536, 131_070, 2_500_001])(
   'a photo of %d bytes returns',
   async size => {
-    const services = await deviceWith(version1, path => Uint8Array.from(Buffer.alloc(size, path)));
+    const services = await deviceFromVersion1(path => Uint8Array.from(Buffer.alloc(size, path)));
     const zip = await exportFrom(services);
     expect(
       Buffer.compare(unzipSync(zip)['photos/cut.jpg'], Buffer.alloc(size, 'photos/cut.jpg')),
@@ -176,6 +200,7 @@ describe('a backup that was unzipped and zipped again', () => {
   const under = folder =>
     Object.fromEntries(Object.entries(files).map(([name, bytes]) => [folder(name), bytes]));
   const junk = strToU8('junk');
+  const sorted = Object.fromEntries(Object.entries(dataOf(ZIP)).sort());
   const notepad = `\ufeff${JSON.stringify(dataOf(ZIP), null, 2).replaceAll('\n', '\r\n')}`;
 
   test.each([
@@ -193,6 +218,7 @@ describe('a backup that was unzipped and zipped again', () => {
     ],
     ['with backslashes', zipSync(under(name => `log/${name}`.replaceAll('/', '\\')))],
     ['with a BOM and CRLF', zipSync({...files, 'data.json': strToU8(notepad)})],
+    ['with its keys sorted', zipSync({...files, 'data.json': strToU8(JSON.stringify(sorted))})],
     ['with ZIP64 fields and a comment', fixture('zip64.zip')],
   ])('restores %s', async (_, zip) => expect(await restored(zip)).toEqual(await original()));
 });
@@ -239,8 +265,54 @@ test('a backup written from the bare data model restores', async () => {
   });
 });
 
+test('a backup of format 1 that holds an hour many times restores it once', async () => {
+  const copies = Array.from({length: 12}, (_, index) => `copy${index}`);
+  const zip = edited(ZIP, ({sensorImports, sensorHours}) => {
+    sensorImports.push(
+      ...copies.map(id => ({...sensorImports[0], id, importedAt: '2026-01-16T00:00:00Z'})),
+    );
+    sensorHours.push(...copies.map(importId => ({...sensorHours[0], importId})));
+  });
+  expect(await restored(zip)).toEqual(await original());
+});
+
+describe('the checksums that export keeps', () => {
+  const zipped = async services => {
+    const zip = await exportFrom(services);
+    const entries = await readDirectory(
+      {size: zip.length, read: async (at, length) => zip.subarray(at, at + length)},
+      async () => {},
+    );
+    const files = unzipSync(zip);
+    for (const {name, crc} of entries) expect([name, crc]).toEqual([name, zlibCrc32(files[name])]);
+    return zip;
+  };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('spare the next export, and every import, the CRC of a photo', async () => {
+    const services = await deviceFromVersion1();
+    const worked = jest.spyOn(checksum, 'pacedCrc32');
+    await zipped(services);
+    const zip = await zipped(services);
+    expect(worked).toHaveBeenCalledTimes(2);
+    const checked = jest.spyOn(zipReader, 'checkCrc');
+    expect(await restored(zip)).toEqual(await original());
+    expect(checked.mock.calls.map(([, entry]) => entry.name)).toEqual(['data.json']);
+  });
+
+  test('are not trusted for a photo that changed, or if they are damaged themselves', async () => {
+    const services = await deviceFromVersion1();
+    await zipped(services);
+    services.files.stored.get('photos/cut.jpg')[4] ^= 1;
+    expect(await restored(await zipped(services))).toEqual(onceRestored(await logOf(services)));
+    services.files.stored.get('backup/checksums')[33] ^= 1;
+    await zipped(services);
+  });
+});
+
 test('a photo that is missing at export is listed, and only that gap is accepted', async () => {
-  const services = await deviceWith(version1);
+  const services = await deviceFromVersion1();
   services.files.stored.delete('photos/rind.jpg');
   const zip = await exportFrom(services);
   expect(dataOf(zip).missingPhotos).toEqual(['photos/rind.jpg']);

@@ -1,4 +1,6 @@
-import {createZipWriter} from './zip/zipWriter';
+import {DAMAGED_FOLDER} from './repair/damage';
+import {pacedCrc32} from './zip/crc32';
+import {writeZip} from './zip/zipWriter';
 import type {OutgoingFile} from '../../services/documents/types';
 import {PHOTO_FOLDER, type FileStore} from '../../services/files/types';
 import type {SqlConnection} from '../../services/sqlite/connection';
@@ -27,22 +29,19 @@ export async function keepFoundPhotos(
 
 export const foundPhotos = ({files}: Services): Promise<string[]> => files.list(FOUND_FOLDER);
 
+/** A database that was set aside goes with them, since an expert's tools may get more out of it. */
 export async function zipFoundPhotos(services: Services, watch?: Watch): Promise<OutgoingFile> {
   const pace = createPace(watch);
   const now = services.now();
-  const paths = await foundPhotos(services);
+  const paths = [...(await foundPhotos(services)), ...(await services.files.list(DAMAGED_FOLDER))];
   const file = await services.documents.create(`cheese-log-found-photos-${dateOf(now)}`, 'zip');
-  try {
-    const zip = createZipWriter(file, now);
+  return writeZip(file, now, async zip => {
     for (const [index, path] of paths.entries()) {
-      await zip.add(path, [await services.files.read(path)], () => pace(index / paths.length));
+      const bytes = await services.files.read(path);
+      const crc = await pacedCrc32(bytes, () => pace(index / paths.length));
+      await zip.add(path, append => append(bytes), {crc});
     }
-    await zip.finish();
-    return file;
-  } catch (error) {
-    await file.discard().catch(() => undefined);
-    throw error;
-  }
+  });
 }
 
 export async function deleteFoundPhotos(services: Services): Promise<void> {

@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 
 import {LIMITS} from './backupRules';
-import version1 from './fixtures/version1.json';
 import {
+  dataOf,
+  deviceFromVersion1,
   deviceWith,
   edited,
   exportFrom,
@@ -15,14 +16,19 @@ import {
 } from '../../testing/backups';
 import {aBatch, anEntry} from '../../testing/fixtures';
 import {InputError} from '../../utils/errors';
+import {FORMAT} from '../database/migrations';
 
 const ZIP = fixture('version1.zip');
+let EXPORTED;
 const FILES = unzipSync(ZIP);
 const mine = aBatch({name: 'Mine'});
 const MINE = {batches: [mine], agingEntries: [anEntry(mine, {photoPath: 'photos/rind.jpg'})]};
 
+beforeAll(async () => (EXPORTED = await exportFrom(await deviceFromVersion1())));
+
 const change = edit => edited(ZIP, edit);
-const withData = text => zipSync({...FILES, 'data.json': Uint8Array.from(text)});
+const withData = text => zipSync({...FILES, 'data.json': new Uint8Array(text)}, {level: 1});
+const withText = text => withData(Buffer.from(text));
 
 /** Overwrites a field of an entry's record in the central directory. */
 function patched(name, offset, value, length = 4, zip = ZIP) {
@@ -58,14 +64,14 @@ test.each([
     patched('data.json', 24, 9000, 4, withData(new Uint8Array(3e6))),
     'cannot be unpacked',
   ],
-  ['too many records', patched('data.json', 24, LIMITS.data + 1), 'at most 128 MB of records'],
+  ['too many records', patched('data.json', 24, LIMITS.data + 1), 'at most 1 GB of records'],
   [
     'a huge photo',
     patched('photos/cut.jpg', 24, LIMITS.photo + 1, 4, zipSync(FILES)),
     'at most 32 MB in one photo',
   ],
   [
-    'too much in all',
+    'one large photo named over and over',
     patched(
       'photos/cut.jpg',
       24,
@@ -75,12 +81,40 @@ test.each([
         for (let id = 0; id < 125; id++) tastingPhotos.push({...tastingPhotos[0], id: `${id}`});
       }),
     ),
-    'at most 4 GB',
+    'over 200 times its size',
   ],
   ['bad JSON', withData(strToU8('{"schemaVersion":1,')), 'not JSON'],
   ['Windows-1252', withData(Buffer.from('{"name":"Käse"}', 'latin1')), 'not JSON in UTF-8'],
   ['another app’s data', withData(strToU8('[1]')), 'no known schemaVersion'],
-  ['a newer version', withData(strToU8('{"schemaVersion":2}')), 'Update the app'],
+  ['a newer version', withData(strToU8(`{"schemaVersion":${FORMAT + 1}}`)), 'Update the app'],
+  [
+    'a size of 42 million empty records',
+    patched('data.json', 24, 126e6, 4, withText('{},'.repeat(1e6))),
+    'over 200 times its size',
+  ],
+  [
+    'a million of them',
+    withText(`{"schemaVersion":1,"batches":[${'{},'.repeat(1e6)}{}]}`),
+    'batches record 1, id: Missing',
+  ],
+  [
+    'one endless record',
+    withText(`{"schemaVersion":1,"batches":[${'['.repeat(3e6)}`),
+    'a million characters in one record',
+  ],
+  ['endless keys', change(data => Object.assign(data, Array(2000).fill(0))), 'too many keys'],
+  ['text after the end', withText(`${JSON.stringify(dataOf(ZIP))}{}`), 'not JSON'],
+  ['a number for a time', change(data => (data.tastings[0].tastedAt = 1780160400)), 'with a zone'],
+  [
+    'text for a number',
+    change(data => (data.tastings[0].salt = 'much')),
+    'tastings record 1, salt',
+  ],
+  [
+    'a recipe’s defaults as text',
+    change(data => (data.recipes[0].defaults = 'none')),
+    'fault in recipes',
+  ],
   ['a lost table', change(data => delete data.agingEntries), 'no list of agingEntries'],
   ['a null record', change(data => data.tastings.push(null)), 'tastings record 2: Not a record'],
   [
@@ -119,15 +153,29 @@ test.each([
   await expect(importInto(services, zip)).rejects.toThrow(cause);
   expect(services.sql.onStatement).not.toHaveBeenCalled();
   expect([services.files.writes, services.files.deletes]).toEqual([[], []]);
+  expect(services.databases.scratches.size).toBe(0);
 });
 
 test.each([
-  ['as exported', ZIP],
+  [
+    'a changed photo',
+    zip => replaced(zip, '\xd8photos/cut', '\xd8photos/cat'),
+    'cut.jpg does not match',
+  ],
+  ['a lost table', zip => edited(zip, data => delete data.sensorHours), 'no list of sensorHours'],
+])('%s in a backup of today’s format is refused', async (_, spoil, cause) => {
+  await expect(importInto(await deviceWith(), spoil(EXPORTED))).rejects.toThrow(cause);
+});
+
+test.each([
+  ['as exported today', null],
+  ['as 1.0.0 exported it', ZIP],
   ['deflated', zipSync(FILES)],
   ['with ZIP64 fields', fixture('zip64.zip')],
 ])(
   'truncations and bit flips of a backup %s are refused, or restore the same data',
-  async (_, zip) => {
+  async (_, given) => {
+    const zip = given ?? EXPORTED;
     const anywhere = fc.noBias(fc.nat(zip.length - 1));
     // Half of the flips aim at the directory, which no checksum covers.
     const place = fc.oneof(
@@ -139,7 +187,7 @@ test.each([
       .map(([at, bit]) =>
         Uint8Array.from(zip, (byte, index) => (index === at ? byte ^ (1 << bit) : byte)),
       );
-    const whole = onceRestored(await logOf(await deviceWith(version1)));
+    const whole = onceRestored(await logOf(await deviceFromVersion1()));
     const untouched = await logOf(await deviceWith(MINE));
     await fc.assert(
       fc.asyncProperty(
@@ -161,14 +209,14 @@ test.each([
 );
 
 test.each([
-  [126, LIMITS.photo, 'at most 4 GB'],
   [1, LIMITS.photo + 1, '32 MB in one photo'],
-  [65_535, 1, 'at most 65,535 files'],
+  [100_000, 1, 'at most 100,000 files'],
 ])('export refuses %d photos of %d bytes before it makes a file', async (count, size, limit) => {
   const services = await deviceWith({batches: [mine]});
   services.sql.database.exec(`
     WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})
-    INSERT INTO tastingPhotos SELECT i, '${mine.id}', 'photos/' || i || '.jpg', 'appearance', 0 FROM n`);
+    INSERT INTO tastingPhotos (id, batchId, path, kind, position)
+    SELECT i, '${mine.id}', 'photos/' || i || '.jpg', 'appearance', 0 FROM n`);
   services.files.size = async () => size;
   const create = jest.spyOn(services.documents, 'create');
   await expect(exportFrom(services)).rejects.toThrow(limit);

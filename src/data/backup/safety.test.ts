@@ -1,6 +1,6 @@
-import version1 from './fixtures/version1.json';
 import {
   dataOf,
+  deviceFromVersion1,
   deviceWith,
   exportFrom,
   fixture,
@@ -55,6 +55,7 @@ function intercepted(services, before) {
     files,
     documents,
     reminders,
+    databases: {...services.databases, open: async () => sql},
     repository: createSqliteRepository(async () => sql),
   };
 }
@@ -81,7 +82,7 @@ test.each([
   ['a kill', (step, at) => step >= at],
 ])('%s at any step of a restore leaves all the old data or all the new', async (kind, fails) => {
   const old = [await logOf(await deviceWith(MINE)), ['task:mine']];
-  const fresh = [onceRestored(await logOf(await deviceWith(version1))), ['task:t2']];
+  const fresh = [onceRestored(await logOf(await deviceFromVersion1())), ['task:t2']];
   const outcomes = await Promise.all(
     (await stepsOf(services => importInto(services, ZIP))).map(async at => {
       const services = await deviceWith(MINE);
@@ -169,7 +170,7 @@ test.each(['write', 'runAsync'])(
     });
     await importInto(busy, ZIP);
     await done;
-    expect(await logOf(services)).toEqual(onceRestored(await logOf(await deviceWith(version1))));
+    expect(await logOf(services)).toEqual(onceRestored(await logOf(await deviceFromVersion1())));
   },
 );
 

@@ -1,10 +1,24 @@
-import {DATA_FILE, checkLimits, damaged, notABackup, recordsShare, type Rows} from './backupRules';
-import {readData} from './readData';
+import {
+  DATA_FILE,
+  checkDataSize,
+  checkPhotoSize,
+  checkSwelling,
+  damaged,
+  notABackup,
+  recordsShare,
+  sum,
+} from './backupRules';
+import {checkRecords} from './checkRecords';
+import {createJsonReader, notJson, type JsonReader} from './jsonReader';
+import {fingerprintOf} from './photoChecksums';
+import {readData, readFormat} from './readData';
+import {bringToFormat, closeScratch, countRows, fillScratch, type Counts} from './scratch';
 import {readDirectory, type ZipEntry} from './zip/zipDirectory';
-import {unpackChecked} from './zip/zipReader';
+import {checkCrc, openEntry, unpack} from './zip/zipReader';
 import type {IncomingFile} from '../../services/documents/types';
+import type {SqlConnection} from '../../services/sqlite/connection';
 import type {Instant} from '../../utils/dates';
-import {createPace, stageOf, type Watch} from '../../utils/pacing';
+import {createPace, stageOf, type Pace, type Watch} from '../../utils/pacing';
 import type {Services} from '../services';
 
 const TYPICAL_ROW_BYTES = 250;
@@ -13,11 +27,15 @@ const TYPICAL_ROW_BYTES = 250;
 export interface VerifiedBackup {
   file: IncomingFile;
   exportedAt: Instant | null;
-  rows: Rows;
+  /** Its records, in today's format. */
+  scratch: SqlConnection;
+  counts: Counts;
   /** Each photo's entry, by the fresh name that its record now holds. */
   photos: Map<string, ZipEntry>;
   /** How many records name a photo that was already missing at export. */
   missingCount: number;
+  /** Call it when done, whether or not the backup was restored. Never fails. */
+  close(): Promise<void>;
 }
 
 /** Windows tools may write backslashes, and macOS takes accented letters apart. */
@@ -41,39 +59,77 @@ function contentsOf(entries: ZipEntry[]): Map<string, ZipEntry> {
   return contents;
 }
 
-/** Reads and checks everything that a restore would use, one photo at a time. It writes nothing. */
+async function openJson(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<JsonReader> {
+  const nextPiece = await openEntry(file, entry, pace);
+  const decoder = new TextDecoder('utf-8', {fatal: true});
+  return createJsonReader(async () => {
+    const bytes = await nextPiece();
+    try {
+      return bytes ? decoder.decode(bytes, {stream: true}) : decoder.decode() || null;
+    } catch {
+      throw notJson();
+    }
+  });
+}
+
+async function checkPhotos(
+  services: Pick<Services, 'digest'>,
+  file: IncomingFile,
+  entries: ZipEntry[],
+  pace: Pace,
+): Promise<void> {
+  for (const [index, entry] of entries.entries()) {
+    const here = (): Promise<void> => pace(index / entries.length);
+    // The native digest that export adds is many times quicker to check than the CRC.
+    const isIntact =
+      entry.fingerprint &&
+      entry.fingerprint === (await fingerprintOf(services, await unpack(file, entry, here)));
+    if (!isIntact) await checkCrc(file, entry, here);
+  }
+}
+
+/** Reads and checks everything that a restore would use, one piece at a time. The log is not touched. */
 export async function verifyBackup(
-  {newId}: Pick<Services, 'newId'>,
+  services: Pick<Services, 'databases' | 'digest' | 'newId'>,
   file: IncomingFile,
   watch?: Watch,
 ): Promise<VerifiedBackup> {
   const pace = createPace(watch);
-  const contents = contentsOf(await readDirectory(file));
+  const contents = contentsOf(await readDirectory(file, () => pace(0)));
   const data = contents.get(DATA_FILE);
   if (!data) throw notABackup(`it holds no ${DATA_FILE}`);
-  checkLimits(data.size, []);
+  checkDataSize(data.size);
+  checkSwelling(data.size, file.size);
 
   const records = recordsShare(data.size / TYPICAL_ROW_BYTES, file.size);
-  const {exportedAt, rows, sources, missingPhotos} = await readData(
-    await unpackChecked(file, data, stageOf(pace, 0, records / 4)),
-    newId,
-    stageOf(pace, records / 4, records),
-  );
+  const stage = (from: number, to: number): Pace => stageOf(pace, records * from, records * to);
+  await checkCrc(file, data, stage(0, 0.1));
+  const format = await readFormat(await openJson(file, data, stage(0.1, 0.1)));
 
-  const photos = new Map<string, ZipEntry>();
-  const sizes: number[] = [];
-  for (const [fresh, path] of sources) {
-    const entry = contents.get(plain(path));
-    if (entry) photos.set(fresh, entry);
-    else if (!missingPhotos.has(path)) throw damaged(`${path} is not in it`);
-    sizes.push(entry?.size ?? 0);
-  }
-  checkLimits(data.size, sizes);
+  return fillScratch(services, async scratch => {
+    const head = await readData(scratch, await openJson(file, data, stage(0.1, 0.6)), format);
+    await bringToFormat(scratch);
+    const sources = await checkRecords(scratch, {...head, newId: services.newId}, stage(0.6, 1));
 
-  const entries = [...new Set(photos.values())];
-  const photoPace = stageOf(pace, records, 1);
-  for (const [index, entry] of entries.entries()) {
-    await unpackChecked(file, entry, () => photoPace(index / entries.length));
-  }
-  return {file, exportedAt, rows, photos, missingCount: sources.size - photos.size};
+    const photos = new Map<string, ZipEntry>();
+    for (const [fresh, path] of sources) {
+      const entry = contents.get(plain(path));
+      if (entry) photos.set(fresh, entry);
+      else if (!head.missingPhotos.has(path)) throw damaged(`${path} is not in it`);
+    }
+    const sizes = [...photos.values()].map(entry => entry.size);
+    sizes.forEach(checkPhotoSize);
+    checkSwelling(sum(sizes), file.size);
+    await checkPhotos(services, file, [...new Set(photos.values())], stageOf(pace, records, 1));
+
+    return {
+      file,
+      exportedAt: head.exportedAt,
+      scratch,
+      counts: await countRows(scratch),
+      photos,
+      missingCount: sources.size - photos.size,
+      close: () => closeScratch(scratch),
+    };
+  });
 }

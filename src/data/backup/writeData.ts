@@ -1,10 +1,15 @@
 import {strToU8} from 'fflate';
 
-import {SCHEMA_VERSION, slicesOf, type Rows} from './backupRules';
+import {checkDataSize, checkRecordLength} from './backupRules';
+import {checkStored, labelOf} from './checkRecords';
+import {eachPage} from './scratch';
+import type {Append} from './zip/zipWriter';
+import type {SqlConnection} from '../../services/sqlite/connection';
 import type {Instant} from '../../utils/dates';
 import {InputError, describeError} from '../../utils/errors';
 import type {Pace} from '../../utils/pacing';
-import {TABLE_NAMES, TABLES, checkRow, type TableName} from '../database/tables';
+import {FORMAT} from '../database/migrations';
+import {TABLES, type TableName} from '../database/tables';
 import type {AnyRow} from '../schema/defineTable';
 
 const isoText = (instant: Instant): string => new Date(instant).toISOString();
@@ -12,40 +17,40 @@ const isoText = (instant: Instant): string => new Date(instant).toISOString();
 function lineOf(table: TableName, stored: AnyRow): string {
   let row: AnyRow;
   try {
-    row = checkRow(table, stored);
+    row = checkStored(table, stored);
   } catch (error) {
-    const label = stored.name ?? TABLES[table].key.map(column => stored[column]).join(' ');
-    const field = (error as InputError).field;
-    throw new InputError(`Edit ${field} of “${label}” in ${table} first. ${describeError(error)}`);
+    const place = `${(error as InputError).field} of “${labelOf(table, stored)}” in ${table}`;
+    throw new InputError(`Edit ${place} first. ${describeError(error)}`);
   }
   for (const column of TABLES[table].instants) {
     if (row[column] !== null) row[column] = isoText(row[column] as Instant);
   }
-  return `\n${JSON.stringify(row)}`;
+  const line = `\n${JSON.stringify(row)}`;
+  checkRecordLength(line.length);
+  return line;
 }
 
-/** The arrays of data.json in pieces, a record to a line. A record that import would refuse stops it. */
-export async function encodeTables(rows: Rows, pace: Pace): Promise<Uint8Array[]> {
-  const lines = new Map(TABLE_NAMES.map(table => [table, [] as Uint8Array[]]));
-  for (const [table, slice, share] of slicesOf(rows)) {
-    await pace(share);
-    const pieces = lines.get(table) ?? [];
-    const text = slice.map(row => lineOf(table, row)).join();
-    pieces.push(strToU8(pieces.length > 0 ? `,${text}` : text));
+/** Writes data.json, a record to a line. A record that import would refuse stops it. */
+export async function writeData(
+  scratch: SqlConnection,
+  {exportedAt, missingPhotos}: {exportedAt: Instant; missingPhotos: string[]},
+  append: Append,
+  pace: Pace,
+): Promise<void> {
+  let size = 0;
+  async function write(text: string): Promise<void> {
+    const bytes = strToU8(text);
+    checkDataSize((size += bytes.length));
+    await append(bytes);
   }
-  return [...lines].flatMap(([table, pieces]) => [
-    strToU8(`,\n"${table}":[`),
-    ...pieces,
-    strToU8('\n]'),
-  ]);
-}
 
-/** The whole of data.json in pieces. */
-export function encodeData(
-  tables: Uint8Array[],
-  exportedAt: Instant,
-  missingPhotos: string[],
-): Uint8Array[] {
-  const head = {schemaVersion: SCHEMA_VERSION, exportedAt: isoText(exportedAt), missingPhotos};
-  return [strToU8(JSON.stringify(head).slice(0, -1)), ...tables, strToU8('}\n')];
+  const head = {schemaVersion: FORMAT, exportedAt: isoText(exportedAt), missingPhotos};
+  // The last array is left open, for the first table to close like any other.
+  await write(JSON.stringify(head).slice(0, -']}'.length));
+  await eachPage(scratch, pace, async (table, rows, before) => {
+    const lines = rows.map(row => lineOf(table, row)).join();
+    if (before === 0) await write(`],\n"${table}":[${lines}`);
+    else if (lines) await write(`,${lines}`);
+  });
+  await write(']}\n');
 }

@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 
 import {TABLE_NAMES, TABLES, checkRow, linksTo, type TableName} from './tables';
-import type {CommitListener, Database, Queries, Repository, Table} from './types';
+import type {Changes, CommitListener, Database, Queries, Repository, Table} from './types';
 import type {AnyRow} from '../schema/defineTable';
 
 /** What a kind of storage supplies. Queueing, checking and change tracking are added here. */
@@ -79,6 +79,11 @@ export function createRepository(open: () => Promise<Storage>): Repository {
     return {storage, db: {...Object.fromEntries(tables), ...storage.queries} as Database};
   }
 
+  /** The write stands whatever a listener makes of it. */
+  async function announce(changes: Changes): Promise<void> {
+    await Promise.allSettled([...listeners].map(tell => tell(changes)));
+  }
+
   return {
     read: work => queue.runExclusive(async () => work((opened ??= await connect()).db)),
 
@@ -93,8 +98,18 @@ export function createRepository(open: () => Promise<Storage>): Repository {
           changing = undefined;
         }
       });
-      // The write stands whatever a listener makes of it.
-      if (changed.size > 0) await Promise.allSettled([...listeners].map(tell => tell(changed)));
+      if (changed.size > 0) await announce(changed);
+      return result;
+    },
+
+    alone: work => queue.runExclusive(work),
+
+    async replace(work) {
+      const result = await queue.runExclusive(() => {
+        opened = undefined;
+        return work();
+      });
+      await announce(new Map(TABLE_NAMES.map(name => [name, null])));
       return result;
     },
 

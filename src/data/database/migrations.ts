@@ -1,3 +1,4 @@
+import {danglingLinks, formatOf} from './storedSchema';
 import {inTransaction, type SqlConnection} from '../../services/sqlite/connection';
 import {FORMAT_1} from '../formats/format1';
 import {FORMAT_2} from '../formats/format2/format2';
@@ -5,9 +6,11 @@ import {FORMAT_2} from '../formats/format2/format2';
 /** Entry n takes the database from version n to n + 1. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [FORMAT_1, FORMAT_2];
 
+/** The one number for database and backup. */
+export const FORMAT = MIGRATIONS.length;
+
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {
-  const [row] = await sql.getAllAsync<{user_version: number}>('PRAGMA user_version', []);
-  const stored = row?.user_version ?? 0;
+  const stored = await formatOf(sql);
   if (stored > migrations.length) {
     throw new Error('Your log was saved by a newer version. Update the app to open it.');
   }
@@ -29,9 +32,6 @@ export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Prom
 }
 
 async function refuseDanglingLinks(sql: SqlConnection): Promise<void> {
-  const [link] = await sql.getAllAsync<{table: string; parent: string}>(
-    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
-    [],
-  );
+  const [link] = await danglingLinks(sql);
   if (link) throw new Error(`The upgrade would leave ${link.table} without their ${link.parent}.`);
 }

@@ -1,38 +1,20 @@
 import {createRepository, type Storage} from './createRepository';
 import {migrate} from './migrations';
 import {sqlQueries} from './sqlQueries';
-import {TABLE_NAMES, TABLES, type TableName} from './tables';
+import {toSql, upsertRows} from './sqlRows';
+import {TABLE_NAMES, TABLES} from './tables';
 import type {Repository} from './types';
 import {inTransaction, type SqlConnection, type SqlValue} from '../../services/sqlite/connection';
 import type {AnyRow} from '../schema/defineTable';
 
 // Table and column names in these statements come from `TABLES`; every value is bound.
-const ROWS_PER_INSERT = 200;
-
-/** UTF-8 cannot hold half an emoji. It may read back as three characters, past a length limit. */
-const LONE_SURROGATE = /[\ud800-\udfff]/gu;
-
-function toSql(value: unknown): SqlValue {
-  if (typeof value === 'string') return value.replace(LONE_SURROGATE, '\ufffd');
-  if (typeof value === 'boolean') return value ? 1 : 0;
-  return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
-}
 
 function where(match: AnyRow): [clause: string, params: SqlValue[]] {
   const tests = Object.keys(match).map(column => `${column} IS ?`);
   return [tests.length ? `WHERE ${tests.join(' AND ')}` : '', Object.values(match).map(toSql)];
 }
 
-function upsertStatement(table: TableName, rowCount: number): string {
-  const {key, columns} = TABLES[table];
-  const values = Array(rowCount).fill(`(${columns.map(() => '?').join()})`);
-  const updates = columns.filter(c => !key.includes(c)).map(c => `${c} = excluded.${c}`);
-  // INSERT OR REPLACE would delete the old row, and its children with it.
-  return `INSERT INTO ${table} (${columns.join()}) VALUES ${values.join()}
-          ON CONFLICT (${key.join()}) DO ${updates.length ? `UPDATE SET ${updates.join()}` : 'NOTHING'}`;
-}
-
-async function photoPaths(sql: SqlConnection, batchId?: string): Promise<string[]> {
+export async function photoPaths(sql: SqlConnection, batchId?: string): Promise<string[]> {
   const [filter, params] = batchId ? ['AND batchId = ?', [batchId]] : ['', []];
   const selects = TABLE_NAMES.flatMap(table => {
     const {photo} = TABLES[table];
@@ -66,15 +48,7 @@ function sqlStorage(sql: SqlConnection): Storage {
       return row?.count ?? 0;
     },
 
-    async upsert(table, rows) {
-      const {columns} = TABLES[table];
-      for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-        const chunk = rows.slice(start, start + ROWS_PER_INSERT);
-        const params: SqlValue[] = [];
-        for (const row of chunk) for (const column of columns) params.push(toSql(row[column]));
-        await sql.runAsync(upsertStatement(table, chunk.length), params);
-      }
-    },
+    upsert: (table, rows) => upsertRows(sql, table, rows),
 
     async remove(table, match) {
       const [clause, params] = where(match);
@@ -94,11 +68,14 @@ function sqlStorage(sql: SqlConnection): Storage {
 export function createSqliteRepository(connect: () => Promise<SqlConnection>): Repository {
   return createRepository(async () => {
     const sql = await connect();
+    // Five years of a sensor's hours fill 7 MB, and SQLite keeps only 2 MB of pages unless told.
     await sql.execAsync(`
       PRAGMA busy_timeout = 5000;
       PRAGMA foreign_keys = ON;
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
+      PRAGMA temp_store = MEMORY;
+      PRAGMA cache_size = -16384;
     `);
     await migrate(sql);
     return sqlStorage(sql);

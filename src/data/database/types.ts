@@ -35,5 +35,9 @@ export interface Repository {
   read<T>(work: (db: Database) => Promise<T>): Promise<T>;
   /** All of `work` or none of it. Resolves once the commit listeners have caught up. */
   transact<T>(work: (db: Database) => Promise<T>): Promise<T>;
+  /** For work on the database as a whole. It takes its turn even if the log cannot be opened. */
+  alone<T>(work: () => Promise<T>): Promise<T>;
+  /** Like `alone`, for work that puts another log in its place. The listeners hear of every table. */
+  replace<T>(work: () => Promise<T>): Promise<T>;
   onCommit(listener: CommitListener): () => void;
 }

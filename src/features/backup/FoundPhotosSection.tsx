@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 
 import {describeFound} from './backupWords';
 import {handOver} from './handOver';
-import {useFoundPhotos} from './useFoundPhotos';
 import {useServices} from '../../app/hooks';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmProvider';
@@ -16,12 +15,16 @@ import {useLongWork} from '../../components/useLongWork';
 import {deleteFoundPhotos, zipFoundPhotos} from '../../data/backup/foundPhotos';
 import {countOf} from '../../utils/numbers';
 
-export function FoundPhotosSection(): ReactElement | null {
+interface Props {
+  count: number;
+  onDeleted(): void;
+}
+
+export function FoundPhotosSection({count, onDeleted}: Props): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
   const {error} = useColors();
   const {busy, progress, run} = useLongWork();
-  const [count, recount] = useFoundPhotos();
 
   const onSave = useAction('No ZIP file was created', async () => {
     await handOver(await run('Creating the ZIP file', watch => zipFoundPhotos(services, watch)));
@@ -32,10 +35,9 @@ export function FoundPhotosSection(): ReactElement | null {
     const title = `Delete ${countOf(count, 'found photo')}?`;
     const text = 'Your present log keeps its own photos. This cannot be undone.';
     if (!(await confirm({title, text, yes: 'Delete', destructive: true}))) return;
-    await deleteFoundPhotos(services).finally(recount);
+    await deleteFoundPhotos(services).finally(onDeleted);
   });
 
-  if (count === 0) return null;
   return (
     <Section title="Found photos">
       <Note>{describeFound(count)} A backup file does not include found photos.</Note>

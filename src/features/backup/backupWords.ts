@@ -1,46 +1,83 @@
+import type {Exported} from '../../data/backup/exportBackup';
+import {RECOVERED} from '../../data/backup/repair/standIns';
+import type {Counts} from '../../data/backup/scratch';
 import type {VerifiedBackup} from '../../data/backup/verifyBackup';
 import type {TableName} from '../../data/database/tables';
 import type {Services} from '../../data/services';
 import {formatDateTime} from '../../utils/dateFormat';
 import {countOf} from '../../utils/numbers';
 
-const COUNTED: [TableName, one: string, many: string][] = [
+type Counted = [TableName, one: string, many: string];
+
+const ALWAYS_COUNTED: Counted[] = [
   ['batches', 'batch', 'batches'],
   ['recipes', 'recipe', 'recipes'],
   ['agingEntries', 'aging entry', 'aging entries'],
 ];
 
-function contents(counts: number[], photos: number): string {
-  const records = COUNTED.map(([, one, many], index) => countOf(counts[index] ?? 0, one, many));
-  return [...records, countOf(photos, 'photo')].join(', ');
+/** A maker who uses none of these is not told of them. */
+const COUNTED_IF_ANY: Counted[] = [
+  ['caves', 'cave', 'caves'],
+  ['caveReadings', 'cave reading', 'cave readings'],
+  ['sensorHours', 'hour of sensor history', 'hours of sensor history'],
+];
+
+interface Contents {
+  counts: Partial<Counts>;
+  photos: number;
 }
 
-/** What "Replace all" would bring and what it would delete. */
-export async function describeReplacement(
-  {repository}: Services,
-  {exportedAt, rows, photos, missingCount}: VerifiedBackup,
-): Promise<string> {
-  const here = await repository.read(async db =>
-    contents(
-      await Promise.all(COUNTED.map(([table]) => db[table].count())),
-      (await db.photoPaths()).length,
-    ),
-  );
-  const there = contents(
-    COUNTED.map(([table]) => rows[table].length),
-    photos.size,
-  );
+function describeContents({counts, photos}: Contents, other: Contents | null): string {
+  const words = ([table, one, many]: Counted): string => countOf(counts[table] ?? 0, one, many);
+  const used = COUNTED_IF_ANY.filter(([table]) => counts[table] || other?.counts[table]);
+  return [...ALWAYS_COUNTED.map(words), countOf(photos, 'photo'), ...used.map(words)].join(', ');
+}
+
+export const contentsOfLog = ({repository}: Services): Promise<Contents> =>
+  repository.read(async db => {
+    const counts: Partial<Counts> = {};
+    for (const [table] of [...ALWAYS_COUNTED, ...COUNTED_IF_ANY])
+      counts[table] = await db[table].count();
+    return {counts, photos: (await db.photoPaths()).length};
+  });
+
+export const SET_ASIDE =
+  'The damaged log is set aside on this device, not deleted, and its photos are kept. The app cannot open it again, so first export what can be read.';
+
+/** What "Replace all" would bring and what it would delete. `here` is null for a damaged log. */
+export function describeReplacement(
+  {exportedAt, counts, photos, missingCount}: VerifiedBackup,
+  here: Contents | null,
+): string {
+  const there = {counts, photos: photos.size};
   const title = exportedAt === null ? 'Backup' : `Backup of ${formatDateTime(exportedAt)}`;
   const gaps = missingCount > 0 ? ` It was made without ${countOf(missingCount, 'photo')}.` : '';
-  return [
-    `${title}\n${there}.${gaps}`,
-    `On this device: ${here}.`,
-    'The log on this device is deleted and its timers stop. This cannot be undone.',
-  ].join('\n\n');
+  const fate = here
+    ? [
+        `On this device: ${describeContents(here, there)}.`,
+        'The log on this device is deleted and its timers stop. This cannot be undone.',
+      ]
+    : [SET_ASIDE];
+  return [`${title}\n${describeContents(there, here)}.${gaps}`, ...fate].join('\n\n');
 }
 
-export const describeMissing = (count: number): string =>
-  `${countOf(count, 'photo')} could not be read on this device. The backup file holds everything else.`;
+const inWords = (table: string): string => table.replace(/[A-Z]/g, ' $&').toLowerCase();
+
+/** What the backup file lacks, or null if it is whole and the log is sound. */
+export function describeGaps({missingPhotos, damage}: Exported): string | null {
+  const lost = damage?.incomplete.map(inWords) ?? [];
+  const sentences = [
+    damage && 'Your log’s file is damaged.',
+    lost.length > 0 && `Some of these could not be read, or only in part: ${lost.join(', ')}.`,
+    damage?.hasStandIns && `What belonged to a lost record is now under “${RECOVERED}”.`,
+    missingPhotos.length > 0 &&
+      `${countOf(missingPhotos.length, 'photo')} could not be read on this device.`,
+  ].filter(Boolean);
+  if (sentences.length === 0) return null;
+  const holds = lost.length + missingPhotos.length > 0 ? 'everything else' : 'every record';
+  const next = damage ? ' Import it to carry on with a sound log.' : '';
+  return `${sentences.join(' ')} The backup file holds ${holds}.${next}`;
+}
 
 export const describeFound = (count: number): string =>
-  `This device holds ${countOf(count, 'photo')} from an earlier log whose records are gone.`;
+  `This device holds ${countOf(count, 'photo')} from an earlier log that was lost or set aside.`;

@@ -5,14 +5,14 @@ import {deviceWith, fixture, importInto, photoFor} from '../../testing/backups';
 import {aBatch, anEntry} from '../../testing/fixtures';
 import {launchAndSweep} from '../../testing/launchAndSweep';
 import {press, renderApp} from '../../testing/renderApp';
-import {afterKill, rowsOf, withNewDatabase} from '../../testing/services';
+import {afterKill, rowsOf, withDatabase} from '../../testing/services';
 
 const batch = aBatch();
 const PATHS = ['photos/a.jpg', 'photos/b.jpg'];
 const FOUND = {'found/a.jpg': photoFor(PATHS[0]), 'found/b.jpg': photoFor(PATHS[1])};
 
 const afterLoss = async () =>
-  withNewDatabase(
+  withDatabase(
     await deviceWith({
       batches: [batch],
       agingEntries: PATHS.map(photoPath => anEntry(batch, {photoPath})),

@@ -12,7 +12,6 @@ import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
 import {reportFailure} from '../../components/messages';
 import {BackupSection} from '../backup/BackupSection';
-import {FoundPhotosSection} from '../backup/FoundPhotosSection';
 import {ProControls} from '../pro/ProControls';
 
 const UNITS = optionsOf({C: '°C', F: '°F'});
@@ -30,7 +29,6 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <Scroll>
-        <FoundPhotosSection />
         <Section title="Temperature unit">
           <Choices
             label="Temperature unit"

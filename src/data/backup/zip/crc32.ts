@@ -1,3 +1,6 @@
+import type {Pace} from '../../../utils/pacing';
+
+const PACED_BYTES = 1024 * 1024;
 const POLYNOMIAL = 0xedb88320 | 0;
 
 function afterBits(crc: number, bits: number): number {
@@ -35,4 +38,14 @@ export function crc32(bytes: Uint8Array, previous = 0): number {
   }
   for (let at = count * 4; at < bytes.length; at++) crc = afterBits(crc ^ bytes[at]!, 8);
   return ~crc >>> 0;
+}
+
+/** A large photo would otherwise hold up the screen. */
+export async function pacedCrc32(bytes: Uint8Array, pace: Pace): Promise<number> {
+  let crc = 0;
+  for (let at = 0; at < bytes.length; at += PACED_BYTES) {
+    await pace(at / bytes.length);
+    crc = crc32(bytes.subarray(at, at + PACED_BYTES), crc);
+  }
+  return crc;
 }

@@ -1,5 +1,8 @@
+import {strFromU8} from 'fflate';
+
 import type {IncomingFile} from '../../../services/documents/types';
 import type {InputError} from '../../../utils/errors';
+import type {Pace} from '../../../utils/pacing';
 import {LIMITS, checkFileCount, damaged, notABackup} from '../backupRules';
 
 // Offsets and signatures are those of PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.3.
@@ -13,6 +16,9 @@ const END_64_SIZE = 56;
 const LONGEST_COMMENT = 0xffff;
 /** Stands in a field whose value is in the entry's ZIP64 record. */
 const SEE_64 = 0xffffffff;
+const ZIP64_FIELD = 1;
+/** An extra field of our own, with the content's SHA-256. Other tools pass over it. */
+export const FINGERPRINT_FIELD = 0x6c63;
 /** Room for long names and the extra fields that other tools add. */
 const LARGEST_DIRECTORY = LIMITS.files * 512;
 
@@ -24,6 +30,7 @@ export interface ZipEntry {
   packedSize: number;
   size: number;
   headerAt: number;
+  fingerprint?: string;
 }
 
 export const viewOf = (bytes: Uint8Array): DataView =>
@@ -71,49 +78,54 @@ async function findDirectory(
 }
 
 /** Some tools write ZIP64 fields however small the archive is. */
-function widen(entry: ZipEntry, extras: DataView): void {
-  const fields = (['size', 'packedSize', 'headerAt'] as const).filter(key => entry[key] === SEE_64);
-  if (fields.length === 0) return;
-  let at = 0;
-  while (extras.getUint16(at, true) !== 1) at += 4 + extras.getUint16(at + 2, true);
-  fields.forEach((key, index) => (entry[key] = uint64(extras, at + 4 + 8 * index)));
+function readExtras(entry: ZipEntry, extras: Uint8Array): void {
+  const view = viewOf(extras);
+  for (let at = 0; at + 4 <= extras.length;) {
+    const [id, start] = [view.getUint16(at, true), at + 4];
+    at = start + view.getUint16(at + 2, true);
+    if (id === FINGERPRINT_FIELD) entry.fingerprint = strFromU8(extras.subarray(start, at), true);
+    if (id !== ZIP64_FIELD) continue;
+    const wide = (['size', 'packedSize', 'headerAt'] as const).filter(key => entry[key] === SEE_64);
+    wide.forEach((key, index) => (entry[key] = uint64(view, start + 8 * index)));
+  }
 }
 
-function parseDirectory(bytes: Uint8Array, count: number): ZipEntry[] {
+/** The entry that begins at `at`, and where the next one does. */
+function entryAt(bytes: Uint8Array, at: number, decoder: TextDecoder): [ZipEntry, next: number] {
   const view = viewOf(bytes);
-  const decoder = new TextDecoder();
-  const entries: ZipEntry[] = [];
-  for (let at = 0; entries.length < count;) {
-    if (view.getUint32(at, true) !== DIRECTORY_HEADER.signature) throw new RangeError();
-    const nameAt = at + DIRECTORY_HEADER.size;
-    const extrasAt = nameAt + view.getUint16(at + 28, true);
-    const commentAt = extrasAt + view.getUint16(at + 30, true);
-    const entry = {
-      name: decoder.decode(bytes.subarray(nameAt, extrasAt)),
-      locked: (view.getUint16(at + 8, true) & 1) === 1,
-      method: view.getUint16(at + 10, true),
-      crc: view.getUint32(at + 16, true),
-      packedSize: view.getUint32(at + 20, true),
-      size: view.getUint32(at + 24, true),
-      headerAt: view.getUint32(at + 42, true),
-    };
-    widen(entry, viewOf(bytes.subarray(extrasAt, commentAt)));
-    entries.push(entry);
-    at = commentAt + view.getUint16(at + 32, true);
-  }
-  return entries;
+  if (view.getUint32(at, true) !== DIRECTORY_HEADER.signature) throw new RangeError();
+  const nameAt = at + DIRECTORY_HEADER.size;
+  const extrasAt = nameAt + view.getUint16(at + 28, true);
+  const commentAt = extrasAt + view.getUint16(at + 30, true);
+  const entry = {
+    name: decoder.decode(bytes.subarray(nameAt, extrasAt)),
+    locked: (view.getUint16(at + 8, true) & 1) === 1,
+    method: view.getUint16(at + 10, true),
+    crc: view.getUint32(at + 16, true),
+    packedSize: view.getUint32(at + 20, true),
+    size: view.getUint32(at + 24, true),
+    headerAt: view.getUint32(at + 42, true),
+  };
+  readExtras(entry, bytes.subarray(extrasAt, commentAt));
+  return [entry, commentAt + view.getUint16(at + 32, true)];
 }
 
 /** The entries as the central directory lists them, which is the only listing that can be trusted. */
-export async function readDirectory(file: IncomingFile): Promise<ZipEntry[]> {
+export async function readDirectory(file: IncomingFile, pace: Pace): Promise<ZipEntry[]> {
   const {count, size, offset} = await findDirectory(file);
   checkFileCount(count);
   const unreadable = (): InputError => damaged('its list of contents cannot be read');
   if (size > LARGEST_DIRECTORY) throw unreadable();
   const bytes = await readExactly(file, offset, size);
-  try {
-    return parseDirectory(bytes, count);
-  } catch {
-    throw unreadable();
+  const decoder = new TextDecoder();
+  const entries: ZipEntry[] = [];
+  for (let at = 0; entries.length < count;) {
+    await pace(entries.length / count);
+    try {
+      [entries[entries.length], at] = entryAt(bytes, at, decoder);
+    } catch {
+      throw unreadable();
+    }
   }
+  return entries;
 }

@@ -4,12 +4,16 @@ import {crc32} from './crc32';
 import {DEFLATED, LOCAL_HEADER, STORED, readExactly, viewOf, type ZipEntry} from './zipDirectory';
 import type {IncomingFile} from '../../../services/documents/types';
 import {InputError} from '../../../utils/errors';
-import {stageOf, type Pace} from '../../../utils/pacing';
+import type {Pace} from '../../../utils/pacing';
 import {damaged} from '../backupRules';
 
 const READ_BYTES = 1024 * 1024;
 /** Deflate can swell a thousandfold, so a false size is noticed within 32 MB. */
 const INFLATE_BYTES = 32 * 1024;
+/** The most that is handed on at once, between looks at the screen. */
+const PIECE_BYTES = 64 * 1024;
+/** No block is this long, and fflate would hoard whatever follows the end of the data. */
+const LONGEST_SILENCE = 256 * 1024;
 
 async function contentOffset(file: IncomingFile, entry: ZipEntry): Promise<number> {
   if (entry.locked) {
@@ -26,53 +30,71 @@ async function contentOffset(file: IncomingFile, entry: ZipEntry): Promise<numbe
   return entry.headerAt + LOCAL_HEADER.size + nameAndExtras;
 }
 
-/** An entry's content, without a look at its checksum. Check `entry.size` against a limit first. */
-export async function unpack(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<Uint8Array> {
+/** Gives the next piece of an entry's content, or null at its end. */
+export type NextPiece = () => Promise<Uint8Array | null>;
+
+/** Reads an entry without a look at its checksum. */
+export async function openEntry(
+  file: IncomingFile,
+  entry: ZipEntry,
+  pace: Pace,
+): Promise<NextPiece> {
   const {name, size, packedSize} = entry;
   const unreadable = (): InputError => damaged(`${name} cannot be unpacked`);
   const start = await contentOffset(file, entry);
-  // No tool packs this badly, and fflate would hoard whatever follows the end of the data.
-  if (packedSize > 2 * size + 1024) throw unreadable();
+  const ready: Uint8Array[] = [];
+  let packed: Uint8Array = new Uint8Array();
+  let [consumed, produced, given, lastHeard] = [0, 0, 0, 0];
 
-  const content = new Uint8Array(size);
-  let filled = 0;
-  function fill(bytes: Uint8Array): void {
-    content.set(bytes, filled);
-    filled += bytes.length;
+  function receive(bytes: Uint8Array): void {
+    if (bytes.length > 0) lastHeard = consumed;
+    produced += bytes.length;
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES)
+      ready.push(bytes.subarray(at, at + PIECE_BYTES));
   }
-  const inflater = entry.method === DEFLATED ? new Inflate(fill) : null;
+  const inflater = entry.method === DEFLATED ? new Inflate(receive) : null;
 
-  await pace(0);
-  for (let done = 0; done < packedSize; done += READ_BYTES) {
-    const packed = await readExactly(file, start + done, Math.min(READ_BYTES, packedSize - done));
-    for (let at = 0; at < packed.length; at += INFLATE_BYTES) {
-      const piece = packed.subarray(at, at + INFLATE_BYTES);
-      const reached = done + at + piece.length;
-      try {
-        if (inflater) inflater.push(piece, reached === packedSize);
-        else fill(piece);
-      } catch {
-        throw unreadable();
-      }
-      await pace(reached / packedSize);
+  function unpackSome(): void {
+    const some = inflater ? packed.subarray(0, INFLATE_BYTES) : packed;
+    packed = packed.subarray(some.length);
+    consumed += some.length;
+    try {
+      if (inflater) inflater.push(some, consumed === packedSize);
+      else receive(some);
+    } catch {
+      throw unreadable();
     }
+    if (produced > size || consumed - lastHeard > LONGEST_SILENCE) throw unreadable();
   }
-  if (filled !== size) throw unreadable();
+
+  return async () => {
+    await pace(given / (size || 1));
+    while (ready.length === 0 && consumed < packedSize) {
+      if (packed.length === 0) {
+        const length = Math.min(READ_BYTES, packedSize - consumed);
+        packed = await readExactly(file, start + consumed, length);
+      }
+      unpackSome();
+    }
+    const piece = ready.shift() ?? null;
+    if (!piece && produced !== size) throw unreadable();
+    given += piece?.length ?? 0;
+    return piece;
+  };
+}
+
+/** An entry's whole content. Check `entry.size` against a limit first. */
+export async function unpack(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<Uint8Array> {
+  const nextPiece = await openEntry(file, entry, pace);
+  const content = new Uint8Array(entry.size);
+  for (let at = 0, piece; (piece = await nextPiece()); at += piece.length) content.set(piece, at);
   return content;
 }
 
 /** fflate looks at no checksum, so a changed byte would pass unnoticed. */
-export async function unpackChecked(
-  file: IncomingFile,
-  entry: ZipEntry,
-  pace: Pace,
-): Promise<Uint8Array> {
-  const content = await unpack(file, entry, stageOf(pace, 0, 0.5));
+export async function checkCrc(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<void> {
+  const nextPiece = await openEntry(file, entry, pace);
   let crc = 0;
-  for (let at = 0; at < content.length; at += READ_BYTES) {
-    await pace(0.5 + at / content.length / 2);
-    crc = crc32(content.subarray(at, at + READ_BYTES), crc);
-  }
+  for (let piece; (piece = await nextPiece());) crc = crc32(piece, crc);
   if (crc !== entry.crc) throw damaged(`${entry.name} does not match its checksum`);
-  return content;
 }

@@ -1,10 +1,9 @@
-import {Zip, type ZipInputFile} from 'fflate';
+import {Zip, strToU8, type ZipInputFile} from 'fflate';
 
 import {crc32} from './crc32';
-import {DEFLATED} from './zipDirectory';
+import {DEFLATED, FINGERPRINT_FIELD} from './zipDirectory';
 import type {OutgoingFile} from '../../../services/documents/types';
 import type {Instant} from '../../../utils/dates';
-import type {Pace} from '../../../utils/pacing';
 
 const BLOCK_HEADER = 5;
 const BLOCK_BYTES = 0xffff;
@@ -14,10 +13,17 @@ const LAST_BLOCK = Uint8Array.of(1, 0, 0, 0xff, 0xff);
 const EARLIEST = Date.UTC(1980, 0, 2);
 const LATEST = Date.UTC(2099, 11, 30);
 
+export interface Checksums {
+  crc: number;
+  fingerprint?: string;
+}
+
+/** Takes an entry's content a piece at a time. */
+export type Append = (piece: Uint8Array) => Promise<void>;
+
 export interface ZipWriter {
-  /** Writes one entry, whose content is `pieces` end to end. */
-  add(name: string, pieces: Uint8Array[], pace: Pace): Promise<void>;
-  finish(): Promise<void>;
+  /** `checksums` are those of the whole content. Without them, the CRC is worked out here. */
+  add(name: string, fill: (append: Append) => Promise<void>, checksums?: Checksums): Promise<void>;
 }
 
 /**
@@ -37,7 +43,12 @@ function asDeflateBlocks(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
   return blocks;
 }
 
-export function createZipWriter(file: OutgoingFile, now: Instant): ZipWriter {
+/** Fills `file` with a ZIP, or discards it. Past 4 GB or 65,535 files, fflate writes ZIP64. */
+export async function writeZip(
+  file: OutgoingFile,
+  now: Instant,
+  fillZip: (zip: ZipWriter) => Promise<void>,
+): Promise<OutgoingFile> {
   const mtime = Math.min(Math.max(now, EARLIEST), LATEST);
   const ready: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
@@ -49,23 +60,28 @@ export function createZipWriter(file: OutgoingFile, now: Instant): ZipWriter {
     for (const bytes of ready.splice(0)) await file.append(bytes);
   }
 
-  return {
-    async add(filename, pieces, pace) {
-      const entry: ZipInputFile = {filename, mtime, compression: DEFLATED, size: 0, crc: 0};
-      zip.add(entry);
-      for (const [index, piece] of pieces.entries()) {
-        await pace(index / pieces.length);
-        entry.crc = crc32(piece, entry.crc);
-        entry.size += piece.length;
-        entry.ondata?.(null, asDeflateBlocks(piece), false);
-        await flush();
-      }
-      entry.ondata?.(null, LAST_BLOCK, true);
-      await flush();
-    },
-    async finish() {
-      zip.end();
-      await flush();
-    },
+  const add: ZipWriter['add'] = async (filename, fill, checksums) => {
+    const {crc = 0, fingerprint} = checksums ?? {};
+    const entry: ZipInputFile = {filename, mtime, compression: DEFLATED, size: 0, crc};
+    if (fingerprint) entry.extra = {[FINGERPRINT_FIELD]: strToU8(fingerprint, true)};
+    zip.add(entry);
+    await fill(piece => {
+      if (!checksums) entry.crc = crc32(piece, entry.crc);
+      entry.size += piece.length;
+      entry.ondata?.(null, asDeflateBlocks(piece), false);
+      return flush();
+    });
+    entry.ondata?.(null, LAST_BLOCK, true);
+    await flush();
   };
+
+  try {
+    await fillZip({add});
+    zip.end();
+    await flush();
+    return file;
+  } catch (error) {
+    await file.discard().catch(() => undefined);
+    throw error;
+  }
 }

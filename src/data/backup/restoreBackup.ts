@@ -1,27 +1,27 @@
-import {recordsShare, rowCountOf, slicesOf, type Rows} from './backupRules';
+import {noteBackedUp} from './backupAge';
+import {recordsShare, sum} from './backupRules';
+import {copyTables, whileAttached} from './scratch';
 import type {VerifiedBackup} from './verifyBackup';
 import {unpack} from './zip/zipReader';
+import {inTransaction, type SqlConnection} from '../../services/sqlite/connection';
 import {createPace, stageOf, type Pace, type Watch} from '../../utils/pacing';
+import {photoPaths} from '../database/sqliteRepository';
 import {TABLE_NAMES} from '../database/tables';
-import type {Database, Table} from '../database/types';
 import {discardUnowned} from '../photos/photoWrites';
 import type {Services} from '../services';
 
 const ALMOST_DONE = 0.99;
 
 /** Timers and notification ids belong to the phone that they were set on. */
-const forThisPhone = (rows: Rows): Rows => ({
-  ...rows,
-  timerStates: [],
-  careTasks: rows.careTasks.map(task => ({...task, notificationId: null})),
-});
+const FOR_THIS_PHONE = 'DELETE FROM timerStates; UPDATE careTasks SET notificationId = NULL';
 
-async function replaceRows(db: Database, rows: Rows, pace: Pace): Promise<void> {
-  for (const table of [...TABLE_NAMES].reverse()) await db[table].clear();
-  for (const [table, slice, share] of slicesOf(rows)) {
-    await pace(share);
-    await (db[table] as Table).putAll(slice);
+async function replaceRows(log: SqlConnection, pace: Pace): Promise<void> {
+  for (const table of [...TABLE_NAMES].reverse()) {
+    await pace(0);
+    await log.execAsync(`DELETE FROM main.${table}`);
   }
+  await copyTables(log, 'scratch', 'main', pace);
+  await pace(1);
 }
 
 /** A restored task can have the id of the one it replaced, and would keep its notification. */
@@ -37,11 +37,25 @@ async function dismissShown({reminders}: Services): Promise<void> {
  */
 export async function restoreBackup(
   services: Services,
-  {file, rows, photos}: VerifiedBackup,
+  {file, scratch, counts, photos}: VerifiedBackup,
   watch?: Watch,
 ): Promise<void> {
+  const {repository, databases} = services;
   const pace = createPace(watch);
-  const photosEnd = ALMOST_DONE * (1 - recordsShare(rowCountOf(rows), file.size));
+  // Copying a row costs far less than reading it did.
+  const records = recordsShare(sum(Object.values(counts)) / 10, file.size);
+  const photosEnd = ALMOST_DONE * (1 - records);
+  await scratch.execAsync(FOR_THIS_PHONE);
+  // A new database must be made first, or it would take the photos below for found ones.
+  await repository.read(async () => undefined);
+
+  async function swap(log: SqlConnection): Promise<string[]> {
+    const before = await photoPaths(log);
+    await replaceRows(log, stageOf(pace, photosEnd, ALMOST_DONE));
+    watch?.onProgress?.(1);
+    return before;
+  }
+
   const written: string[] = [];
   let replaced: string[];
   try {
@@ -52,17 +66,15 @@ export async function restoreBackup(
       written.push(path);
       await services.files.write(path, bytes);
     }
-    replaced = await services.repository.transact(async db => {
-      const before = await db.photoPaths();
-      await replaceRows(db, forThisPhone(rows), stageOf(pace, photosEnd, ALMOST_DONE));
-      await pace(ALMOST_DONE);
-      watch?.onProgress?.(1);
-      return before;
+    replaced = await repository.replace(async () => {
+      const log = await databases.open();
+      return whileAttached(log, scratch, () => inTransaction(log, () => swap(log)));
     });
   } catch (error) {
     await discardUnowned(services, written);
     throw error;
   }
+  await noteBackedUp(services);
   await dismissShown(services);
   await discardUnowned(services, replaced);
 }

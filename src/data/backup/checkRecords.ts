@@ -1,0 +1,76 @@
+import {LIMITS, checkFileCount} from './backupRules';
+import {faultIn, notAPhotoPath, wrongKind} from './loadTable';
+import {eachPage} from './scratch';
+import {PHOTO_FOLDER} from '../../services/files/types';
+import {inTransaction, type SqlConnection} from '../../services/sqlite/connection';
+import type {Pace} from '../../utils/pacing';
+import {ROWS_AT_ONCE, upsertRows} from '../database/sqlRows';
+import {TABLES, checkRow, type TableName} from '../database/tables';
+import type {AnyRow} from '../schema/defineTable';
+
+/** The text that one page of rows may hold, in characters. */
+const PAGE_LENGTH = 4 * LIMITS.record;
+
+function isInsidePhotos(path: string): boolean {
+  const [folder, ...rest] = path.split(/[/\\]/);
+  return folder === PHOTO_FOLDER && rest.length > 0 && rest.every(part => !/^\.{0,2}$/.test(part));
+}
+
+/** A stored row as its table's definition accepts it, or an `InputError`. */
+export function checkStored(table: TableName, stored: AnyRow): AnyRow {
+  try {
+    return checkRow(table, TABLES[table].fromSql([stored])[0]);
+  } catch (error) {
+    throw error instanceof SyntaxError ? wrongKind() : error;
+  }
+}
+
+/** What the maker would know a record by. */
+export const labelOf = (table: TableName, row: AnyRow): string =>
+  `${row.name ?? TABLES[table].key.map(column => row[column]).join(' ')}`.slice(0, 80);
+
+/**
+ * Checks a loaded and upgraded backup against the table definitions, which know nothing of the day or
+ * of Pro. Each photo gets a fresh name of its own. Returns the backup's paths by those names.
+ */
+export async function checkRecords(
+  scratch: SqlConnection,
+  {newId, longestRecord}: {newId(): string; longestRecord: number},
+  pace: Pace,
+): Promise<Map<string, string>> {
+  const sources = new Map<string, string>();
+
+  function checked(table: TableName, row: AnyRow): AnyRow {
+    const {photo} = TABLES[table];
+    const path = photo && (row[photo] as string | null);
+    if (photo && typeof path === 'string') {
+      if (!isInsidePhotos(path)) throw notAPhotoPath(photo);
+      const fresh = `${PHOTO_FOLDER}/${newId()}.jpg`;
+      sources.set(fresh, path);
+      row[photo] = fresh;
+    }
+    return checkStored(table, row);
+  }
+
+  async function checkPage(table: TableName, stored: AnyRow[]): Promise<void> {
+    const {photo, json} = TABLES[table];
+    const rows = stored.map(row => {
+      try {
+        return checked(table, row);
+      } catch (error) {
+        throw faultIn(`${table} record “${labelOf(table, row)}”`, error);
+      }
+    });
+    checkFileCount(1 + sources.size);
+    // Checking also fills in the fields that a JSON column left out.
+    await upsertRows(
+      scratch,
+      table,
+      rows.filter(row => json.length > 0 || (photo && row[photo])),
+    );
+  }
+
+  const pageSize = Math.min(ROWS_AT_ONCE, Math.floor(PAGE_LENGTH / longestRecord));
+  await inTransaction(scratch, () => eachPage(scratch, pace, checkPage, pageSize));
+  return sources;
+}

@@ -1,0 +1,126 @@
+import * as z from 'zod';
+
+import {LIMITS} from './backupRules';
+import type {JsonReader} from './jsonReader';
+import {PHOTO_FOLDER} from '../../services/files/types';
+import type {SqlConnection, SqlValue} from '../../services/sqlite/connection';
+import type {Instant} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import {ROWS_AT_ONCE, toSql} from '../database/sqlRows';
+import type {StoredColumn, StoredTable} from '../database/storedSchema';
+import {TABLES, type TableName} from '../database/tables';
+import type {AnyRow, TableDefinition} from '../schema/defineTable';
+
+const DATE_TIME = z.regexes.datetime({offset: true});
+
+export const wrongKind = (field?: string): InputError =>
+  new InputError('Not the right kind of value.', field);
+
+export const notAPhotoPath = (field: string): InputError =>
+  new InputError(`Not a path inside ${PHOTO_FOLDER}/.`, field);
+
+/** Other programs may put a space for the T, and no colon in the offset. */
+export function instantOf(value: unknown): Instant | null {
+  if (typeof value !== 'string') return null;
+  const text = DATE_TIME.test(value)
+    ? value
+    : value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return DATE_TIME.test(text) ? Date.parse(text) : null;
+}
+
+/** Puts a record's fault into words. Any other error is left as it is. */
+export function faultIn(place: string, error: unknown): unknown {
+  if (!(error instanceof InputError)) return error;
+  const where = [place, error.field].filter(Boolean).join(', ');
+  return new InputError(`This backup has a fault in ${where}: ${error.message}`);
+}
+
+/** SQLite would refuse anything else, in words that name no record. */
+export function fits({type, required, fallback}: StoredColumn, value: unknown): boolean {
+  if (value === null) return !required || fallback !== null;
+  if (type === 'TEXT') return typeof value === 'string';
+  return type === 'REAL' ? typeof value === 'number' : Number.isSafeInteger(value);
+}
+
+/** Inserts rows that are lists of values for `columns`. A null takes the column's default. */
+export async function insertValues(
+  sql: SqlConnection,
+  table: string,
+  columns: StoredColumn[],
+  rows: SqlValue[][],
+  onConflict = '',
+): Promise<void> {
+  if (rows.length === 0) return;
+  const names = columns.map(column => column.name);
+  const places = columns.map(({required, fallback}) =>
+    required && fallback !== null ? `coalesce(?, ${fallback})` : '?',
+  );
+  const values = Array(rows.length).fill(`(${places.join()})`);
+  await sql.runAsync(
+    `INSERT INTO ${table} (${names.join()}) VALUES ${values.join()} ${onConflict}`,
+    rows.flat(),
+  );
+}
+
+/** The column's type tells how to read a value, so that one which a later format dropped is read too. */
+function storedValue(column: StoredColumn, given: unknown, today?: TableDefinition): SqlValue {
+  const {name, type} = column;
+  const isInstant = today?.instants.includes(name);
+  const readAsTime = isInstant || (type === 'INTEGER' && typeof given === 'string');
+  const value = given === null ? null : readAsTime ? (instantOf(given) ?? NaN) : toSql(given);
+  if (fits(column, value)) return value;
+  if (value === null) throw new InputError('Missing.', name);
+  if (isInstant) throw new InputError('Not an ISO date and time with a zone.', name);
+  throw name === today?.photo ? notAPhotoPath(name) : wrongKind(name);
+}
+
+/** Loads the array that `json` has reached. Returns the length of its longest record. */
+export async function loadTable(
+  scratch: SqlConnection,
+  {name, columns, key}: StoredTable,
+  json: JsonReader,
+  fillIn?: (record: AnyRow) => void,
+): Promise<number> {
+  const place = (index: number): string => `${name} record ${index + 1}`;
+  let waiting: SqlValue[][] = [];
+  let [stored, waitingLength, longest] = [0, 0, 0];
+
+  function valuesOf(record: unknown): SqlValue[] {
+    if (typeof record !== 'object' || record === null || Array.isArray(record)) {
+      throw new InputError('Not a record.');
+    }
+    fillIn?.(record as AnyRow);
+    return columns.map(column =>
+      storedValue(column, (record as AnyRow)[column.name] ?? null, TABLES[name as TableName]),
+    );
+  }
+
+  async function store(rows: SqlValue[][]): Promise<void> {
+    try {
+      await insertValues(scratch, name, columns, rows);
+      stored += rows.length;
+    } catch (error) {
+      if (!/UNIQUE constraint/.test(`${error}`)) throw error;
+      const twice = new InputError('An earlier record has the same.', key.join());
+      if (rows.length === 1) throw faultIn(place(stored), twice);
+      // Singly, to learn which one it is.
+      for (const row of rows) await store([row]);
+    }
+  }
+
+  while (await json.more('[]')) {
+    const record = await json.value();
+    try {
+      waiting.push(valuesOf(record));
+    } catch (error) {
+      throw faultIn(place(stored + waiting.length), error);
+    }
+    longest = Math.max(longest, json.lastLength());
+    waitingLength += json.lastLength();
+    if (waiting.length < ROWS_AT_ONCE && waitingLength < LIMITS.record) continue;
+    await store(waiting);
+    [waiting, waitingLength] = [[], 0];
+  }
+  await store(waiting);
+  return longest;
+}

@@ -1,0 +1,43 @@
+import type {SqlConnection} from '../../../services/sqlite/connection';
+import type {Pace} from '../../../utils/pacing';
+import {danglingLinks} from '../../database/storedSchema';
+import type {Services} from '../../services';
+
+/** Holds each database that was set aside. Nothing ever deletes from it. */
+export const DAMAGED_FOLDER = 'damaged';
+
+const DAMAGE = /malformed|not a database|unsupported file format|no such (table|index)/i;
+
+/** Null where the file's damage stops the reading. A full disk or a lock is no damage, and is thrown. */
+export const unlessDamaged = <T>(reading: Promise<T>): Promise<T | null> =>
+  reading.catch(error => {
+    if (DAMAGE.test(`${error}`)) return null;
+    throw error;
+  });
+
+async function isSound(log: SqlConnection, pace?: Pace): Promise<boolean> {
+  const tables = await log.getAllAsync<{name: string}>(
+    `SELECT name FROM sqlite_schema WHERE type = 'table'`,
+    [],
+  );
+  // The check of the schema's own table takes in the list of free pages.
+  for (const {name} of [{name: 'sqlite_schema'}, ...tables]) {
+    await pace?.(0);
+    const [first] = await log.getAllAsync<{quick_check: string}>(
+      'SELECT quick_check FROM pragma_quick_check(?) LIMIT 1',
+      [name],
+    );
+    if (first?.quick_check !== 'ok') return false;
+  }
+  return (await danglingLinks(log)).length === 0;
+}
+
+/** Reads the whole file. It works on a log that cannot be opened, too. */
+export const isDamaged = ({repository, databases}: Services, pace?: Pace): Promise<boolean> =>
+  repository.alone(async () => !(await unlessDamaged(isSound(await databases.open(), pace))));
+
+/** Leaves an empty log. Opening that keeps the old one's photos as found ones. */
+export async function setLogAside(services: Services): Promise<void> {
+  const path = `${DAMAGED_FOLDER}/${services.newId()}.db`;
+  await services.repository.replace(() => services.databases.moveOut(path));
+}

@@ -1,0 +1,176 @@
+import * as fc from 'fast-check';
+
+import {isDamaged, setLogAside} from './damage';
+import {
+  deviceFromVersion1,
+  deviceWith,
+  fixture,
+  importInto,
+  logOf,
+  onceRestored,
+} from '../../../testing/backups';
+import {PAGE_BYTES, leavesOf, withDamage, withZeroedPages} from '../../../testing/damage';
+import {
+  NOW,
+  aBatch,
+  aCave,
+  aCaveReading,
+  aSensorHour,
+  aSensorImport,
+  aStay,
+  anEntry,
+  insertRows,
+} from '../../../testing/fixtures';
+import {rowsOf, withDatabase} from '../../../testing/services';
+import {openTestDatabase} from '../../../testing/sqlite';
+import {HOUR} from '../../../utils/zone';
+import {LINKS, TABLE_NAMES} from '../../database/tables';
+import {exportBackup} from '../exportBackup';
+
+const batch = aBatch({id: 'b'});
+const cave = aCave({id: 'c'});
+const imports = [aSensorImport(batch, {id: 'i1'}), aSensorImport(cave, {id: 'i2'})];
+const ROWS = {
+  batches: [batch],
+  caves: [cave],
+  stays: [aStay(batch, cave)],
+  caveReadings: [aCaveReading(cave)],
+  agingEntries: Array.from({length: 500}, (_, index) =>
+    anEntry(batch, {
+      id: `e${1000 + index}`,
+      takenAt: NOW - index * HOUR,
+      weightG: 900 + index,
+      memo: `Memo ${index}`,
+      photoPath: index % 20 === 0 ? `photos/${index}.jpg` : null,
+    }),
+  ),
+  sensorImports: imports,
+  sensorHours: imports.flatMap(source =>
+    Array.from({length: 600}, (_, hour) =>
+      aSensorHour(source, NOW - hour * HOUR, {tempMeanC: 11.5}),
+    ),
+  ),
+};
+
+/** What export says of a damaged device, and what its backup brings to a new one. */
+async function salvaged(services) {
+  const {file, damage} = await exportBackup(services);
+  await file.share();
+  const other = await deviceWith();
+  await importInto(other, services.documents.shared.pop().bytes);
+  return {damage, log: await logOf(other)};
+}
+
+test('a sound log is not called damaged', async () => {
+  const services = await deviceWith(ROWS);
+  expect(await isDamaged(services)).toBe(false);
+  expect(await salvaged(services)).toEqual({damage: null, log: await logOf(services)});
+});
+
+test('zeroed pages of sensor hours cost only the hours on them', async () => {
+  const sound = await deviceWith(ROWS);
+  const [whole, leaves] = [await logOf(sound), leavesOf(sound, 'sensorHours')];
+  const middle = leaves.length >> 1;
+  const choices = [
+    ...leaves.map(leaf => [leaf]),
+    [leaves[1], leaves[middle + 2]],
+    leaves.slice(3, 6),
+  ];
+  for (const pages of choices) {
+    const {damage, log} = await salvaged(withZeroedPages(sound, pages));
+    // In a table without rowids, one row between each two pages lies in the page above them.
+    const lost = pages.reduce((count, page) => count + page.ncell, pages.length === 3 ? 2 : 0);
+    expect(damage).toEqual({incomplete: ['sensorHours'], hasStandIns: false});
+    expect(log.sensorHours.length).toBeGreaterThanOrEqual(whole.sensorHours.length - lost);
+    expect({...log, sensorHours: []}).toEqual({...whole, sensorHours: []});
+  }
+});
+
+test('a zeroed page of entries costs only their memos, since the indexes hold the rest', async () => {
+  const sound = await deviceWith(ROWS);
+  const [whole, leaves] = [await logOf(sound), leavesOf(sound, 'agingEntries')];
+  for (const page of [leaves[0], leaves[3], leaves.at(-1)]) {
+    const {damage, log} = await salvaged(withZeroedPages(sound, [page]));
+    expect(damage.incomplete).toEqual(['agingEntries']);
+    expect(log.agingEntries.filter(entry => entry.memo === null)).toHaveLength(page.ncell);
+    const withoutMemos = entries => entries.map(entry => ({...entry, memo: null}));
+    expect(withoutMemos(log.agingEntries)).toEqual(withoutMemos(whole.agingEntries));
+  }
+});
+
+test('a damaged index costs nothing', async () => {
+  const sound = await deviceWith(ROWS);
+  expect(await salvaged(withZeroedPages(sound, leavesOf(sound, 'entriesByTime')))).toEqual({
+    damage: {incomplete: [], hasStandIns: false},
+    log: await logOf(sound),
+  });
+});
+
+test.each([...new Set(LINKS.map(link => link.table))])(
+  'whatever belonged to lost %s is kept under a stand-in',
+  async parent => {
+    const sound = await deviceFromVersion1();
+    await insertRows(sound.repository, ROWS);
+    const whole = onceRestored(await logOf(sound));
+    const {log} = await salvaged(withZeroedPages(sound, leavesOf(sound, parent)));
+    // A stand-in task needs a stand-in batch in its turn.
+    const batches = log.batches.filter(({id}) => parent !== 'careTasks' || id !== 'Recovered');
+    expect({...log, batches, [parent]: []}).toEqual({...whole, [parent]: []});
+    for (const row of log[parent]) expect(Object.values(row)).toContain('Recovered');
+  },
+);
+
+test('a damaged log of format 1, which cannot be upgraded, is salvaged in its own format', async () => {
+  const whole = onceRestored(await logOf(await deviceFromVersion1()));
+  const old = withDatabase(
+    await deviceFromVersion1(),
+    openTestDatabase(fixture('version1.sqlite')),
+  );
+  const services = withZeroedPages(old, leavesOf(old, 'sensorHours'));
+  await expect(rowsOf(services, 'batches')).rejects.toThrow('malformed');
+  expect((await salvaged(services)).log).toEqual({...whole, sensorHours: [], sensorImports: []});
+});
+
+test('a file that was cut short gives what is left of it', async () => {
+  const services = withDamage(await deviceWith(ROWS), bytes => bytes.subarray(0, -2 * PAGE_BYTES));
+  const {damage, log} = await salvaged(services);
+  expect([damage.incomplete, log.batches]).toEqual([['sensorHours'], [batch]]);
+  expect(log.sensorHours.length).toBeGreaterThan(1000);
+});
+
+test('whatever page is zeroed or scrambled, the backup restores, and a loss is told', async () => {
+  const sound = await deviceWith(ROWS);
+  const whole = await logOf(sound);
+  const pages = sound.sql.database
+    .prepare(`SELECT pageno FROM dbstat WHERE name <> 'sqlite_schema'`)
+    .pluck()
+    .all();
+  const spoiled = fc.tuple(
+    fc.constantFrom(...pages),
+    fc.constantFrom(0, 12, 2000),
+    fc.constantFrom(0, 0xff, 'junk'),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.noBias(spoiled), async ([page, from, filler]) => {
+      const end = page * PAGE_BYTES;
+      const {damage, log} = await salvaged(
+        withDamage(sound, bytes => bytes.fill(filler, end - PAGE_BYTES + from, end)),
+      );
+      const short = TABLE_NAMES.filter(table => log[table].length < whole[table].length);
+      expect(damage?.incomplete ?? []).toEqual(expect.arrayContaining(short));
+    }),
+    {numRuns: 40, endOnFailure: true},
+  );
+});
+
+test('a log that is set aside keeps its file and its photos, and a restore then works', async () => {
+  const sound = await deviceWith(ROWS);
+  const services = withZeroedPages(sound, leavesOf(sound, 'agingEntries').slice(0, 1));
+  const {length} = sound.sql.database.serialize();
+  await setLogAside(services);
+  await importInto(services, fixture('version1.zip'));
+  expect(await logOf(services)).toEqual(onceRestored(await logOf(await deviceFromVersion1())));
+  const [aside] = await services.files.list('damaged');
+  expect([await services.files.size(aside), services.files.deletes]).toEqual([length, []]);
+  expect(await services.files.list('found')).toHaveLength(25);
+});

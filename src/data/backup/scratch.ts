@@ -1,0 +1,113 @@
+import {sum} from './backupRules';
+import type {SqlConnection, SqlValue} from '../../services/sqlite/connection';
+import type {OpenDatabase} from '../../services/sqlite/types';
+import type {Pace} from '../../utils/pacing';
+import {FORMAT, MIGRATIONS, migrate} from '../database/migrations';
+import {ROWS_AT_ONCE, placesFor} from '../database/sqlRows';
+import {TABLE_NAMES, TABLES, type TableName} from '../database/tables';
+import type {AnyRow} from '../schema/defineTable';
+import type {Services} from '../services';
+
+// Records travel between a backup and the log through a scratch database, and are never held whole.
+// It starts in their own format, and the log's own migrations bring it up to date.
+
+export type Counts = Record<TableName, number>;
+
+/** Nothing in it need outlive a crash, and its rows are judged later, by the table definitions. */
+const SETTINGS = `
+  PRAGMA journal_mode = MEMORY;
+  PRAGMA synchronous = OFF;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA ignore_check_constraints = ON`;
+
+/** One that will not close is cleared at the next launch, and is no failure of the work. */
+export const closeScratch = (scratch: OpenDatabase): Promise<void> =>
+  scratch.close().catch(() => undefined);
+
+/** Gives `work` an empty database. It is closed if `work` fails, and is otherwise left open. */
+export async function fillScratch<T>(
+  {databases}: Pick<Services, 'databases'>,
+  work: (scratch: OpenDatabase) => Promise<T>,
+): Promise<T> {
+  const scratch = await databases.openScratch();
+  try {
+    await scratch.execAsync(SETTINGS);
+    return await work(scratch);
+  } catch (error) {
+    await closeScratch(scratch);
+    throw error;
+  }
+}
+
+/** Links stay unenforced, since a child may arrive before its parent. */
+export async function bringToFormat(scratch: SqlConnection, format = FORMAT): Promise<void> {
+  await migrate(scratch, MIGRATIONS.slice(0, format));
+  await scratch.execAsync('PRAGMA foreign_keys = OFF');
+}
+
+/** Lets the log's connection reach the scratch database as `scratch`, so that SQLite itself copies rows. */
+export async function whileAttached<T>(
+  log: SqlConnection,
+  scratch: SqlConnection,
+  work: () => Promise<T>,
+): Promise<T> {
+  const [main] = await scratch.getAllAsync<{file: string}>('PRAGMA database_list', []);
+  const detach = (): Promise<void> => log.execAsync('DETACH scratch').catch(() => undefined);
+  // An earlier attempt may have failed to let go.
+  await detach();
+  await log.runAsync('ATTACH ? AS scratch', [main?.file ?? null]);
+  try {
+    await log.execAsync('PRAGMA scratch.journal_mode = MEMORY; PRAGMA scratch.synchronous = OFF');
+    return await work();
+  } finally {
+    await detach();
+  }
+}
+
+export async function copyTables(
+  log: SqlConnection,
+  from: 'main' | 'scratch',
+  to: 'main' | 'scratch',
+  pace: Pace,
+): Promise<void> {
+  for (const [index, table] of TABLE_NAMES.entries()) {
+    await pace(index / TABLE_NAMES.length);
+    const columns = TABLES[table].columns.join();
+    await log.execAsync(
+      `INSERT INTO ${to}.${table} (${columns}) SELECT ${columns} FROM ${from}.${table}`,
+    );
+  }
+}
+
+export async function countRows(sql: SqlConnection): Promise<Counts> {
+  const counts = TABLE_NAMES.map(table => `(SELECT count(*) FROM ${table}) AS ${table}`);
+  const [row] = await sql.getAllAsync<Counts>(`SELECT ${counts.join()}`, []);
+  return row!;
+}
+
+/** Hands over every table's rows as SQLite holds them, a page at a time, parents first. */
+export async function eachPage(
+  scratch: SqlConnection,
+  pace: Pace,
+  take: (table: TableName, rows: AnyRow[], before: number) => Promise<void>,
+  pageSize = ROWS_AT_ONCE,
+): Promise<void> {
+  const total = 1 + sum(Object.values(await countRows(scratch)));
+  let done = 0;
+  for (const table of TABLE_NAMES) {
+    const {columns, key} = TABLES[table];
+    let after: SqlValue[] = [];
+    for (let before = 0, full = true; full; before += pageSize) {
+      await pace(done / total);
+      const start = before > 0 ? `WHERE (${key.join()}) > ${placesFor(key.length)}` : '';
+      const rows = await scratch.getAllAsync<AnyRow>(
+        `SELECT ${columns.join()} FROM ${table} ${start} ORDER BY ${key.join()} LIMIT ${pageSize}`,
+        after,
+      );
+      after = key.map(column => rows.at(-1)?.[column] as SqlValue);
+      full = rows.length === pageSize;
+      done += rows.length;
+      await take(table, rows, before);
+    }
+  }
+}

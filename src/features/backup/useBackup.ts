@@ -1,0 +1,112 @@
+import {useState} from 'react';
+
+import {SET_ASIDE, contentsOfLog, describeGaps, describeReplacement} from './backupWords';
+import {handOver} from './handOver';
+import {useServices} from '../../app/hooks';
+import {useConfirm} from '../../components/ConfirmProvider';
+import {showStatus} from '../../components/messages';
+import {useAction} from '../../components/useAction';
+import {useLongWork, type LongWork} from '../../components/useLongWork';
+import {noteBackupCreated} from '../../data/backup/backupAge';
+import {exportBackup} from '../../data/backup/exportBackup';
+import {isDamaged, setLogAside} from '../../data/backup/repair/damage';
+import {restoreBackup} from '../../data/backup/restoreBackup';
+import {verifyBackup, type VerifiedBackup} from '../../data/backup/verifyBackup';
+import type {IncomingFile} from '../../services/documents/types';
+
+export interface Backup {
+  busy: boolean;
+  progress: LongWork['progress'];
+  /** What the last export could not save. */
+  gaps: string | null;
+  /** Whether an export has found the log damaged. */
+  damaged: boolean;
+  onExport(): Promise<void>;
+  onImport(): Promise<void>;
+  onStartAfresh(): Promise<void>;
+}
+
+/** `onReplaced` is called once another log has taken the place of the one before. */
+export function useBackup(onReplaced: () => void): Backup {
+  const services = useServices();
+  const confirm = useConfirm();
+  const {progress, run} = useLongWork();
+  const [gaps, setGaps] = useState<string | null>(null);
+  const [damaged, setDamaged] = useState(false);
+  const [busy, setBusy] = useState(false);
+
+  /** Between two dialogs, and while a large file is copied in, nothing else covers the buttons. */
+  const alone = (work: () => Promise<void>) => async (): Promise<void> => {
+    setBusy(true);
+    await work().finally(() => setBusy(false));
+  };
+
+  function replaced(): void {
+    setGaps(null);
+    setDamaged(false);
+    onReplaced();
+  }
+
+  async function exportFile(): Promise<void> {
+    setGaps(null);
+    const exported = await run('Creating the backup', watch => exportBackup(services, watch));
+    setDamaged(exported.damage !== null);
+    await handOver(exported.file);
+    await noteBackupCreated(services);
+    setGaps(describeGaps(exported));
+    showStatus('Backup file created');
+  }
+
+  async function restore(backup: VerifiedBackup): Promise<void> {
+    const here = (await isDamaged(services)) ? null : await contentsOfLog(services);
+    const text = describeReplacement(backup, here);
+    const question = {title: 'Replace your log?', text, yes: 'Replace all', destructive: true};
+    if (!(await confirm(question))) return;
+    const work = (): Promise<void> =>
+      run('Restoring the backup', watch => restoreBackup(services, backup, watch));
+    if (here) {
+      await work();
+    } else {
+      await setLogAside(services);
+      await work().catch(error => {
+        replaced();
+        throw error;
+      });
+    }
+    replaced();
+    showStatus('Backup restored');
+  }
+
+  async function restoreFrom(file: IncomingFile): Promise<void> {
+    const backup = await run('Checking the backup', watch => verifyBackup(services, file, watch));
+    await restore(backup).finally(backup.close);
+  }
+
+  async function importFile(): Promise<void> {
+    const file = await services.documents.pick();
+    // A copy that will not close is cleared at the next launch, and is no failure of the restore.
+    if (file) await restoreFrom(file).finally(() => file.close().catch(() => undefined));
+  }
+
+  async function startAfresh(): Promise<void> {
+    const question = {
+      title: 'Start with an empty log?',
+      text: SET_ASIDE,
+      yes: 'Set aside',
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    await setLogAside(services);
+    replaced();
+  }
+
+  return {
+    busy,
+    progress,
+    gaps,
+    damaged,
+    onExport: useAction('No backup file was created', alone(exportFile)),
+    onImport: useAction('Not restored. Nothing was deleted', alone(importFile)),
+    onStartAfresh: useAction('Not set aside', alone(startAfresh)),
+  };
+}

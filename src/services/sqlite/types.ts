@@ -1,0 +1,17 @@
+import type {SqlConnection} from './connection';
+
+export interface OpenDatabase extends SqlConnection {
+  close(): Promise<void>;
+}
+
+/** The log's database, and a second one in which a backup is put together or checked. */
+export interface DatabaseFiles {
+  /** Each call gives the same connection, so use it only within the repository's queue. */
+  open(): Promise<SqlConnection>;
+  /** Closes the log's database and moves it into the file store. The next `open` makes a new one. */
+  moveOut(path: string): Promise<void>;
+  /** Empty, and deleted when it is closed. There is one at a time: a second call waits its turn. */
+  openScratch(): Promise<OpenDatabase>;
+  /** Deletes a scratch database that an earlier run was cut off from. */
+  clearLeftovers(): Promise<void>;
+}
