@@ -9,14 +9,19 @@ import {ServicesContext} from './src/app/hooks';
 import {ConfirmProvider} from './src/components/ConfirmProvider';
 import {UnderModals} from './src/components/ModalLayer';
 import {ThemeProvider} from './src/components/ThemeProvider';
-import {Toasts} from './src/components/Toasts';
 import {SecondTapGuard} from './src/components/taps/SecondTapGuard';
+import {MessageProvider} from './src/components/toasts/MessageProvider';
+import {Toasts} from './src/components/toasts/Toasts';
 import type {Services} from './src/data/services';
 import {AppCrash} from './src/navigation/AppCrash';
 import {LaunchGate} from './src/navigation/LaunchGate';
 import {Navigation} from './src/navigation/Navigation';
 import {storeFor} from './src/navigation/createStore';
 import {deviceServices} from './src/navigation/deviceServices';
+import {followClockSwitch} from './src/services/system/clockSwitch';
+
+// Before anything is drawn, and also for a notification that is worded with no screen.
+followClockSwitch();
 
 export default function App({services = deviceServices()}: {services?: Services}): ReactElement {
   return (
@@ -26,16 +31,18 @@ export default function App({services = deviceServices()}: {services?: Services}
           <SafeAreaProvider>
             <GestureHandlerRootView style={styles.root}>
               <SecondTapGuard>
-                <ThemeProvider>
-                  <UnderModals>
-                    <ConfirmProvider>
-                      <LaunchGate>
-                        <Navigation />
-                      </LaunchGate>
-                    </ConfirmProvider>
-                  </UnderModals>
-                  <Toasts />
-                </ThemeProvider>
+                <MessageProvider>
+                  <ThemeProvider>
+                    <UnderModals>
+                      <ConfirmProvider>
+                        <LaunchGate>
+                          <Navigation />
+                        </LaunchGate>
+                      </ConfirmProvider>
+                    </UnderModals>
+                    <Toasts />
+                  </ThemeProvider>
+                </MessageProvider>
               </SecondTapGuard>
             </GestureHandlerRootView>
           </SafeAreaProvider>

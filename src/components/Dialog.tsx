@@ -1,8 +1,9 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Surface} from 'react-native-paper';
 
 import {ModalLayer} from './ModalLayer';
+import {ScrollArea} from './ScrollArea';
 import {Heading} from './Typography';
 import {SPACE, useColors} from './theme';
 
@@ -24,11 +25,11 @@ export function Dialog({
     <ModalLayer label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, {backgroundColor}]}>
         <Surface elevation={3} style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollArea contentContainerStyle={styles.content}>
             <Heading style={styles.title}>{title}</Heading>
             {children}
             <View style={styles.actions}>{actions}</View>
-          </ScrollView>
+          </ScrollArea>
         </Surface>
       </KeyboardAvoidingView>
     </ModalLayer>

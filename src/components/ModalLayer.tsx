@@ -8,8 +8,10 @@ import {
   type ReactElement,
   type SetStateAction,
 } from 'react';
-import {Modal, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
+
+import {Toasts} from './toasts/Toasts';
 
 const CountLayers = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
@@ -34,6 +36,8 @@ type Props = PropsWithChildren<{
 function PortalLayer({onDismiss, children}: Props): ReactElement {
   const countLayers = use(CountLayers);
   useEffect(() => {
+    // A layer cannot make room for a keyboard that was up before it, and has no use for that one.
+    Keyboard.dismiss();
     countLayers(layers => layers + 1);
     return () => countLayers(layers => layers - 1);
   }, [countLayers]);
@@ -41,6 +45,7 @@ function PortalLayer({onDismiss, children}: Props): ReactElement {
     <Portal>
       <View onAccessibilityEscape={onDismiss} style={styles.fill}>
         {children}
+        <Toasts inDialog />
       </View>
     </Portal>
   );
@@ -58,6 +63,7 @@ export function ModalLayer(props: Props): ReactElement {
       aria-label={props.label}
       onRequestClose={props.onDismiss}>
       {props.children}
+      <Toasts inDialog />
     </Modal>
   );
 }

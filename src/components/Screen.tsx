@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import {IconButton, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ScrollArea} from './ScrollArea';
 import {SPACE, TOUCH, useColors} from './theme';
 
 const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left';
@@ -65,12 +66,9 @@ export function Scroll({
   children,
 }: PropsWithChildren<{readOnly?: boolean}>): ReactElement {
   return (
-    <ScrollView
-      tabIndex={readOnly ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scroll}>
+    <ScrollArea tabIndex={readOnly ? 0 : undefined} contentContainerStyle={styles.scroll}>
       {children}
-    </ScrollView>
+    </ScrollArea>
   );
 }
 

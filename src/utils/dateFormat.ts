@@ -12,7 +12,13 @@ export function wallFormat(options: Intl.DateTimeFormatOptions): (wall: number) 
 
 const day = wallFormat({day: 'numeric', month: 'short', year: 'numeric'});
 const month = wallFormat({month: 'short', year: 'numeric'});
-const clock = wallFormat({hour: 'numeric', minute: '2-digit'});
+const CLOCK = {hour: 'numeric', minute: '2-digit'} as const;
+let clock = wallFormat(CLOCK);
+
+/** Overrules the locale's choice between 12 and 24 hours, for every time shown from now on. */
+export function setHourCycle(hourCycle: 'h12' | 'h23'): void {
+  clock = wallFormat({...CLOCK, hourCycle});
+}
 
 export function formatDate(date: LocalDate): string {
   return day(Date.parse(`${date}T00:00:00Z`));

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Platform, StyleSheet, View, type KeyboardTypeOptions} from 'react-native';
+import {Platform, StyleSheet, type KeyboardTypeOptions} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 
-import {FieldMessage} from './FieldMessage';
+import {FieldFrame} from './FieldFrame';
 import type {Editor, FieldName} from './useEditor';
 import {TOUCH} from '../theme';
 
@@ -52,7 +52,7 @@ export function Field<Values>({
   } = useController({control: editor.form.control, name: name as string});
   const {unit, keypad} = editor.codecs[name];
   return (
-    <View>
+    <FieldFrame editor={editor} name={name} hint={hint}>
       <TextInput
         ref={ref}
         mode="outlined"
@@ -78,8 +78,7 @@ export function Field<Values>({
         }
         {...input}
       />
-      <FieldMessage error={error?.message} hint={hint} />
-    </View>
+    </FieldFrame>
   );
 }
 

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
 import type {FieldProps} from './Field';
-import {FieldMessage} from './FieldMessage';
+import {FieldFrame} from './FieldFrame';
 import {OptionList} from './OptionList';
 import type {Option} from '../Choices';
 import {SPACE, useColors} from '../theme';
@@ -28,11 +28,10 @@ export function SelectField<Values>({
   const [open, setOpen] = useState(false);
   const {
     field: {value, onChange},
-    fieldState: {error},
   } = useController({control: editor.form.control, name: name as string});
   const chosen = options.find(option => option.value === value)?.label ?? '';
   return (
-    <View>
+    <FieldFrame editor={editor} name={name} hint={hint}>
       <TouchableRipple
         role="combobox"
         aria-label={label}
@@ -50,7 +49,6 @@ export function SelectField<Values>({
           <Icon source="menu-down" size={24} color={colors.onSurfaceVariant} />
         </>
       </TouchableRipple>
-      <FieldMessage error={error?.message} hint={hint} />
       {open && (
         <OptionList
           label={label}
@@ -63,7 +61,7 @@ export function SelectField<Values>({
           onClose={() => setOpen(false)}
         />
       )}
-    </View>
+    </FieldFrame>
   );
 }
 

@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useForm, type FieldErrors, type UseFormReturn} from 'react-hook-form';
 
 import type {Codec, Codecs} from './codecs';
+import {useFirstError, type Places} from './useFirstError';
 import {InputError, describeError} from '../../utils/errors';
 import {reportFailure} from '../messages';
 import {useAction} from '../useAction';
@@ -15,6 +16,10 @@ export interface Editor<Values> {
   /** Holds each field's text. */
   form: UseFormReturn<Texts, unknown, Loose>;
   codecs: Codecs<Values>;
+  /** The fields on screen. `FieldFrame` enters them. */
+  places: Places;
+  /** Takes away the error that `save` threw. Any edit does; call it when the form changes otherwise. */
+  clearRefusal(): void;
   /** Whether any field differs from how it began. */
   edited: boolean;
   /**
@@ -65,6 +70,26 @@ export function useEditor<Values>({codecs, initial, required}: Options<Values>):
     },
   });
 
+  const {places, reveal} = useFirstError();
+
+  // What `save` refuses may turn on several fields, so an edit of any of them can mend it.
+  const refused = useRef<string>(null);
+  const clearRefusal = useCallback(() => {
+    const field = refused.current;
+    refused.current = null;
+    if (field !== null) form.clearErrors(field);
+  }, [form]);
+  useEffect(
+    () => form.subscribe({formState: {values: true}, callback: clearRefusal}),
+    [form, clearRefusal],
+  );
+
+  function refuse(field: string, message: string): void {
+    form.setError(field, {message}, {shouldFocus: true});
+    refused.current = field;
+    reveal({[field]: {message}});
+  }
+
   const run = useAction('Not saved', async (save: Parameters<Editor<Values>['submit']>[0]) => {
     await form.handleSubmit(async values => {
       const changes = Object.entries(values).filter(
@@ -74,13 +99,20 @@ export function useEditor<Values>({codecs, initial, required}: Options<Values>):
         await save(values as Values, Object.fromEntries(changes) as Partial<Values>);
       } catch (error) {
         if (error instanceof InputError && error.field && error.field in codecs) {
-          form.setError(error.field, {message: error.message}, {shouldFocus: true});
+          refuse(error.field, error.message);
         } else {
           reportFailure('Not saved')(error);
         }
       }
-    })();
+    }, reveal)();
   });
 
-  return {form, codecs, edited: form.formState.isDirty, submit: save => () => run(save)};
+  return {
+    form,
+    codecs,
+    places,
+    clearRefusal,
+    edited: form.formState.isDirty,
+    submit: save => () => run(save),
+  };
 }

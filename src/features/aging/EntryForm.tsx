@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 
 import {ClimateFields} from './ClimateFields';
 import {FieldPair} from './FieldPair';
@@ -39,6 +39,9 @@ export function EntryForm({batch, entry}: Props): ReactElement {
     editor,
   });
   const path = photos.photos[0]?.path;
+  // A photo alone makes an entry, so it mends the error of an empty one.
+  const {clearRefusal} = editor;
+  useEffect(() => clearRefusal(), [clearRefusal, path]);
   const {leave, leaving} = useLeaveGuard(editor.edited || photos.edited);
   const offerToMoveDates = useMoveDatesOffer(batch);
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Choices} from '../../components/Choices';
 import type {FieldProps} from '../../components/form/Field';
-import {FieldMessage} from '../../components/form/FieldMessage';
+import {FieldFrame} from '../../components/form/FieldFrame';
 import {SPACE} from '../../components/theme';
 
 /** A whole number from 1 to `max`, chosen with one tap. */
@@ -17,20 +17,18 @@ export function ScoreField<Values>({
 }: FieldProps<Values> & {max: number}): ReactElement {
   const {
     field: {value, onChange},
-    fieldState: {error},
   } = useController({control: editor.form.control, name: name as string});
   const options = Array.from({length: max}, (_, index) => ({
     value: `${index + 1}`,
     label: `${index + 1}`,
   }));
   return (
-    <View>
+    <FieldFrame editor={editor} name={name}>
       <Text variant="titleSmall" style={styles.label}>
         {label}
       </Text>
       <Choices label={label} options={options} value={value} onChange={onChange} perRow={5} />
-      <FieldMessage error={error?.message} />
-    </View>
+    </FieldFrame>
   );
 }
 
