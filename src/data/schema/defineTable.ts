@@ -43,6 +43,7 @@ export function defineTable<Schema extends z.ZodObject>(
   schema: Schema,
   {key, links = []}: {key: ColumnOf<Schema>[]; links?: Link<ColumnOf<Schema>>[]},
 ): TableDefinition<z.infer<Schema>> {
+  let compiled: Schema | undefined;
   const columns = Object.keys(schema.shape);
   const those = (test: (field: z.core.$ZodType) => boolean): string[] =>
     columns.filter(column => test(bare(schema.shape[column])));
@@ -57,7 +58,7 @@ export function defineTable<Schema extends z.ZodObject>(
     booleans,
     json,
     check(row) {
-      const result = schema.safeParse(row);
+      const result = (compiled ??= z.compile(schema)).safeParse(row);
       if (result.success) return result.data;
       const {message, path} = result.error.issues[0]!;
       throw new InputError(message, path.at(-1)?.toString());
