@@ -4,11 +4,17 @@ import {TopTabs} from './TopTabs';
 import type {ScreenProps} from '../app/routes';
 import {BarAction, Screen} from '../components/Screen';
 import {BatchesTab} from '../features/batches/BatchesTab';
+import {CavesTab} from '../features/caves/CavesTab';
 import {useDraftRecovery} from '../features/photos/useDraftRecovery';
 import {RecipesTab} from '../features/recipes/RecipesTab';
 import {StatsTab} from '../features/stats/StatsTab';
 
-const TABS = {Batches: <BatchesTab />, Recipes: <RecipesTab />, Stats: <StatsTab />};
+const TABS = {
+  Batches: <BatchesTab />,
+  Caves: <CavesTab />,
+  Recipes: <RecipesTab />,
+  Stats: <StatsTab />,
+};
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   useDraftRecovery();

@@ -1,14 +1,30 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
+import {
+  CaveField,
+  TargetChoice,
+  chosenTargets,
+  initialPlace,
+  placeCodecs,
+  type PlaceValues,
+} from './PlaceFields';
+import {selectActiveCaves} from './caveViews';
+import {useStays} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
 import {selectToday} from '../../app/todaySlice';
 import {Notice} from '../../components/Notice';
 import {Note} from '../../components/Typography';
 import {DateField} from '../../components/form/DateField';
 import {FormDialog} from '../../components/form/FormDialog';
-import {dateCodec} from '../../components/form/codecs';
+import {TimeField} from '../../components/form/TimeField';
+import {dateCodec, optional, timeCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
+import {usePickedField} from '../../components/form/usePickedField';
 import {beginAging} from '../../data/caves/beginAging';
+import {caveOf} from '../../data/caves/moveRules';
+import {NO_TARGETS} from '../../data/caves/targetRules';
+import type {LocalDate, LocalTime} from '../../utils/dates';
 import {useTimerActive} from '../timer/timerViews';
 
 interface Props {
@@ -19,25 +35,60 @@ interface Props {
   onClose(): void;
 }
 
+type Values = PlaceValues & {agingStartDate: LocalDate; time: LocalTime | null};
+
 export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props): ReactElement {
   const services = useServices();
   const today = useAppSelector(selectToday);
   const timing = useTimerActive(batchId);
-  const editor = useEditor({
-    codecs: {agingStartDate: dateCodec(today)},
-    initial: {agingStartDate: today},
+  const caves = useAppSelector(selectActiveCaves);
+  const [stays] = useState(useStays(batchId));
+  const editor = useEditor<Values>({
+    codecs: {
+      agingStartDate: dateCodec(today),
+      time: optional(timeCodec),
+      ...placeCodecs(useAppSelector(selectUnit)),
+    },
+    initial: {agingStartDate: today, time: null, ...initialPlace(caveOf(stays))},
   });
-  const begin = editor.submit(async ({agingStartDate}) => {
+  const moves = usePickedField(editor, 'caveId').value !== caveOf(stays);
+  const startsToday = usePickedField(editor, 'agingStartDate').value === today;
+
+  const begin = editor.submit(async values => {
+    const {agingStartDate, caveId, time} = values;
+    const placing = moves ? {caveId, time, targets: chosenTargets(values, caves)} : undefined;
     await saveFirst?.();
-    await beginAging(services, batchId, agingStartDate);
+    await beginAging(services, batchId, agingStartDate, placing);
     onClose();
     onBegun();
   });
+
+  /** Fields that go out of sight must not hold text that would be refused. */
+  function picked(caveId: string): void {
+    if ((caveId || null) !== caveOf(stays)) return;
+    editor.form.reset({
+      ...editor.form.formState.defaultValues,
+      agingStartDate: editor.form.getValues('agingStartDate'),
+    });
+  }
+
   return (
     <FormDialog title="Begin aging" action="Begin aging" onSubmit={begin} onClose={onClose}>
       {timing && <Notice text="This stops the running timer and cancels its alert." />}
       <Note>If the wheel is already in the cave, give the day that it went in.</Note>
       <DateField editor={editor} name="agingStartDate" label="Aging start" />
+      {caves.length > 0 && <CaveField editor={editor} caves={caves} onPick={picked} />}
+      {moves && (
+        <>
+          <TimeField
+            editor={editor}
+            name="time"
+            label="Time it went in"
+            hint={startsToday ? 'Leave empty for now' : 'Leave empty for the start of that day'}
+          />
+          <TargetChoice editor={editor} kept={stays.at(-1) ?? NO_TARGETS} />
+        </>
+      )}
     </FormDialog>
   );
 }

@@ -1,56 +1,53 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
+import {TargetFields, fillTargets, targetCodecs} from './TargetFields';
 import {useBatch, useStays} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/routes';
+import {useAppNavigation, type ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
+import {selectToday} from '../../app/todaySlice';
 import {BatchGone} from '../../components/BatchGone';
 import {Button} from '../../components/Button';
+import {Choices, optionsOf} from '../../components/Choices';
 import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
-import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
-import {numberCodec, temperatureCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {fillField} from '../../components/form/usePickedField';
+import {showUndoable} from '../../components/messages';
 import type {Batch} from '../../data/batches/batchTables';
+import {hasJudgedDays} from '../../data/caves/moveRules';
+import {setTargets, undoStayChange, type TargetsFrom} from '../../data/caves/stayWrites';
 import {
   NO_TARGETS,
-  TARGET_FIELDS,
-  checkTargets,
   describeTargets,
   suggestedTargets,
   type Targets,
 } from '../../data/caves/targetRules';
-import {RANGES} from '../../data/schema/ranges';
+import {formatDateTime} from '../../utils/dateFormat';
 import {ALL_TIME} from '../../utils/dates';
+
+const KINDS = optionsOf<TargetsFrom>({today: 'Change from today', stay: 'Correct them'});
 
 function TargetsForm({batch}: {batch: Batch}): ReactElement {
   const services = useServices();
+  const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
-  const [temperature, humidity] = [temperatureCodec(unit), numberCodec(RANGES.humidityPct, '%')];
-  const [stay] = useStays(batch.id).slice(-1);
-  const editor = useEditor<Targets>({
-    codecs: {
-      targetTempMinC: temperature,
-      targetTempMaxC: temperature,
-      targetHumidityMinPct: humidity,
-      targetHumidityMaxPct: humidity,
-    },
-    initial: stay ?? NO_TARGETS,
-  });
+  // Held from the opening, so that the form does not change as it saves.
+  const [stays] = useState(useStays(batch.id));
+  const stay = stays.at(-1);
+  const asks = hasJudgedDays(batch, stays, useAppSelector(selectToday));
+  const [from, setFrom] = useState<TargetsFrom>(asks ? 'today' : 'stay');
+  const editor = useEditor<Targets>({codecs: targetCodecs(unit), initial: stay ?? NO_TARGETS});
   const {leave, leaving} = useLeaveGuard(editor.edited);
   const suggested = suggestedTargets(batch.cheeseType);
+  const since = stay && stay.since > ALL_TIME.from ? formatDateTime(stay.since) : null;
 
-  const fill = (targets: Targets): void =>
-    TARGET_FIELDS.forEach(name => fillField(editor, name, targets[name]));
-
-  const save = editor.submit(async targets => {
-    checkTargets(targets);
-    await services.repository.transact(db =>
-      db.stays.put({batchId: batch.id, since: ALL_TIME.from, caveId: null, ...stay, ...targets}),
-    );
+  const save = editor.submit(async (targets, changes) => {
+    if (Object.keys(changes).length > 0) {
+      const change = await setTargets(services, batch.id, targets, from);
+      showUndoable('Targets saved', () => undoStayChange(services, change));
+    }
     leave();
   });
 
@@ -60,22 +57,32 @@ function TargetsForm({batch}: {batch: Batch}): ReactElement {
         Readings are compared with these. Leave a pair empty for no target, as for the humidity of a
         waxed wheel.
       </Note>
-      <Field editor={editor} name="targetTempMinC" label="Lowest temperature" />
-      <Field editor={editor} name="targetTempMaxC" label="Highest temperature" />
-      <Field editor={editor} name="targetHumidityMinPct" label="Lowest humidity" />
-      <Field editor={editor} name="targetHumidityMaxPct" label="Highest humidity" />
+      <TargetFields editor={editor} />
+      {asks && <Choices label="Kind of change" options={KINDS} value={from} onChange={setFrom} />}
+      {(asks || since !== null) && (
+        <Note>
+          {from === 'today'
+            ? 'Earlier days keep the targets that they had.'
+            : `These hold since ${since ?? 'the make'}.`}
+        </Note>
+      )}
       {suggested && (
         <>
           <ValueRow
             label={`Suggested for ${batch.cheeseType}`}
             value={describeTargets(suggested, unit)}
           />
-          <Button mode="outlined" onPress={() => fill(suggested)}>
+          <Button mode="outlined" onPress={() => fillTargets(editor, suggested)}>
             Use suggestion
           </Button>
         </>
       )}
-      <Button onPress={() => fill(NO_TARGETS)}>Clear targets</Button>
+      <Button onPress={() => fillTargets(editor, NO_TARGETS)}>Clear targets</Button>
+      {since !== null && (
+        <Button icon="history" onPress={() => navigation.replace('Stays', {batchId: batch.id})}>
+          History
+        </Button>
+      )}
     </FormScreen>
   );
 }

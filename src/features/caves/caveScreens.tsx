@@ -1,17 +1,38 @@
 import type {ReactNode} from 'react';
 
+import {CaveFormScreen} from './CaveFormScreen';
+import {CaveReadingScreen} from './CaveReadingScreen';
+import {CaveScreen} from './CaveScreen';
+import {MoveScreen} from './MoveScreen';
+import {StaysScreen} from './StaysScreen';
 import {TargetsScreen} from './TargetsScreen';
 import {Stack} from '../../app/Stack';
+import type {Instant} from '../../utils/dates';
 
 declare module '../../app/routes' {
   interface RouteParams {
-    /** Where a wheel has been, and its targets. */
     Targets: {batchId: string};
+    /** Where a wheel has been, and by which targets. */
+    Stays: {batchId: string};
+    /** Corrects the stay that began then. */
+    Stay: {batchId: string; since: Instant};
     Move: {batchId: string};
     Cave: {caveId: string};
+    /** Without a `caveId`, a new cave. */
+    CaveForm: {caveId?: string};
     /** Without a `readingId`, a new reading. */
     CaveReading: {caveId: string; readingId?: string};
   }
 }
 
-export const caveScreens: ReactNode = <Stack.Screen name="Targets" component={TargetsScreen} />;
+export const caveScreens: ReactNode = (
+  <>
+    <Stack.Screen name="Targets" component={TargetsScreen} />
+    <Stack.Screen name="Stays" component={StaysScreen} />
+    <Stack.Screen name="Stay" component={MoveScreen} />
+    <Stack.Screen name="Move" component={MoveScreen} />
+    <Stack.Screen name="Cave" component={CaveScreen} />
+    <Stack.Screen name="CaveForm" component={CaveFormScreen} />
+    <Stack.Screen name="CaveReading" component={CaveReadingScreen} />
+  </>
+);

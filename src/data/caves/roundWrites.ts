@@ -1,0 +1,80 @@
+import {existingCave} from './caveReads';
+import type {CaveReading} from './caveTables';
+import {existingBatch} from '../batches/batchReads';
+import type {CareTask} from '../care/careTables';
+import {logDone, takeBackDone, type DoneReceipt} from '../care/completionWrites';
+import {checkRow} from '../database/tables';
+import type {Table} from '../database/types';
+import type {AgingEntry} from '../entries/entryTables';
+import type {Services} from '../services';
+
+/** A task, with the due date that the round showed. */
+export type Tick = Pick<CareTask, 'id' | 'nextDue'>;
+
+export interface Round {
+  readings: Pick<CaveReading, 'caveId' | 'tempC' | 'humidityPct'>[];
+  weights: Pick<AgingEntry, 'batchId' | 'weightG'>[];
+  tasks: Tick[];
+}
+
+/** What a round wrote. It lacks the tasks that had been done meanwhile. */
+export interface SavedRound {
+  readings: CaveReading[];
+  weights: AgingEntry[];
+  tasks: (Tick & {done: DoneReceipt})[];
+}
+
+/** All of it or nothing, at one instant. */
+export function saveRound(services: Services, round: Round): Promise<SavedRound> {
+  const takenAt = services.now();
+  const stamped = <T>(row: T): T & {id: string; takenAt: number} => ({
+    ...row,
+    id: services.newId(),
+    takenAt,
+  });
+  return services.repository.transact(async db => {
+    const saved: SavedRound = {
+      readings: round.readings.map(stamped),
+      weights: round.weights.map(weight => checkRow('agingEntries', stamped(weight))),
+      tasks: [],
+    };
+    for (const {caveId} of saved.readings) await existingCave(db, caveId);
+    for (const {batchId} of saved.weights) await existingBatch(db, batchId);
+    await db.caveReadings.putAll(saved.readings);
+    await db.agingEntries.putAll(saved.weights);
+    for (const {id, nextDue} of round.tasks) {
+      const done = await logDone(db, {
+        taskId: id,
+        due: nextDue,
+        doneAt: takenAt,
+        id: services.newId(),
+      });
+      if (done) saved.tasks.push({id, nextDue, done});
+    }
+    return saved;
+  });
+}
+
+/** Resolves to the rows that were still as they had been written. */
+async function removeUnchanged<Row>(table: Table<Row>, written: readonly Row[]): Promise<Row[]> {
+  const removed: Row[] = [];
+  for (const row of written) {
+    if (!(await table.one(row))) continue;
+    await table.remove(row);
+    removed.push(row);
+  }
+  return removed;
+}
+
+/** Spares whatever was changed since, and resolves to what it took back. */
+export function undoRound(services: Services, saved: SavedRound): Promise<Round> {
+  return services.repository.transact(async db => {
+    const tasks: Tick[] = [];
+    for (const {done, ...tick} of saved.tasks) if (await takeBackDone(db, done)) tasks.push(tick);
+    return {
+      readings: await removeUnchanged(db.caveReadings, saved.readings),
+      weights: await removeUnchanged(db.agingEntries, saved.weights),
+      tasks,
+    };
+  });
+}

@@ -1,0 +1,129 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {selectBatches, selectCaves, selectStays} from '../../app/heldSelectors';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {selectToday} from '../../app/todaySlice';
+import {CheckRow} from '../../components/CheckRow';
+import {DateField} from '../../components/form/DateField';
+import {TimeField} from '../../components/form/TimeField';
+import {dateCodec, timeCodec, type Codecs} from '../../components/form/codecs';
+import {instantOf, momentOf, type Moment} from '../../components/form/moment';
+import type {Editor} from '../../components/form/useEditor';
+import {SPACE} from '../../components/theme';
+import type {Batch} from '../../data/batches/batchTables';
+import {fieldOf, staysByWheel} from '../../data/caves/caveRules';
+import type {Cave} from '../../data/caves/caveTables';
+import {caveOf, likelySince} from '../../data/caves/moveRules';
+import type {Instant} from '../../utils/dates';
+import {FieldPair} from '../aging/FieldPair';
+
+/** Each wheel's date and time, under the names that `fieldOf` gives. */
+type Moments = Record<string, string>;
+
+const PARTS = ['date', 'time'] as const;
+
+/** A wheel that could be put in the cave. */
+interface Candidate {
+  batch: Batch;
+  /** The cave that it is in now. */
+  place: string | undefined;
+  since: Instant;
+}
+
+interface Candidates {
+  wheels: Candidate[];
+  /** For the form's editor. */
+  codecs: Codecs<Moments>;
+  initial: Moments;
+}
+
+/** As they stood when the form opened. */
+export function useCandidates(cave: Cave | undefined): Candidates {
+  const services = useServices();
+  const batches = useAppSelector(selectBatches);
+  const caves = useAppSelector(selectCaves);
+  const stays = useAppSelector(selectStays);
+  const codecs = {date: dateCodec(useAppSelector(selectToday)), time: timeCodec};
+  const [wheels] = useState(() => {
+    const staysOf = staysByWheel(stays);
+    return batches.flatMap(batch => {
+      const own = staysOf(batch.id);
+      if (cave?.retired || batch.status === 'complete' || caveOf(own) === cave?.id) return [];
+      const place = caves.find(({id}) => id === caveOf(own))?.name;
+      return {batch, place, since: likelySince(batch, own, services.now())};
+    });
+  });
+  const each = <T,>(value: (part: keyof Moment, since: Instant) => T): Record<string, T> =>
+    Object.fromEntries(
+      wheels.flatMap(({batch, since}) =>
+        PARTS.map(part => [fieldOf(part, batch.id), value(part, since)]),
+      ),
+    );
+  return {
+    wheels,
+    codecs: each(part => codecs[part]),
+    initial: each((part, since) => momentOf(since)[part]),
+  };
+}
+
+export function arrivalsOf(
+  wheels: readonly Candidate[],
+  ticked: readonly string[],
+  values: object,
+): {batchId: string; since: Instant}[] {
+  return wheels
+    .filter(({batch}) => ticked.includes(batch.id))
+    .map(({batch: {id}, since}) => {
+      const [date, time] = PARTS.map(part => (values as Moments)[fieldOf(part, id)]);
+      return {batchId: id, since: instantOf({date: date!, time: time!}, since)};
+    });
+}
+
+interface Props<Values> {
+  editor: Editor<Values>;
+  wheels: readonly Candidate[];
+  ticked: readonly string[];
+  onChange(ticked: string[]): void;
+}
+
+/** A tick for each wheel, and for a ticked one since when. */
+export function ArrivalFields<Values>({
+  wheels,
+  ticked,
+  onChange,
+  ...props
+}: Props<Values>): ReactElement {
+  const editor = props.editor as unknown as Editor<Moments>;
+
+  function tick(id: string, checked: boolean): void {
+    // A field out of sight must not hold text that would be refused.
+    if (!checked) for (const part of PARTS) editor.form.resetField(fieldOf(part, id));
+    onChange(checked ? [...ticked, id] : ticked.filter(other => other !== id));
+  }
+
+  return (
+    <View>
+      {wheels.map(({batch: {id, name}, place}) => (
+        <View key={id} role="group" aria-label={name}>
+          <CheckRow
+            label={name}
+            detail={place && `Now in ${place}`}
+            checked={ticked.includes(id)}
+            onChange={checked => tick(id, checked)}
+          />
+          {ticked.includes(id) && (
+            <View style={styles.since}>
+              <FieldPair>
+                <DateField editor={editor} name={fieldOf('date', id)} label="Since" />
+                <TimeField editor={editor} name={fieldOf('time', id)} label="Time" />
+              </FieldPair>
+            </View>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({since: {paddingBottom: SPACE.s}});

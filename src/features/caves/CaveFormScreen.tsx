@@ -1,0 +1,99 @@
+import {useState, type ReactElement} from 'react';
+
+import {ArrivalFields, arrivalsOf, useCandidates} from './ArrivalFields';
+import {CaveGone} from './CaveGone';
+import {RemoveCaveButton} from './RemoveCaveButton';
+import {TargetFields, targetCodecs} from './TargetFields';
+import {useCave} from '../../app/heldSelectors';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {useAppNavigation, type ScreenProps} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
+import {CheckRow} from '../../components/CheckRow';
+import {Section} from '../../components/Section';
+import {Note} from '../../components/Typography';
+import {Field} from '../../components/form/Field';
+import {FormScreen} from '../../components/form/FormScreen';
+import {textCodec} from '../../components/form/codecs';
+import {useEditor} from '../../components/form/useEditor';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import {usePickedField} from '../../components/form/usePickedField';
+import type {Cave} from '../../data/caves/caveTables';
+import {createCave, updateCave, type CaveFields} from '../../data/caves/caveWrites';
+import {NO_TARGETS, targetsOf} from '../../data/caves/targetRules';
+import {LENGTHS} from '../../data/schema/ranges';
+
+function CaveForm({cave}: {cave: Cave | undefined}): ReactElement {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const candidates = useCandidates(cave);
+  const [ticked, setTicked] = useState<string[]>([]);
+  const [sharing, setSharing] = useState(false);
+  const editor = useEditor<CaveFields>({
+    codecs: {
+      name: textCodec(LENGTHS.name),
+      ...targetCodecs(useAppSelector(selectUnit)),
+      ...candidates.codecs,
+    },
+    initial: {...(cave ?? {name: '', ...NO_TARGETS}), ...candidates.initial},
+    required: {name: 'Enter a name.'},
+  });
+  const {leave, leaving} = useLeaveGuard(editor.edited || ticked.length > 0);
+  const lowest = [
+    usePickedField(editor, 'targetTempMinC'),
+    usePickedField(editor, 'targetHumidityMinPct'),
+  ];
+  const offersTargets = ticked.length > 0 && lowest.some(({value}) => value !== null);
+
+  const save = editor.submit(async values => {
+    const targets = targetsOf(values);
+    const arrivals = arrivalsOf(candidates.wheels, ticked, values).map(arrival => ({
+      ...arrival,
+      targets: offersTargets && sharing ? targets : null,
+    }));
+    const fields = {name: values.name, ...targets};
+    if (cave) await updateCave(services, cave.id, fields, arrivals);
+    else await createCave(services, fields, arrivals);
+    leave();
+  });
+
+  return (
+    <FormScreen title={cave ? 'Edit cave' : 'New cave'} onSave={save} disabled={leaving}>
+      <Field
+        editor={editor}
+        name="name"
+        label="Name"
+        hint="A fridge, a cellar, or a box with a climate of its own"
+        autoFocus={!cave}
+      />
+      {candidates.wheels.length > 0 && (
+        <Section title={cave ? 'Put more wheels in it' : 'Wheels in it'}>
+          <ArrivalFields
+            editor={editor}
+            wheels={candidates.wheels}
+            ticked={ticked}
+            onChange={setTicked}
+          />
+        </Section>
+      )}
+      <Section title="Targets">
+        <Note>Optional. They judge the cave’s own chart, and each wheel has its own.</Note>
+        <TargetFields editor={editor} />
+        {offersTargets && (
+          <CheckRow
+            label="Give the ticked wheels these targets"
+            checked={sharing}
+            onChange={setSharing}
+          />
+        )}
+      </Section>
+      {cave && <RemoveCaveButton cave={cave} onGone={() => leave(navigation.popToTop)} />}
+    </FormScreen>
+  );
+}
+
+export function CaveFormScreen({route}: ScreenProps<'CaveForm'>): ReactElement {
+  const {caveId} = route.params;
+  // Held from the opening, so that the form outlasts its own Delete.
+  const [cave] = useState(useCave(caveId));
+  return caveId && !cave ? <CaveGone /> : <CaveForm cave={cave} />;
+}

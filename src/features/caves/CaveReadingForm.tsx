@@ -1,0 +1,95 @@
+import {useState, type ReactElement} from 'react';
+
+import {wheelNames} from './caveWords';
+import {selectBatches, selectStays} from '../../app/heldSelectors';
+import {useAppSelector, useServices} from '../../app/hooks';
+import {selectUnit} from '../../app/settingsSlice';
+import {selectToday} from '../../app/todaySlice';
+import {useConfirm} from '../../components/ConfirmProvider';
+import {DeleteButton} from '../../components/DeleteButton';
+import {Heading, Note} from '../../components/Typography';
+import {DateField} from '../../components/form/DateField';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TimeField} from '../../components/form/TimeField';
+import {dateCodec, numberCodec, temperatureCodec, timeCodec} from '../../components/form/codecs';
+import {instantOf, momentOf, useTypedInstant, type Moment} from '../../components/form/moment';
+import {useEditor} from '../../components/form/useEditor';
+import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import {showStatus} from '../../components/messages';
+import type {Batch} from '../../data/batches/batchTables';
+import {wheelsReached} from '../../data/caves/caveRules';
+import type {Cave, CaveReading} from '../../data/caves/caveTables';
+import {addCaveReading, deleteCaveReading, updateCaveReading} from '../../data/caves/readingWrites';
+import type {ClimateField} from '../../data/log/logRules';
+import {RANGES} from '../../data/schema/ranges';
+import type {Instant} from '../../utils/dates';
+import {ClimateFields} from '../aging/ClimateFields';
+import {FieldPair} from '../aging/FieldPair';
+
+interface Props {
+  cave: Cave;
+  /** Null for a new one. */
+  reading: CaveReading | null;
+}
+
+function reachWords(reached: readonly Batch[], before: readonly Batch[]): string {
+  const left = before.filter(batch => !reached.includes(batch));
+  const shown =
+    reached.length > 0
+      ? `This reading shows in ${wheelNames(reached)}.`
+      : 'No wheel was in this cave at that time.';
+  return left.length > 0 ? `${shown} It leaves ${wheelNames(left)}.` : shown;
+}
+
+export function CaveReadingForm({cave, reading}: Props): ReactElement {
+  const services = useServices();
+  const confirm = useConfirm();
+  const [batches, stays] = [useAppSelector(selectBatches), useAppSelector(selectStays)];
+  const [start] = useState(() => reading?.takenAt ?? services.now());
+  const editor = useEditor<Pick<CaveReading, ClimateField> & Moment>({
+    codecs: {
+      tempC: temperatureCodec(useAppSelector(selectUnit)),
+      humidityPct: numberCodec(RANGES.humidityPct, '%'),
+      date: dateCodec(useAppSelector(selectToday)),
+      time: timeCodec,
+    },
+    initial: {...(reading ?? {tempC: null, humidityPct: null}), ...momentOf(start)},
+  });
+  const {leave, leaving} = useLeaveGuard(editor.edited);
+  const reachedAt = (takenAt: Instant): Batch[] =>
+    wheelsReached({caveId: cave.id, takenAt}, batches, stays);
+  const reached = reachedAt(useTypedInstant(editor, start));
+  const before = reading ? reachedAt(reading.takenAt) : [];
+
+  const save = editor.submit(async ({tempC, humidityPct, ...moment}) => {
+    const fields = {tempC, humidityPct, takenAt: instantOf(moment, start)};
+    if (reading) await updateCaveReading(services, reading.id, fields);
+    else await addCaveReading(services, cave.id, fields);
+    leave();
+    showStatus('Reading saved');
+  });
+
+  async function confirmAndDelete(id: string): Promise<void> {
+    const wheels = before.length > 0 ? `, and so from ${wheelNames(before)}` : '';
+    const text = `It is deleted for good from ${cave.name}${wheels}.`;
+    if (await confirm({title: 'Delete this reading?', text, yes: 'Delete', destructive: true})) {
+      await deleteCaveReading(services, id);
+      leave();
+    }
+  }
+
+  return (
+    <FormScreen title={reading ? 'Edit reading' : 'Add reading'} onSave={save} disabled={leaving}>
+      <Heading>{cave.name}</Heading>
+      <Note>{reachWords(reached, before)}</Note>
+      <ClimateFields editor={editor} autoFocus={!reading} latest={undefined} />
+      <FieldPair>
+        <DateField editor={editor} name="date" label="Date" />
+        <TimeField editor={editor} name="time" label="Time" />
+      </FieldPair>
+      {reading && (
+        <DeleteButton label="Delete reading" onDelete={() => confirmAndDelete(reading.id)} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {RoundStop} from './RoundStop';
+import {selectRound, useRoundFactsQuery} from './caveViews';
+import {useRound} from './useRound';
+import {selectCaves} from '../../app/heldSelectors';
+import {useAppSelector} from '../../app/hooks';
+import {useAppNavigation} from '../../app/routes';
+import {Button} from '../../components/Button';
+import {CheckRow} from '../../components/CheckRow';
+import {EmptyState} from '../../components/EmptyState';
+import {Notice} from '../../components/Notice';
+import {Footer, Scroll} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SPACE} from '../../components/theme';
+
+/** The morning round: each cave's climate, and each wheel's weight and due tasks, in one form. */
+export function CavesTab(): ReactElement {
+  const navigation = useAppNavigation();
+  const stops = useAppSelector(selectRound);
+  const retired = useAppSelector(selectCaves).filter(cave => cave.retired);
+  const facts = useRoundFactsQuery();
+  const round = useRound(stops);
+  const inUse = stops.some(({cave}) => cave);
+  const newCave = (
+    <Button mode="outlined" icon="plus" onPress={() => navigation.navigate('CaveForm', {})}>
+      New cave
+    </Button>
+  );
+  return (
+    <>
+      <Scroll>
+        {facts.error !== undefined && (
+          <Notice
+            text="The last readings could not be read."
+            action="Try again"
+            onAction={facts.refetch}
+          />
+        )}
+        {!inUse && (
+          <EmptyState
+            icon="fridge-outline"
+            title="Do wheels share a fridge?"
+            text="Make it a cave: type its temperature and humidity once, and every wheel in it gets the reading.">
+            {newCave}
+          </EmptyState>
+        )}
+        {stops.map(stop => (
+          <RoundStop key={stop.cave?.id ?? ''} stop={stop} round={round} facts={facts.data} />
+        ))}
+        {inUse && newCave}
+        {retired.length > 0 && (
+          <Section title="Retired caves">
+            {retired.map(({id, name}) => (
+              <Button key={id} onPress={() => navigation.navigate('Cave', {caveId: id})}>
+                {name}
+              </Button>
+            ))}
+          </Section>
+        )}
+      </Scroll>
+      {stops.length > 0 && (
+        <Footer>
+          <View style={styles.actions}>
+            {round.due.length > 0 && (
+              <View style={styles.action}>
+                <CheckRow
+                  label="All due done"
+                  checked={round.due.every(round.isTicked)}
+                  onChange={ticked => round.tick(round.due, ticked)}
+                />
+              </View>
+            )}
+            <Button mode="contained" onPress={round.save} style={styles.action}>
+              Save round
+            </Button>
+          </View>
+        </Footer>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.m},
+  action: {flexGrow: 1, flexBasis: 136},
+});

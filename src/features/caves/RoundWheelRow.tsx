@@ -1,0 +1,102 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import type {RoundForm} from './useRound';
+import {useAppSelector} from '../../app/hooks';
+import {useAppNavigation} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
+import {selectToday} from '../../app/todaySlice';
+import {CheckRow} from '../../components/CheckRow';
+import {Note} from '../../components/Typography';
+import {Field} from '../../components/form/Field';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
+import {dayCount} from '../../data/batches/batchRules';
+import {dueText, taskName} from '../../data/care/careRules';
+import {fieldOf} from '../../data/caves/caveRules';
+import type {WheelFacts} from '../../data/caves/roundReads';
+import {missesOf, type RoundWheel} from '../../data/caves/roundRules';
+import {withUnit} from '../../utils/units';
+import {WeightQuestion} from '../aging/WeightQuestion';
+import {Photo} from '../photos/Photo';
+
+/** Room for the label "Weight (g)". */
+const WEIGHT_WIDTH = 120;
+const NARROWEST_NAME = 150;
+
+interface Props {
+  wheel: RoundWheel;
+  round: RoundForm;
+  /** Undefined until they are read. */
+  facts: WheelFacts | undefined;
+}
+
+function WheelLink({wheel: {batch, stays}, facts}: Omit<Props, 'round'>): ReactElement {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const unit = useAppSelector(selectUnit);
+  const day = `Day ${dayCount(batch, useAppSelector(selectToday))}`;
+  const misses = facts ? missesOf(stays, facts.latest, unit).join(', ') : '';
+  const summary = [day, withUnit(facts?.lastG ?? null, 'g')].filter(Boolean).join(' · ');
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={[batch.name, summary, misses].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('BatchDetail', {batchId: batch.id, screen: 'Aging'})}
+      style={[styles.link, {flexBasis: NARROWEST_NAME * useWindowDimensions().fontScale}]}>
+      <>
+        {facts?.photoPath ? (
+          <Photo path={facts.photoPath} label={`Photo of ${batch.name}`} style={styles.photo} />
+        ) : (
+          <View style={[styles.photo, styles.blank, {backgroundColor: colors.surfaceVariant}]}>
+            <Icon source="cheese" size={24} color={colors.onSurfaceVariant} />
+          </View>
+        )}
+        <View style={styles.texts}>
+          <Text variant="titleMedium">{batch.name}</Text>
+          <Note>{summary}</Note>
+          {misses ? <Note style={{color: colors.warning}}>{misses}</Note> : null}
+        </View>
+      </>
+    </TouchableRipple>
+  );
+}
+
+export function RoundWheelRow({wheel, round, facts}: Props): ReactElement {
+  const {batch, due} = wheel;
+  const colors = useColors();
+  const today = useAppSelector(selectToday);
+  const width = WEIGHT_WIDTH * useWindowDimensions().fontScale;
+  const name = fieldOf('weightG', batch.id);
+  return (
+    <View
+      role="group"
+      aria-label={batch.name}
+      style={[styles.row, {borderColor: colors.outlineVariant}]}>
+      <View style={styles.top}>
+        <WheelLink wheel={wheel} facts={facts} />
+        <View style={{width}}>
+          <Field editor={round.editor} name={name} label="Weight" />
+        </View>
+      </View>
+      <WeightQuestion editor={round.editor} name={name} lastG={facts?.lastG ?? null} />
+      {due.map(task => (
+        <CheckRow
+          key={task.id}
+          label={`${taskName(task)} ${dueText(task, today)}`}
+          checked={round.isTicked(task)}
+          onChange={ticked => round.tick([task], ticked)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingTop: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth},
+  top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.s},
+  link: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH, flexDirection: 'row', gap: SPACE.m},
+  photo: {width: TOUCH, height: TOUCH, borderRadius: 8},
+  blank: {alignItems: 'center', justifyContent: 'center'},
+  texts: {flex: 1},
+});

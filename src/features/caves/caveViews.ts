@@ -1,0 +1,31 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {selectBatches, selectCaves, selectStays, selectTasks} from '../../app/heldSelectors';
+import {backgroundQueries, liveQuery, liveQueryInTurns, queries} from '../../app/queries';
+import {selectToday} from '../../app/todaySlice';
+import {readRoundFacts, type RoundFacts} from '../../data/caves/roundReads';
+import {roundOf} from '../../data/caves/roundRules';
+import {LOG_TABLES} from '../../data/log/logRules';
+
+export const selectActiveCaves = createSelector(selectCaves, caves =>
+  caves.filter(({retired}) => !retired),
+);
+
+export const selectRound = createSelector(
+  [selectBatches, selectCaves, selectStays, selectTasks, selectToday],
+  (batches, caves, stays, tasks, today) => roundOf({batches, caves, stays, tasks}, today),
+);
+
+export const {useCaveReadingQuery} = queries.injectEndpoints({
+  endpoints: build => ({
+    caveReading: build.query(
+      liveQuery(['caveReadings'], (db, id: string) => db.caveReadings.one({id})),
+    ),
+  }),
+});
+
+export const {useRoundFactsQuery} = backgroundQueries.injectEndpoints({
+  endpoints: build => ({
+    roundFacts: build.query(liveQueryInTurns<RoundFacts, void>(LOG_TABLES, readRoundFacts)),
+  }),
+});
