@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {
+  START,
   button,
   createBatch,
   dialog,
@@ -9,10 +10,12 @@ import {
   fill,
   openApp,
   openBatch,
+  tapTwice,
   test,
   text,
 } from './support/app';
 import {expectAccessible} from './support/axe';
+import {expectAllInView} from './support/inView';
 import {clickLastNotification, setVisibility, watchNotifications} from './support/notifications';
 
 const digits = (page: Page) => page.getByRole('timer');
@@ -109,13 +112,13 @@ test('two vats run at once, and each alert names its own batch', async ({page}) 
 test('flocculation sets the cut, and can be undone and corrected', async ({page}) => {
   await openApp(page);
   await startVat(page, 'Brie 1', '60', {'Cheese type': 'brie'});
-  await expect(text(page, 'Multiplier × 5.5, suggested for brie')).toBeVisible();
+  await expect(text(page, 'Multiplier × 5.5, suggested')).toBeVisible();
   await button(page, 'Move start').click();
   await fill(page, {'Minutes ago': '15'});
   await button(dialog(page), 'Save').click();
   await expect(digits(page)).toHaveText(/^(45:00|44:5)/);
   await button(page, 'Flocculated').click();
-  await expect(text(page, /^15:\d\d × 5.5 = cut at 1:2/)).toBeVisible();
+  await expect(text(page, /^15 min.* × 5.5 = 1 h 2\d min/)).toBeVisible();
   await button(page, 'Undo flocculation').click();
   await expect(digits(page)).toHaveText(/^(45:00|44:)/);
 
@@ -125,13 +128,118 @@ test('flocculation sets the cut, and can be undone and corrected', async ({page}
   await button(dialog(page), 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('That is longer than the timer has run.');
   await expectAccessible(page);
+  await fill(page, {'Flocculation time': '12.30'});
+  await button(dialog(page), 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/type 12:30 with a colon/);
   await fill(page, {'Flocculation time': '14:00'});
   await button(dialog(page), 'Save').click();
-  await expect(text(page, '14:00 × 3 = cut at 42:00')).toBeVisible();
+  await expect(text(page, '14 min × 3 = 42 min')).toBeVisible();
   await expect(text(page, 'Alert set for 12:27')).toBeVisible();
+
+  await button(page, '+5 min').click();
+  await button(page, 'Correct flocculation').click();
+  await button(dialog(page), 'Save').click();
+  await expect(dialog(page)).toBeHidden();
+  await expect(text(page, '14 min × 3 = 42 min, plus 5 min')).toBeVisible();
+  await expect(text(page, 'Alert set for 12:32')).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, '14:00')).toBeVisible();
   await expect(text(page, '× 3')).toBeVisible();
+});
+
+test('Cut now twice stores nothing, and both the cut and the storing can be undone', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startVat(page, 'Tomme 1', '45');
+  await page.clock.fastForward('21:00');
+  await tapTwice(button(page, 'Cut now'), button(page, 'Store in make log'), 250);
+  await button(page, 'Back').click();
+  await expect(text(page, '45 min')).toBeVisible();
+  await button(page, 'Store the minutes').click();
+  await button(page, 'Undo cut').click();
+  await expect(text(page, 'Alert set for 12:45')).toBeVisible();
+
+  await button(page, 'Cut now').click();
+  await button(page, 'Store in make log').click();
+  await expect(text(page, '21 min')).toBeVisible();
+  await expect(text(page, /^Rennet 12:00, cut 12:21/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(text(page, '45 min')).toBeVisible();
+  await expect(button(page, 'Timer for Tomme 1: Cut')).toBeVisible();
+});
+
+test('a dialog names its vat, and waits while another vat’s alert is answered', async ({page}) => {
+  const notified = await watchNotifications(page);
+  await openApp(page);
+  await startVat(page, 'Quick vat', '15');
+  await backToBatches(page);
+  await startVat(page, 'Slow vat', '60');
+  await page.clock.fastForward('14:00');
+  await button(page, 'Flocculated').click();
+  await button(page, 'Correct flocculation').click();
+  await expect(text(page, 'Flocculation: Slow vat')).toBeVisible();
+  await fill(page, {'Flocculation time': '13:00'});
+  await page.clock.fastForward('01:00');
+  await expect.poll(() => notified).toEqual(['Time to cut: Quick vat']);
+  await clickLastNotification(page);
+  await expect(dialog(page)).toBeHidden();
+  await button(page, 'Cut now').click();
+  await button(page, 'Store in make log').click();
+  await expect(field(page, 'Flocculation time')).toHaveValue('13:00');
+  await button(dialog(page), 'Save').click();
+  await expect(text(page, '13 min × 3 = 39 min')).toBeVisible();
+});
+
+test('a cut that is corrected into the past while paused rings on Resume', async ({page}) => {
+  const notified = await watchNotifications(page);
+  await openApp(page);
+  await startVat(page, 'Tomme 1', '45');
+  await page.clock.fastForward('14:00');
+  await button(page, 'Flocculated').click();
+  await button(page, 'Pause').click();
+  await button(page, 'Correct flocculation').click();
+  await fill(page, {'Flocculation time': '4:00'});
+  await button(dialog(page), 'Save').click();
+  await button(page, 'Resume').click();
+  await expect.poll(() => notified, {timeout: 15_000}).toEqual(['Time to cut: Tomme 1']);
+});
+
+test('with the clock set back, Flocculated asks for the time', async ({page}) => {
+  await openApp(page);
+  await startVat(page, 'Tomme 1', '45');
+  await page.clock.setSystemTime(START - 48 * 60_000);
+  await expect(page.getByRole('alert')).toHaveText(/clock was set back/);
+  await button(page, 'Flocculated').click();
+  await fill(page, {'Minutes ago': '12'});
+  await button(dialog(page), 'Save').click();
+  await expect(text(page, '12 min × 3 = 36 min')).toBeVisible();
+  await expect(text(page, 'Alert set for 11:36')).toBeVisible();
+});
+
+test('the time since rennet and Flocculated lead, then the countdown and Cut now, all in view', async ({
+  page,
+}) => {
+  const style = (target, name) => target.evaluate((node, key) => getComputedStyle(node)[key], name);
+  const sizeOf = async target => parseFloat(await style(target, 'fontSize'));
+  await openApp(page);
+  await startVat(page, 'Tomme 1', '45');
+  await page.clock.fastForward('10:00');
+  expect(await sizeOf(text(page, /^10:\d\d$/))).toBeGreaterThan(2 * (await sizeOf(digits(page))));
+  const leading = await style(button(page, 'Flocculated'), 'backgroundColor');
+  expect(await style(button(page, 'Cut now'), 'backgroundColor')).not.toBe(leading);
+  await expectAllInView(page);
+
+  await button(page, 'Flocculated').click();
+  await expect.poll(() => sizeOf(digits(page))).toBeGreaterThan(100);
+  expect(await style(button(page, 'Cut now'), 'backgroundColor')).toBe(leading);
+  await expectAllInView(page);
+  await page.clock.fastForward('21:00');
+  await expect(text(page, /^Ended/)).toBeVisible();
+  await expectAllInView(page);
+  await button(page, 'Cut now').click();
+  await expect(field(page, 'Actual minutes')).toBeVisible();
+  await expectAllInView(page);
 });
 
 test('the test alert comes after ten seconds', async ({page}) => {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {STEP_TABLES} from './stepTables';
 import {defineTable, OF_BATCH} from '../schema/defineTable';
 import {RANGES} from '../schema/ranges';
 import {line, maybe, tempC, notes, id, ranged} from '../schema/values';
@@ -30,4 +31,5 @@ export type MakeLog = z.infer<typeof makeLogSchema>;
 
 export const MAKE_LOG_TABLES = {
   makeLogs: defineTable(makeLogSchema, {key: ['batchId'], links: [OF_BATCH]}),
+  ...STEP_TABLES,
 };

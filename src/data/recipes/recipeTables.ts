@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {makeFieldsSchema} from '../makeLogs/makeLogTables';
+import {plannedStepSchema} from '../makeLogs/stepTables';
 import {defineTable} from '../schema/defineTable';
 import {LENGTHS} from '../schema/ranges';
 import {id, name, text, notes} from '../schema/values';
@@ -11,6 +12,7 @@ const recipeSchema = z.object({
   cheeseType: text(LENGTHS.name),
   defaults: makeFieldsSchema,
   notes,
+  steps: z.array(plannedStepSchema).default([]),
 });
 export type Recipe = z.infer<typeof recipeSchema>;
 

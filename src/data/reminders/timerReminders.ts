@@ -1,41 +1,69 @@
 import type {PendingReminder, ReminderPlan} from './reminderPlan';
-import type {TimerSubject} from '../../services/reminders/types';
+import {MAX_PENDING, type TimerSubject} from '../../services/reminders/types';
 import {formatTime} from '../../utils/dateFormat';
 import type {Instant} from '../../utils/dates';
-import {SECOND} from '../../utils/zone';
+import {MINUTE, SECOND} from '../../utils/zone';
 import type {Batch} from '../batches/batchTables';
+import {promptName} from '../makeLogs/stepRules';
+import {isCoagulating, promptTimes} from '../timers/timerRules';
 import type {TimerState} from '../timers/timerTables';
 
 export const timerAlertId = (batchId: string): string => `timer:${batchId}`;
 
-/** What one batch's timer needs from the notification system. */
+const promptId = (batchId: string, at: Instant | ''): string => `prompt:${batchId}:${at}`;
+
+export const isPromptOf = (batchId: string, id: string): boolean =>
+  id.startsWith(promptId(batchId, ''));
+
+export function alertTitle(batch: Batch, timer: TimerState): string {
+  return `${isCoagulating(timer) ? 'Time to cut' : `${timer.name} has ended`}: ${batch.name}`;
+}
+
+/** What the end of one batch's running step needs from the notification system. */
 export function planTimer(
   batch: Batch,
-  {running, endsAt}: TimerState,
+  timer: TimerState,
   pending: PendingReminder[],
   now: Instant,
 ): ReminderPlan {
+  const {running, endsAt} = timer;
   if (!running || endsAt === null) return {};
   const id = timerAlertId(batch.id);
-  const subject: TimerSubject = {kind: 'timer', batchId: batch.id, endsAt};
-  const alert = {
-    id,
-    title: `Time to cut: ${batch.name}`,
-    body: 'Check for a clean break.',
-    subject,
-  };
+  const alertAt = endsAt > now ? endsAt : (timer.alertAt ?? endsAt);
+  const subject: TimerSubject = {kind: 'timer', batchId: batch.id, endsAt: alertAt};
+  const [advice, ending] = isCoagulating(timer)
+    ? ['Check for a clean break.', 'Cut at']
+    : ['Open the timer to go on.', `${timer.name} until`];
+  const alert = {id, title: alertTitle(batch, timer), body: advice, subject};
   if (endsAt > now) {
-    const body = `Cut at ${formatTime(endsAt)}`;
+    const body = `${ending} ${formatTime(endsAt)}`;
     return {
       alerts: [{...alert, fireAt: endsAt}],
       countdowns: [{id: `countdown:${batch.id}`, title: batch.name, body, subject}],
     };
   }
-  // A correction can move the end into the past. The alert set for the old end then rings at once.
+  // The end was moved into the past, and its alert is still owed.
   const waiting = pending.find(reminder => reminder.id === id)?.subject;
-  if (waiting?.kind === 'timer' && waiting.endsAt !== endsAt) {
-    return {alerts: [{...alert, fireAt: now + 2 * SECOND}]};
+  if (alertAt > now || (waiting?.kind === 'timer' && waiting.endsAt !== alertAt)) {
+    return {alerts: [{...alert, fireAt: Math.max(alertAt, now + 2 * SECOND)}]};
   }
   // Otherwise it is late or still ringing, and stays as it is.
   return {keepPending: [id], keepShown: [id]};
+}
+
+/** A running step's coming prompts, soonest first. The one just past may be late or unread, and stays. */
+export function planPrompts(batch: Batch, timer: TimerState, now: Instant): ReminderPlan {
+  const {endsAt, promptMinutes} = timer;
+  if (endsAt === null || endsAt <= now || promptMinutes === null) return {};
+  const alerts = promptTimes(timer, now, MAX_PENDING).map(fireAt => ({
+    id: promptId(batch.id, fireAt),
+    fireAt,
+    title: `${promptName(timer)}: ${batch.name}`,
+    body: `${timer.name} runs until ${formatTime(endsAt)}.`,
+    subject: {kind: 'prompt', batchId: batch.id} as const,
+  }));
+  const past = promptTimes(timer, now - promptMinutes * MINUTE, 1)
+    .filter(at => at <= now)
+    .map(at => promptId(batch.id, at));
+  return {alerts, keepPending: past, keepShown: past};
 }

@@ -8,6 +8,8 @@ export const RANGES = {
   milkLitres: {min: 0, max: 100_000, aboveMin: true},
   rennetAmount: {min: 0, max: 100_000},
   coagMinutes: {min: 1, max: 600, whole: true},
+  stepMinutes: {min: 1, max: 48 * 60, whole: true},
+  ph: {min: 0, max: 14},
   flocSeconds: {min: 1, max: 36_000, whole: true},
   flocMultiplier: {min: 1, max: 10},
   pressWeightKg: {min: 0, max: 100_000},

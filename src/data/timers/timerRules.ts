@@ -1,30 +1,18 @@
 import type {TimerState} from './timerTables';
 import type {Instant} from '../../utils/dates';
-import {InputError} from '../../utils/errors';
-import {inRange} from '../../utils/numbers';
 import {MINUTE, SECOND} from '../../utils/zone';
-import {RANGES} from '../schema/ranges';
+import {COAGULATION} from '../makeLogs/stepTables';
 
 export type Phase = 'idle' | 'running' | 'paused' | 'due' | 'cut';
 
 /** A timer that was started. An idle one is null. */
 export type Timer = TimerState & {startedAt: Instant};
 
-export type TimerAction =
-  | {type: 'start'; minutes: number}
-  | {type: 'pause' | 'resume' | 'cut' | 'reset' | 'unflocculate'}
-  | {type: 'extend'; minutes: number}
-  | {type: 'moveStart'; secondsAgo: number}
-  | {type: 'flocculate'; multiplier: number | null}
-  | {type: 'correctFloc'; seconds: number; multiplier: number | null}
-  | {type: 'restore'; timer: Timer};
-
 export function asTimer(state: TimerState | null): Timer | null {
   return state && state.startedAt !== null ? (state as Timer) : null;
 }
 
-/** Every time in a timer is a whole second, so that pausing and resuming never drifts. */
-const wholeSecond = (instant: Instant): Instant => Math.floor(instant / SECOND) * SECOND;
+export const isCoagulating = (timer: TimerState): boolean => timer.stepId === COAGULATION;
 
 export function phaseOf(timer: Timer | null, now: Instant): Phase {
   if (!timer) return 'idle';
@@ -38,13 +26,18 @@ export function secondsLeft(timer: Timer, now: Instant): number {
   return timer.endsAt === null ? timer.remainingSec : Math.ceil((timer.endsAt - now) / SECOND) + 0;
 }
 
-/** Clock time since the rennet, up to the cut. Pauses count, since milk does not pause. */
+/** Clock time since the start, up to the cut. Pauses count, since milk does not pause. */
 export function secondsElapsed(timer: Timer, now: Instant): number {
-  return Math.max(0, Math.floor(((timer.cutAt ?? now) - timer.startedAt) / SECOND));
+  return Math.floor(((timer.cutAt ?? now) - timer.startedAt) / SECOND);
 }
 
 export function actualMinutes(timer: Timer, now: Instant): number {
   return Math.round(secondsElapsed(timer, now) / 60);
+}
+
+/** Whether the clock shows a time before something that this run has already seen happen. */
+export function clockWentBack(timer: Timer, now: Instant): boolean {
+  return secondsElapsed(timer, now) < (timer.flocSeconds ?? 0);
 }
 
 /** Seconds from rennet to cut by the flocculation method, where both factors are known. */
@@ -52,96 +45,24 @@ export function flocculationCut({flocSeconds, flocMultiplier}: TimerState): numb
   return flocSeconds && flocMultiplier ? Math.round(flocSeconds * flocMultiplier) : null;
 }
 
-const endOf = (timer: Timer, now: Instant): Instant => now + secondsLeft(timer, now) * SECOND;
-
-function withEnd(timer: Timer, endsAt: Instant, now: Instant): Timer {
-  const remainingSec = Math.max(0, (endsAt - now) / SECOND);
-  return {...timer, remainingSec, endsAt: timer.running ? endsAt : null};
+/** The planned or flocculated end. Added minutes and pauses are all that lies between it and the real one. */
+export function baseEnd(timer: Timer): Instant {
+  const cut = flocculationCut(timer);
+  if (cut !== null) return timer.startedAt + cut * SECOND;
+  return timer.preFlocEndsAt ?? timer.startedAt + (timer.plannedMinutes ?? 0) * MINUTE;
 }
 
-function withFloc(
-  timer: Timer,
-  flocSeconds: number,
-  flocMultiplier: number | null,
-  now: Instant,
-): Timer {
-  if (!inRange(flocSeconds, RANGES.flocSeconds)) {
-    throw new InputError(
-      'Flocculation must come after the rennet, and within ten hours of it.',
-      'seconds',
-    );
-  }
-  const preFlocEndsAt = timer.preFlocEndsAt ?? endOf(timer, now);
-  const next = {...timer, flocSeconds, flocMultiplier, preFlocEndsAt};
-  const cut = flocculationCut(next);
-  return withEnd(next, cut === null ? preFlocEndsAt : next.startedAt + cut * SECOND, now);
+/** When a running timer's alert sounds. It changes whenever the maker answers that alert. */
+export function alertTime({running, alertAt, endsAt}: TimerState): Instant | null {
+  return running ? (alertAt ?? endsAt) : null;
 }
 
-function withStart(timer: Timer, startedAt: Instant, now: Instant): Timer {
-  const shift = startedAt - timer.startedAt;
-  const {flocSeconds, flocMultiplier, preFlocEndsAt} = timer;
-  if (flocSeconds === null || preFlocEndsAt === null) {
-    return withEnd({...timer, startedAt}, endOf(timer, now) + shift, now);
-  }
-  // The moment of flocculation stays where it was, so an earlier start lengthens its time.
-  const moved = {...timer, startedAt, preFlocEndsAt: preFlocEndsAt + shift};
-  return withFloc(moved, flocSeconds - shift / SECOND, flocMultiplier, now);
-}
-
-const NOT_FLOCCULATED = {flocSeconds: null, flocMultiplier: null, preFlocEndsAt: null};
-
-function started(batchId: string, minutes: number, now: Instant): Timer {
-  return {
-    batchId,
-    running: true,
-    startedAt: now,
-    endsAt: now + minutes * MINUTE,
-    remainingSec: minutes * 60,
-    plannedMinutes: minutes,
-    cutAt: null,
-    ...NOT_FLOCCULATED,
-  };
-}
-
-/** The whole state machine. An action that makes no sense in this phase returns `timer` itself. */
-export function nextTimer(
-  batchId: string,
-  timer: Timer | null,
-  action: TimerAction,
-  clock: Instant,
-): Timer | null {
-  const now = wholeSecond(clock);
-  const phase = phaseOf(timer, now);
-  if (action.type === 'reset') return null;
-  if (!timer || phase === 'cut') {
-    if (action.type === 'restore') return action.timer;
-    return action.type === 'start' && !timer ? started(batchId, action.minutes, now) : timer;
-  }
-  const end = endOf(timer, now);
-  switch (action.type) {
-    case 'pause':
-      return phase === 'running' ? withEnd({...timer, running: false}, end, now) : timer;
-    case 'resume':
-      return phase === 'paused' ? withEnd({...timer, running: true}, end, now) : timer;
-    case 'cut':
-      return withEnd({...timer, running: false, cutAt: now}, end, now);
-    case 'extend':
-      return withEnd(timer, Math.max(end, now) + action.minutes * MINUTE, now);
-    case 'moveStart':
-      return withStart(timer, now - action.secondsAgo * SECOND, now);
-    case 'flocculate':
-      if (!timer.running || timer.flocSeconds !== null) return timer;
-      return withFloc(timer, Math.max(1, secondsElapsed(timer, now)), action.multiplier, now);
-    case 'correctFloc':
-      if (timer.flocSeconds === null) return timer;
-      if (action.seconds > Math.max(1, secondsElapsed(timer, now))) {
-        throw new InputError('That is longer than the timer has run.', 'seconds');
-      }
-      return withFloc(timer, action.seconds, action.multiplier, now);
-    case 'unflocculate':
-      if (timer.preFlocEndsAt === null) return timer;
-      return withEnd({...timer, ...NOT_FLOCCULATED}, timer.preFlocEndsAt, now);
-    default:
-      return timer;
-  }
+/** Up to `limit` of a running step's prompts after `from`. They count from its start, and stop short of its end. */
+export function promptTimes(timer: TimerState, from: Instant, limit: number): Instant[] {
+  const {running, startedAt, endsAt, promptMinutes} = timer;
+  if (!running || startedAt === null || endsAt === null || !promptMinutes) return [];
+  const every = promptMinutes * MINUTE;
+  const first = startedAt + every * Math.max(1, Math.floor((from - startedAt) / every) + 1);
+  const length = Math.min(limit, Math.max(0, Math.ceil((endsAt - first) / every)));
+  return Array.from({length}, (_, index) => first + index * every);
 }

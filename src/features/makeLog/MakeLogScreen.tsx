@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {MakeFieldset, makeCodecs} from './MakeFieldset';
+import {useFollowedFields} from './useFollowedFields';
 import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useMakeLogQuery} from '../../app/makeLogView';
@@ -15,6 +16,7 @@ import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import type {MakeLog} from '../../data/makeLogs/makeLogTables';
 import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
+import {COAGULATION} from '../../data/makeLogs/stepTables';
 import {RANGES} from '../../data/schema/ranges';
 import {BeginAgingDialog} from '../caves/BeginAgingDialog';
 
@@ -32,11 +34,12 @@ function MakeLogForm({log}: {log: MakeLog}): ReactElement {
     },
     initial: log,
   });
+  const changesIn = useFollowedFields(editor, log);
   const {leave, leaving} = useLeaveGuard(editor.edited);
 
   const saveAndLeave = (navigate?: () => void): (() => Promise<void>) =>
-    editor.submit(async (_values, changes) => {
-      await saveMakeLog(services, batchId, changes);
+    editor.submit(async values => {
+      await saveMakeLog(services, batchId, changesIn(values));
       leave(navigate);
     });
 
@@ -47,7 +50,9 @@ function MakeLogForm({log}: {log: MakeLog}): ReactElement {
           <Button
             mode="contained-tonal"
             icon="timer-outline"
-            onPress={saveAndLeave(() => navigation.replace('Timer', {batchId}))}>
+            onPress={saveAndLeave(() =>
+              navigation.replace('Timer', {batchId, stepId: COAGULATION}),
+            )}>
             Start timer
           </Button>
         )}
@@ -56,7 +61,7 @@ function MakeLogForm({log}: {log: MakeLog}): ReactElement {
       {making && (
         <Button
           mode="outlined"
-          onPress={editor.submit(async (_values, changes) => setWaiting(changes))}>
+          onPress={editor.submit(async values => setWaiting(changesIn(values)))}>
           Begin aging
         </Button>
       )}

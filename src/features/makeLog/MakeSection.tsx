@@ -1,28 +1,38 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {DayLog} from './DayLog';
 import {MakeRows} from './MakeRows';
+import {NextAction} from './NextAction';
+import {isDayOver} from './dayRules';
 import {useRecipe} from '../../app/heldSelectors';
-import {useMakeLogQuery} from '../../app/makeLogView';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
-import {Footer, Scroll} from '../../components/Screen';
+import {Scroll} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';
+import {SPACE} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
+import type {Day} from '../../data/makeDay/day';
+import {COAGULATION} from '../../data/makeLogs/stepTables';
 import {formatDate} from '../../utils/dateFormat';
 import {withUnit} from '../../utils/units';
 import {BeginAgingDialog} from '../caves/BeginAgingDialog';
-import {useTimer} from '../timer/timerViews';
+import {useMakeDayQuery, useVatNotesQuery} from '../timer/timerViews';
 
-export function MakeSection({batch}: {batch: Batch}): ReactElement {
+function Make({batch, day}: {batch: Batch; day: Day}): ReactElement {
   const batchId = batch.id;
   const navigation = useAppNavigation();
-  const query = useMakeLogQuery(batchId);
+  const notesQuery = useVatNotesQuery(batchId);
   const [beginning, setBeginning] = useState(false);
-  const timer = useTimer(batchId);
   const recipe = useRecipe(batch.recipeId);
   const making = batch.status === 'making';
+  const over = isDayOver(day);
+  const outlined = (label: string, onPress: () => void): ReactElement => (
+    <Button mode="outlined" style={styles.button} onPress={onPress}>
+      {label}
+    </Button>
+  );
   return (
     <>
       <Scroll>
@@ -34,30 +44,26 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
           />
           <ValueRow label="Recipe" value={recipe?.name} />
           <ValueRow label="Milk" value={withUnit(batch.milkLitres, 'L', 3)} />
-          <Loaded query={query}>{log => <MakeRows make={log} />}</Loaded>
+          <MakeRows make={day.log} />
         </View>
-        <Button
-          mode="outlined"
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('MakeLog', {batchId})}>
-          Edit make log
-        </Button>
-        {making && (
-          <Button mode="outlined" onPress={() => setBeginning(true)}>
-            Begin aging
-          </Button>
-        )}
+        <View style={styles.buttons}>
+          {outlined('Edit make log', () => navigation.navigate('MakeLog', {batchId}))}
+          {outlined('Edit steps', () => navigation.navigate('MakeSteps', {batchId}))}
+          {making && !over && outlined('Begin aging', () => setBeginning(true))}
+          {making &&
+            over &&
+            outlined('Start timer', () =>
+              navigation.navigate('Timer', {batchId, stepId: COAGULATION}),
+            )}
+          {outlined('Save as recipe', () =>
+            navigation.navigate('RecipeForm', {fromBatchId: batchId}),
+          )}
+        </View>
+        <Loaded query={notesQuery}>
+          {notes => <DayLog batch={batch} day={day} notes={notes} />}
+        </Loaded>
       </Scroll>
-      {making && !timer && (
-        <Footer>
-          <Button
-            mode="contained"
-            icon="timer-outline"
-            onPress={() => navigation.navigate('Timer', {batchId})}>
-            Start timer
-          </Button>
-        </Footer>
-      )}
+      <NextAction batch={batch} day={day} onBeginAging={() => setBeginning(true)} />
       {beginning && (
         <BeginAgingDialog
           batchId={batchId}
@@ -68,3 +74,13 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
     </>
   );
 }
+
+export function MakeSection({batch}: {batch: Batch}): ReactElement {
+  const query = useMakeDayQuery(batch.id);
+  return <Loaded query={query}>{day => <Make batch={batch} day={day} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s},
+  button: {flexGrow: 1, minWidth: '45%'},
+});

@@ -1,12 +1,19 @@
 import type {ReactNode} from 'react';
 
 import {MakeLogScreen} from './MakeLogScreen';
+import {MakeStepsScreen} from './MakeStepsScreen';
 import {Stack} from '../../app/Stack';
 
 declare module '../../app/routes' {
   interface RouteParams {
     MakeLog: {batchId: string};
+    MakeSteps: {batchId: string};
   }
 }
 
-export const makeLogScreens: ReactNode = <Stack.Screen name="MakeLog" component={MakeLogScreen} />;
+export const makeLogScreens: ReactNode = (
+  <>
+    <Stack.Screen name="MakeLog" component={MakeLogScreen} />
+    <Stack.Screen name="MakeSteps" component={MakeStepsScreen} />
+  </>
+);

@@ -1,11 +1,13 @@
 import {useState, type ReactElement} from 'react';
 
-import {useRecipe} from '../../app/heldSelectors';
+import {useBatch, useRecipe} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
-import type {ScreenProps} from '../../app/routes';
+import {useAppNavigation, type ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
+import {BatchGone} from '../../components/BatchGone';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
+import {Loaded} from '../../components/Loaded';
 import {Heading} from '../../components/Typography';
 import {CheeseTypeField} from '../../components/form/CheeseTypeField';
 import {Field} from '../../components/form/Field';
@@ -13,15 +15,28 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {optionalTextCodec, textCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {makeFieldsSchema} from '../../data/makeLogs/makeLogTables';
+import {usePickedField} from '../../components/form/usePickedField';
+import {showStatus} from '../../components/messages';
+import {editedPlan, withCoagulation} from '../../data/makeLogs/stepRules';
+import {BLANK_RECIPE, recipeFrom, type RecipeDraft} from '../../data/recipes/recipeRules';
 import {deleteRecipe, saveRecipe} from '../../data/recipes/recipeWrites';
 import {LENGTHS} from '../../data/schema/ranges';
 import {MakeFieldset, makeCodecs} from '../makeLog/MakeFieldset';
+import {StepList} from '../makeLog/StepList';
+import {useMakeDayQuery} from '../timer/timerViews';
 
-export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>): ReactElement {
+interface Props {
+  /** With an id, the recipe that is edited. */
+  recipe: RecipeDraft & {id?: string};
+  fromBatchId?: string;
+}
+
+function RecipeForm({recipe, fromBatchId}: Props): ReactElement {
   const services = useServices();
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const [recipe] = useState(useRecipe(route.params.recipeId));
+  const [{id, ...draft}] = useState(recipe);
+  const [steps, setSteps] = useState(draft.steps);
   const editor = useEditor({
     codecs: {
       name: textCodec(LENGTHS.name),
@@ -29,47 +44,59 @@ export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>)
       notes: optionalTextCodec(LENGTHS.notes),
       ...makeCodecs(useAppSelector(selectUnit)),
     },
-    initial: {
-      name: '',
-      cheeseType: '',
-      notes: null,
-      ...recipe,
-      ...makeFieldsSchema.parse(recipe?.defaults ?? {}),
-    },
+    initial: {...draft, ...draft.defaults},
     required: {name: 'Enter a name.'},
   });
-  const {leave, leaving} = useLeaveGuard(editor.edited);
+  const coagMinutes = usePickedField(editor, 'coagMinutes').value ?? null;
+  const {leave, leaving} = useLeaveGuard(editor.edited || steps !== draft.steps);
 
   const save = editor.submit(async ({name, cheeseType, notes, ...defaults}) => {
-    await saveRecipe(services, {
-      id: recipe?.id ?? services.newId(),
-      name,
-      cheeseType,
-      notes,
-      defaults,
-    });
+    const saved = {id: id ?? services.newId(), name, cheeseType, notes, defaults, steps};
+    await saveRecipe(services, saved, fromBatchId);
+    if (fromBatchId) showStatus(`${name} is now under Recipes`);
     leave();
   });
 
   async function confirmAndDelete(): Promise<void> {
     const text = 'The batches made from it are kept.';
-    if (
-      recipe &&
-      (await confirm({title: `Delete ${recipe.name}?`, text, yes: 'Delete', destructive: true}))
-    ) {
-      await deleteRecipe(services, recipe.id);
+    const question = {title: `Delete ${draft.name}?`, text, yes: 'Delete', destructive: true};
+    if (id && (await confirm(question))) {
+      await deleteRecipe(services, id);
       leave(navigation.popToTop);
     }
   }
 
   return (
-    <FormScreen title={recipe ? 'Edit recipe' : 'New recipe'} onSave={save} disabled={leaving}>
-      <Field editor={editor} name="name" label="Name" autoFocus={!recipe} />
+    <FormScreen title={id ? 'Edit recipe' : 'New recipe'} onSave={save} disabled={leaving}>
+      <Field editor={editor} name="name" label="Name" autoFocus={draft.name === ''} />
       <CheeseTypeField editor={editor} />
       <Field editor={editor} name="notes" label="Notes" multiline />
       <Heading>Defaults for the make log</Heading>
       <MakeFieldset editor={editor} />
-      {recipe && <DeleteButton label="Delete recipe" onDelete={confirmAndDelete} />}
+      <Heading>Timed steps</Heading>
+      <StepList
+        steps={withCoagulation(steps)}
+        make={{coagMinutes}}
+        onEdit={async edit => setSteps(editedPlan(withCoagulation(steps), edit))}
+      />
+      {id && <DeleteButton label="Delete recipe" onDelete={confirmAndDelete} />}
     </FormScreen>
   );
+}
+
+function RecipeFromBatch({batchId}: {batchId: string}): ReactElement {
+  const batch = useBatch(batchId);
+  const query = useMakeDayQuery(batchId);
+  if (!batch) return <BatchGone />;
+  return (
+    <Loaded query={query}>
+      {day => <RecipeForm recipe={recipeFrom(batch, day)} fromBatchId={batchId} />}
+    </Loaded>
+  );
+}
+
+export function RecipeFormScreen({route}: ScreenProps<'RecipeForm'>): ReactElement {
+  const {recipeId, fromBatchId} = route.params;
+  const recipe = useRecipe(recipeId) ?? BLANK_RECIPE;
+  return fromBatchId ? <RecipeFromBatch batchId={fromBatchId} /> : <RecipeForm recipe={recipe} />;
 }

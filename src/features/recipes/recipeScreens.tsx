@@ -6,7 +6,7 @@ import {Stack} from '../../app/Stack';
 
 declare module '../../app/routes' {
   interface RouteParams {
-    RecipeForm: {recipeId?: string};
+    RecipeForm: {recipeId?: string; fromBatchId?: string};
     RecipeDetail: {recipeId: string};
   }
 }

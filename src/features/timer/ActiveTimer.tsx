@@ -1,28 +1,43 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {AlertAdvice} from './AlertAdvice';
+import {BrowserLimit, TestAlertButton} from './AlertAdvice';
 import {AlertStatus} from './AlertStatus';
 import {Flocculation} from './Flocculation';
-import {MoveStartDialog} from './MoveStartDialog';
+import {NoteButtons} from './NoteButtons';
+import {PromptLine} from './PromptLine';
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
-import {endedAgo} from './timerWords';
+import {VatScroll} from './VatScroll';
+import {isWatching} from './flocculationRules';
+import {endedAgo, planText, stepHeading} from './timerWords';
 import {useClock} from './useClock';
 import type {TimerControls} from './useTimerControls';
+import {useBatch} from '../../app/heldSelectors';
 import {Button} from '../../components/Button';
-import {Footer, Scroll} from '../../components/Screen';
-import type {MakeLog} from '../../data/makeLogs/makeLogTables';
-import {actualMinutes, type Phase, type Timer} from '../../data/timers/timerRules';
+import {Notice} from '../../components/Notice';
+import {Footer} from '../../components/Screen';
+import type {Day} from '../../data/makeDay/day';
+import {nextStep} from '../../data/makeLogs/stepRules';
+import type {Step} from '../../data/makeLogs/stepTables';
+import {
+  actualMinutes,
+  clockWentBack,
+  isCoagulating,
+  type Phase,
+  type Timer,
+} from '../../data/timers/timerRules';
 
 const EXTRA_MINUTES = [2, 5];
 
+const CLOCK_WENT_BACK = 'The phone’s clock was set back, so this timer and its alert are late.';
+
 function DueOffer({timer}: {timer: Timer}): ReactElement {
-  const text = useClock(
-    now =>
-      `${endedAgo(timer, now)}. Cut now to store ${actualMinutes(timer, now)} min in the make log.`,
-  );
+  const text = useClock(now => {
+    const offer = `. Cut now to store ${actualMinutes(timer, now)} min in the make log.`;
+    return `${endedAgo(timer, now)}${isCoagulating(timer) ? offer : ''}`;
+  });
   return (
     <Text variant="titleMedium" style={styles.offer}>
       {text}
@@ -31,24 +46,46 @@ function DueOffer({timer}: {timer: Timer}): ReactElement {
 }
 
 interface Props {
+  day: Day;
   timer: Timer;
   phase: Phase;
-  log: MakeLog;
   controls: TimerControls;
+  onMoveStart(): void;
+  onStart(step: Step): void;
 }
 
 /** Running, paused or due. */
-export function ActiveTimer({timer, phase, log, controls}: Props): ReactElement {
+export function ActiveTimer(props: Props): ReactElement {
+  const {day, timer, phase, controls, onMoveStart, onStart} = props;
+  const {log, steps} = day;
   const {press} = controls;
-  const [movingStart, setMovingStart] = useState(false);
+  const cheeseType = useBatch(timer.batchId)?.cheeseType ?? '';
+  const watching = useClock(now => isWatching(timer, log, cheeseType, now));
+  const late = useClock(now => clockWentBack(timer, now));
+  const coagulating = isCoagulating(timer);
+  const next = coagulating ? null : nextStep(steps, timer.stepId);
+  const finish = press({type: 'finish'}, `${timer.name} finished`);
+  const lead = !watching && phase !== 'paused';
   return (
     <>
-      <Scroll>
-        <TimerFace timer={timer} phase={phase} />
+      <VatScroll>
+        <TimerFace
+          timer={timer}
+          phase={phase}
+          heading={stepHeading(steps, timer.stepId)}
+          watching={watching}
+        />
+        {late && <Notice text={CLOCK_WENT_BACK} action="Set the start" onAction={onMoveStart} />}
         {phase === 'due' ? (
           <DueOffer timer={timer} />
         ) : (
           <AlertStatus batchId={timer.batchId} timer={timer} />
+        )}
+        {phase === 'running' && <BrowserLimit />}
+        {coagulating ? (
+          <Flocculation {...{timer, log, cheeseType, watching, controls}} />
+        ) : (
+          <PromptLine timer={timer} />
         )}
         <ButtonRow>
           {EXTRA_MINUTES.map(minutes => (
@@ -56,30 +93,34 @@ export function ActiveTimer({timer, phase, log, controls}: Props): ReactElement 
               {`+${minutes} min`}
             </VatButton>
           ))}
+          {next && <VatButton onPress={finish}>Finish</VatButton>}
         </ButtonRow>
-        <Flocculation timer={timer} log={log} controls={controls} />
+        <NoteButtons batchId={timer.batchId} />
         <ButtonRow>
-          <Button icon="history" onPress={() => setMovingStart(true)}>
-            Move start
-          </Button>
-          <Button icon="restore" onPress={press({type: 'reset'})}>
-            Reset
-          </Button>
+          <Button onPress={onMoveStart}>Move start</Button>
+          <Button onPress={press({type: 'reset'}, 'The timer was reset')}>Reset</Button>
+          <TestAlertButton />
         </ButtonRow>
-        <AlertAdvice />
-      </Scroll>
+      </VatScroll>
       <Footer>
         <ButtonRow>
           {phase === 'running' && <VatButton onPress={press({type: 'pause'})}>Pause</VatButton>}
-          {phase === 'paused' && <VatButton onPress={press({type: 'resume'})}>Resume</VatButton>}
-          <VatButton mode="contained" onPress={press({type: 'cut'})}>
-            Cut now
-          </VatButton>
+          {phase === 'paused' && (
+            <VatButton lead onPress={press({type: 'resume'})}>
+              Resume
+            </VatButton>
+          )}
+          {next ? (
+            <VatButton wide lead={lead} detail={planText(next, log)} onPress={() => onStart(next)}>
+              {`Start ${next.name}`}
+            </VatButton>
+          ) : (
+            <VatButton lead={lead} onPress={coagulating ? press({type: 'cut'}) : finish}>
+              {coagulating ? 'Cut now' : 'Finish'}
+            </VatButton>
+          )}
         </ButtonRow>
       </Footer>
-      {movingStart && (
-        <MoveStartDialog timer={timer} controls={controls} onClose={() => setMovingStart(false)} />
-      )}
     </>
   );
 }

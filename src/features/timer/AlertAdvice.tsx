@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 
 import {useAppDispatch, useAppSelector} from '../../app/hooks';
@@ -10,27 +10,36 @@ import {useAction} from '../../components/useAction';
 import {selectReminderReport, sendTestAlert} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';
 
-const LIMITS = Platform.select({
-  web: 'In a browser, alerts come only while this tab is open. The app cannot override silent mode or Do Not Disturb.',
-  default: 'The app cannot override silent mode or Do Not Disturb.',
-});
+export function BrowserLimit(): ReactElement | null {
+  if (Platform.OS !== 'web') return null;
+  return <Note style={styles.centred}>Alerts come only while this tab is open.</Note>;
+}
+
+export function TestAlertButton({outlined}: {outlined?: boolean}): ReactElement {
+  const dispatch = useAppDispatch();
+  const test = useAction('No test alert', async () => showStatus(await dispatch(sendTestAlert())));
+  return (
+    <Button mode={outlined ? 'outlined' : 'text'} onPress={() => test()}>
+      Test alert
+    </Button>
+  );
+}
 
 /** What the alert cannot promise, and a way to try it. */
 export function AlertAdvice(): ReactElement {
-  const dispatch = useAppDispatch();
   const fix = useReminderFix();
   const {obstacles} = useAppSelector(selectReminderReport);
-  const test = useAction('No test alert', async () => showStatus(await dispatch(sendTestAlert())));
   return (
     <>
       <Divider />
-      <Note>{LIMITS}</Note>
-      <Button mode="outlined" icon="bell-outline" onPress={() => test()}>
-        Test alert
-      </Button>
+      <Note style={styles.centred}>
+        Outside the app, silent mode or Do Not Disturb can mute the alert.
+      </Note>
+      <BrowserLimit />
+      <TestAlertButton outlined />
       {obstacles.includes('batterySaver') && (
         <>
-          <Note>
+          <Note style={styles.centred}>
             On some phones, battery saving holds alerts back. If the test is late, exempt this app.
           </Note>
           <Button mode="outlined" onPress={() => fix('batterySaver')}>
@@ -41,3 +50,5 @@ export function AlertAdvice(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({centred: {textAlign: 'center'}});

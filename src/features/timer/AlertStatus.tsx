@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 
 import {alertProblem} from './alertRules';
+import {timeAhead} from './timerWords';
 import {useAppSelector} from '../../app/hooks';
+import {selectToday} from '../../app/todaySlice';
 import {Notice} from '../../components/Notice';
 import {SPACE, useColors} from '../../components/theme';
 import {timerAlertId} from '../../data/reminders/timerReminders';
 import type {Timer} from '../../data/timers/timerRules';
-import {formatTime} from '../../utils/dateFormat';
 import {selectReminderReport} from '../reminders/remindersSlice';
 import {useReminderFix} from '../reminders/useReminderFix';
 
@@ -22,6 +23,7 @@ interface Props {
 export function AlertStatus({batchId, timer}: Props): ReactElement | null {
   const color = useColors().good;
   const report = useAppSelector(selectReminderReport);
+  const today = useAppSelector(selectToday);
   const fix = useReminderFix();
   const id = timerAlertId(batchId);
   const problem = alertProblem(report, id);
@@ -37,7 +39,7 @@ export function AlertStatus({batchId, timer}: Props): ReactElement | null {
     <View style={styles.row}>
       {isSet && <Icon source="bell-ring-outline" size={22} color={color} />}
       <Text role="status" variant="titleMedium" style={[styles.text, isSet && {color}]}>
-        {isSet ? `Alert set for ${formatTime(endsAt)}` : otherwise}
+        {isSet ? `Alert set for ${timeAhead(endsAt, today)}` : otherwise}
       </Text>
     </View>
   );

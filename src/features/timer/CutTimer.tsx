@@ -2,82 +2,102 @@ import type {ReactElement} from 'react';
 
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
+import {VatScroll} from './VatScroll';
+import {planText, stepHeading} from './timerWords';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
-import {Footer, Scroll} from '../../components/Screen';
+import {Footer} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';
 import {Field} from '../../components/form/Field';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {usePickedField} from '../../components/form/usePickedField';
-import {showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
+import type {Day} from '../../data/makeDay/day';
+import type {TimerAction} from '../../data/makeDay/runRules';
+import {nextStep} from '../../data/makeLogs/stepRules';
 import {RANGES} from '../../data/schema/ranges';
-import {actualMinutes, type Timer} from '../../data/timers/timerRules';
-import {storeActualMinutes} from '../../data/timers/timerWrites';
+import {actualMinutes, clockWentBack, type Timer} from '../../data/timers/timerRules';
 import {inRange} from '../../utils/numbers';
 import {withUnit} from '../../utils/units';
 
 const ANY_MINUTES = {min: 0, max: 1_000_000, whole: true};
 const {min, max} = RANGES.coagMinutes;
+const MEMO_ONLY = `A coagulation time is ${min} to ${max} minutes, so this can only go in the memo.`;
 
 interface Props {
+  day: Day;
   timer: Timer;
   controls: TimerControls;
 }
 
-/** Offers the actual minutes for the make log. */
-export function CutTimer({timer, controls}: Props): ReactElement {
-  const services = useServices();
+/** Offers the actual minutes for the make log, and with them the next step. */
+export function CutTimer({day, timer, controls}: Props): ReactElement {
+  const {now} = useServices();
   const navigation = useAppNavigation();
   const editor = useEditor({
     codecs: {minutes: numberCodec(ANY_MINUTES)},
-    initial: {minutes: actualMinutes(timer, services.now())},
+    initial: {minutes: clockWentBack(timer, now()) ? null : actualMinutes(timer, now())},
     required: {minutes: 'Enter the minutes from rennet to cut.'},
   });
   const fits = inRange(usePickedField(editor, 'minutes').value ?? min, RANGES.coagMinutes);
+  const next = nextStep(day.steps, timer.stepId);
 
-  const store = editor.submit(async ({minutes}) => {
-    await storeActualMinutes(services, timer.batchId, minutes ?? 0, fits ? 'coagMinutes' : 'memo');
-    showStatus(`${minutes} min stored in the ${fits ? 'make log' : 'memo'}`);
-    navigation.goBack();
-  });
-  const skip = useAction('The timer did not change', async () => {
-    await controls.act({type: 'reset'});
-    navigation.goBack();
-  });
+  async function end(actions: TimerAction[], done: string): Promise<void> {
+    await controls.act({actions, done});
+    if (!next) navigation.goBack();
+  }
+  const storeAnd = (...then: TimerAction[]): (() => void) =>
+    editor.submit(({minutes}) =>
+      end(
+        [{type: 'store', minutes: minutes ?? 0}, ...then],
+        `${minutes} min stored in the ${fits ? 'make log' : 'memo'}`,
+      ),
+    );
+  const discard = useAction('The timer did not change', () =>
+    end([{type: 'finish'}], 'The minutes were not stored'),
+  );
+  const storeLabel = fits ? 'Store in make log' : 'Add to memo';
 
   return (
     <>
-      <Scroll>
-        <TimerFace timer={timer} phase="cut" />
+      <VatScroll>
+        <TimerFace timer={timer} phase="cut" heading={stepHeading(day.steps, timer.stepId)} />
         <ValueRow label="Planned" value={withUnit(timer.plannedMinutes, 'min')} />
         <Field
           editor={editor}
           name="minutes"
           label="Actual minutes"
-          hint={
-            fits
-              ? null
-              : `A coagulation time is ${min} to ${max} minutes, so this can only go in the memo.`
-          }
+          hint={fits ? null : MEMO_ONLY}
         />
+        {next && (
+          <ButtonRow>
+            <VatButton onPress={storeAnd()}>{storeLabel}</VatButton>
+          </ButtonRow>
+        )}
         <ButtonRow>
-          {controls.undo && (
-            <Button icon="undo" onPress={controls.undo}>
-              Undo
-            </Button>
-          )}
-          <Button onPress={() => skip()}>Don’t store</Button>
+          <Button icon="undo" onPress={controls.press({type: 'uncut'})}>
+            Undo cut
+          </Button>
+          <Button onPress={() => discard()}>Don’t store</Button>
         </ButtonRow>
-      </Scroll>
+      </VatScroll>
       <Footer>
         <ButtonRow>
-          <VatButton mode="contained" onPress={store}>
-            {fits ? 'Store in make log' : 'Add to memo'}
-          </VatButton>
+          {next ? (
+            <VatButton
+              lead
+              detail={planText(next, day.log)}
+              onPress={storeAnd({type: 'start', stepId: next.id})}>
+              {`Store and start ${next.name}`}
+            </VatButton>
+          ) : (
+            <VatButton lead onPress={storeAnd()}>
+              {storeLabel}
+            </VatButton>
+          )}
         </ButtonRow>
       </Footer>
     </>

@@ -1,76 +1,83 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {AlertAdvice} from './AlertAdvice';
 import {AlertStatus} from './AlertStatus';
 import {ButtonRow, VatButton} from './VatButton';
+import {planText, stepHeading} from './timerWords';
+import {useAlertPermission} from './useAlertPermission';
 import type {TimerControls} from './useTimerControls';
-import {useAppDispatch} from '../../app/hooks';
-import {useConfirm} from '../../components/ConfirmProvider';
-import {Notice} from '../../components/Notice';
+import {Button} from '../../components/Button';
 import {Scroll} from '../../components/Screen';
 import {Field} from '../../components/form/Field';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
-import {reportFailure} from '../../components/messages';
-import type {MakeLog} from '../../data/makeLogs/makeLogTables';
+import type {Day} from '../../data/makeDay/day';
+import {isCoagulation} from '../../data/makeLogs/stepRules';
+import type {Step} from '../../data/makeLogs/stepTables';
 import {RANGES} from '../../data/schema/ranges';
-import {askForNotifications} from '../reminders/remindersSlice';
-import {useReminderFix} from '../reminders/useReminderFix';
-
-const EXACT_ALARMS = {
-  title: 'Allow exact alarms?',
-  text: 'The timer is running. Without exact alarms, Android may hold its alert back for an hour or more.',
-  yes: 'Open settings',
-  no: 'Not now',
-};
 
 interface Props {
-  log: MakeLog;
+  day: Day;
+  step: Step;
+  /** What the field begins with. Any other step has its own planned time. */
+  minutes: number | null;
   controls: TimerControls;
+  onSkip(): void;
 }
 
-export function IdleTimer({log, controls}: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const fix = useReminderFix();
+/** A step that waits for its Start. */
+export function IdleTimer({day, step, minutes, controls, onSkip}: Props): ReactElement {
+  const askForAlerts = useAlertPermission();
+  const coagulation = isCoagulation(step);
   const editor = useEditor({
     codecs: {minutes: numberCodec(RANGES.coagMinutes)},
-    initial: {minutes: log.coagMinutes},
-    required: {minutes: 'Enter the minutes from rennet to cut.'},
+    initial: {minutes: coagulation ? minutes : null},
+    required: coagulation ? {minutes: 'Enter the minutes from rennet to cut.'} : {},
   });
-
-  async function askForAlerts(): Promise<void> {
-    const {permission, obstacles} = await dispatch(askForNotifications());
-    const late = permission === 'granted' && obstacles.includes('exactAlarms');
-    if (late && (await confirm(EXACT_ALARMS))) await fix('exactAlarms');
-  }
-
-  const start = editor.submit(async ({minutes}) => {
-    // The timer starts first, so that the system's questions cost no time.
-    await controls.act({type: 'start', minutes: minutes ?? 0});
-    askForAlerts().catch(reportFailure('Could not ask for notifications'));
+  const start = editor.submit(async typed => {
+    const action = {type: 'start', stepId: step.id, minutes: typed.minutes ?? undefined} as const;
+    await controls.act({actions: [action]});
+    askForAlerts();
   });
+  const heading = stepHeading(day.steps, step.id);
 
   return (
     <Scroll>
-      {controls.undo && (
-        <Notice text="The timer was reset." action="Undo" onAction={controls.undo} />
+      {heading !== null && (
+        <Text variant="headlineMedium" style={styles.heading}>
+          {heading}
+        </Text>
       )}
-      <Field
-        editor={editor}
-        name="minutes"
-        label="Coagulation minutes"
-        hint="Press Start as the rennet goes in."
-        autoFocus={log.coagMinutes === null}
-      />
-      {/* Not in a footer, where the second half of a double tap would land on Pause. */}
+      {coagulation ? (
+        <Field
+          editor={editor}
+          name="minutes"
+          label="Coagulation minutes"
+          hint="Press Start as the rennet goes in."
+          autoFocus={minutes === null}
+        />
+      ) : (
+        <Text variant="titleLarge" style={styles.heading}>
+          {planText(step, day.log)}
+        </Text>
+      )}
+      {/* Not in a footer, which an open keypad could cover. */}
       <ButtonRow>
-        <VatButton mode="contained" onPress={start}>
+        <VatButton lead onPress={start}>
           Start
         </VatButton>
       </ButtonRow>
-      <AlertStatus batchId={log.batchId} timer={null} />
+      {heading !== null && (
+        <Button icon="skip-next-outline" onPress={onSkip}>
+          Skip this step
+        </Button>
+      )}
+      <AlertStatus batchId={step.batchId} timer={null} />
       <AlertAdvice />
     </Scroll>
   );
 }
+
+const styles = StyleSheet.create({heading: {textAlign: 'center'}});

@@ -1,37 +1,53 @@
 import type {ReactElement} from 'react';
 
-import type {TimerControls} from './useTimerControls';
+import {VatDialog} from './VatDialog';
+import type {TimerControls, TimerRequest} from './useTimerControls';
+import {useServices} from '../../app/hooks';
 import {Note} from '../../components/Typography';
 import {Field} from '../../components/form/Field';
-import {FormDialog} from '../../components/form/FormDialog';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {RANGES} from '../../data/schema/ranges';
-import type {Timer} from '../../data/timers/timerRules';
+import {ClockError} from '../../data/timers/timerMachine';
+import {clockWentBack, isCoagulating, type Timer} from '../../data/timers/timerRules';
 import {formatTime} from '../../utils/dateFormat';
+import {InputError} from '../../utils/errors';
 
 interface Props {
   timer: Timer;
+  /** What is done as soon as the start is known. */
+  waiting: TimerRequest;
   controls: TimerControls;
   onClose(): void;
 }
 
-export function MoveStartDialog({timer, controls, onClose}: Props): ReactElement {
+export function MoveStartDialog({timer, waiting, controls, onClose}: Props): ReactElement {
+  const {now} = useServices();
+  const [event, {max}] = isCoagulating(timer)
+    ? ['did the rennet go in', RANGES.coagMinutes]
+    : [`did ${timer.name} start`, RANGES.stepMinutes];
   const editor = useEditor({
-    codecs: {minutes: numberCodec({min: 0, max: RANGES.coagMinutes.max})},
+    codecs: {minutes: numberCodec({min: 0, max})},
     initial: {minutes: null},
-    required: {minutes: 'Enter the minutes since the rennet went in.'},
+    required: {minutes: 'Enter how many minutes ago that was.'},
   });
   const move = editor.submit(async ({minutes}) => {
-    await controls.act({type: 'moveStart', secondsAgo: Math.round((minutes ?? 0) * 60)});
+    const moveStart = {type: 'moveStart', secondsAgo: Math.round((minutes ?? 0) * 60)} as const;
+    await controls.act({...waiting, actions: [moveStart, ...waiting.actions]}).catch(error => {
+      if (error instanceof ClockError) throw new InputError('Enter more than 0.', 'minutes');
+      throw error instanceof InputError ? new InputError(error.message, 'minutes') : error;
+    });
     onClose();
   });
+  const start = formatTime(timer.startedAt);
   return (
-    <FormDialog title="When did the rennet go in?" action="Save" onSubmit={move} onClose={onClose}>
+    <VatDialog batchId={timer.batchId} title="Move start" onSubmit={move} onClose={onClose}>
       <Note>
-        The timer counts from {formatTime(timer.startedAt)}. Its end moves with its start.
+        {clockWentBack(timer, now())
+          ? `The phone’s clock was set back after the start at ${start}. When ${event}?`
+          : `When ${event}? The timer counts from ${start}, and its end moves with its start.`}
       </Note>
-      <Field editor={editor} name="minutes" label="Minutes ago" autoFocus />
-    </FormDialog>
+      <Field editor={editor} name="minutes" label="Minutes ago" autoFocus onSubmitEditing={move} />
+    </VatDialog>
   );
 }

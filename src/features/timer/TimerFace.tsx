@@ -1,67 +1,105 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {ProgressRing} from './ProgressRing';
-import {PHASE_LABELS, digitsOf} from './timerWords';
+import {BigDigits} from './BigDigits';
+import {ProgressBar} from './ProgressBar';
+import {digitsOf, elapsedDigits, phaseLabel} from './timerWords';
 import {useClock} from './useClock';
-import {FONTS, SPACE, useColors} from '../../components/theme';
-import {secondsElapsed, secondsLeft, type Phase, type Timer} from '../../data/timers/timerRules';
-import {formatDuration} from '../../utils/duration';
+import {SPACE, useColors, type AppColors} from '../../components/theme';
+import {
+  isCoagulating,
+  secondsElapsed,
+  secondsLeft,
+  type Phase,
+  type Timer,
+} from '../../data/timers/timerRules';
 
-function shareLeft(timer: Timer, now: number): number {
-  const left = secondsLeft(timer, now);
-  return timer.cutAt === null && left > 0 ? left / (left + secondsElapsed(timer, now)) : 1;
+function shareDone(timer: Timer, now: number): number {
+  const [left, elapsed] = [secondsLeft(timer, now), Math.max(0, secondsElapsed(timer, now))];
+  return timer.cutAt === null && left > 0 ? elapsed / (left + elapsed) : 1;
+}
+
+/** The ground changes too, so that a paused or ended timer is plain at a glance. */
+function tonesOf(phase: Phase, colors: AppColors): [ground: string, text: string, accent: string] {
+  if (phase === 'due') return [colors.errorContainer, colors.onErrorContainer, colors.error];
+  if (phase === 'paused') return [colors.warningContainer, colors.warning, colors.warning];
+  return [colors.surfaceVariant, colors.onSurface, phase === 'cut' ? colors.good : colors.primary];
 }
 
 interface Props {
   timer: Timer;
   phase: Phase;
+  /** Which step this is, where the make has several. */
+  heading: string | null;
+  /** Makes the time since the rennet the large figure. */
+  watching?: boolean;
 }
 
-/** The digits and the ring: the only part of the screen that a tick draws again. */
-export function TimerFace({timer, phase}: Props): ReactElement {
+/** The figures, to be read from across the room: the only large part that a tick draws again. */
+export function TimerFace({timer, phase, heading, watching}: Props): ReactElement {
   const colors = useColors();
-  const {width, height} = useWindowDimensions();
-  const digits = useClock(now => digitsOf(timer, now));
-  const share = useClock(now => shareLeft(timer, now));
-  const elapsed = useClock(now => formatDuration(secondsElapsed(timer, now)));
+  const countdown = {
+    digits: useClock(now => digitsOf(timer, now)),
+    caption: useClock(now => (secondsLeft(timer, now) > 0 ? 'left' : 'over')),
+    role: 'timer' as const,
+  };
+  const elapsed = {
+    digits: useClock(now => elapsedDigits(timer, now)),
+    caption: isCoagulating(timer) ? 'since rennet' : 'since the start',
+    role: undefined,
+  };
+  const share = useClock(now => shareDone(timer, now));
+  const [large, small] = watching ? [elapsed, countdown] : [countdown, elapsed];
 
-  const size = Math.min(width - 2 * SPACE.l, height * (phase === 'cut' ? 0.28 : 0.39));
-  // A digit is about 0.65 of the font size wide, and a colon half that.
-  const ems = 0.65 * digits.length - 0.35 * (digits.split(':').length - 1);
-  const fontSize = (size * 0.84) / ems;
-  const accents = {due: colors.error, paused: colors.outline, cut: colors.good};
-  const color = {idle: colors.primary, running: colors.primary, ...accents}[phase];
+  const [backgroundColor, color, accent] = tonesOf(phase, colors);
+  const label = {variant: 'titleLarge', maxFontSizeMultiplier: 1.2} as const;
 
   return (
-    <View style={[styles.face, {width: size, height: size}]}>
-      <ProgressRing share={share} color={color} />
-      <Text role="status" variant="titleMedium" maxFontSizeMultiplier={1.3}>
-        {PHASE_LABELS[phase]}
+    <View style={[styles.face, {backgroundColor}]}>
+      <View style={[styles.line, heading !== null && styles.spread]}>
+        {heading !== null && (
+          <Text {...label} style={{color}}>
+            {heading}
+          </Text>
+        )}
+        <Text {...label} role="status" style={{color: accent}}>
+          {phaseLabel(timer, phase)}
+        </Text>
+      </View>
+      <BigDigits digits={large.digits} role={large.role} color={color} />
+      <Text variant="titleMedium" maxFontSizeMultiplier={1.2} style={[styles.caption, {color}]}>
+        {phase === 'cut' ? 'from rennet to cut' : large.caption}
       </Text>
-      <Text
-        role="timer"
-        allowFontScaling={false}
-        style={[
-          styles.digits,
-          {fontSize, lineHeight: fontSize * 1.15},
-          phase === 'due' && {color},
-        ]}>
-        {digits}
-      </Text>
-      <Text
-        variant="bodyMedium"
-        maxFontSizeMultiplier={1.2}
-        style={[styles.tabular, {color: colors.onSurfaceVariant}]}>
-        {phase === 'cut' ? 'after the rennet' : `${elapsed} since rennet`}
-      </Text>
+      <ProgressBar share={share} color={accent} />
+      {phase !== 'cut' && (
+        <View style={styles.line}>
+          <Text
+            variant={watching ? 'displaySmall' : 'headlineMedium'}
+            role={small.role}
+            allowFontScaling={false}
+            style={[styles.tabular, {color}]}>
+            {small.digits}
+          </Text>
+          <Text variant="titleMedium" maxFontSizeMultiplier={1.2} style={{color}}>
+            {small.caption}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  face: {alignSelf: 'center', alignItems: 'center', justifyContent: 'center'},
-  digits: {fontFamily: FONTS.strong, fontVariant: ['tabular-nums']},
+  face: {flexGrow: 1, padding: SPACE.m, gap: SPACE.xs, borderRadius: 14},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: SPACE.s,
+  },
+  spread: {justifyContent: 'space-between'},
+  caption: {textAlign: 'center'},
   tabular: {fontVariant: ['tabular-nums']},
 });

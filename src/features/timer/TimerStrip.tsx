@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
 import {useTimer} from './timerViews';
-import {PHASE_LABELS, digitsOf} from './timerWords';
+import {digitsOf, timerLabel} from './timerWords';
 import {useClock} from './useClock';
 import {useAppNavigation} from '../../app/routes';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
@@ -24,7 +24,7 @@ function Strip({batch, timer}: {batch: Batch; timer: Timer}): ReactElement {
       <TouchableRipple
         borderless
         role="button"
-        aria-label={`Timer for ${batch.name}: ${PHASE_LABELS[phase]}`}
+        aria-label={`Timer for ${batch.name}: ${timerLabel(timer, phase)}`}
         onPress={() => navigation.navigate('Timer', {batchId: batch.id})}
         style={[styles.button, {backgroundColor}]}>
         <>
@@ -33,8 +33,8 @@ function Strip({batch, timer}: {batch: Batch; timer: Timer}): ReactElement {
             size={22}
             color={color}
           />
-          <Text variant="titleSmall" maxFontSizeMultiplier={1.3} style={{color}}>
-            {PHASE_LABELS[phase]}
+          <Text variant="titleSmall" maxFontSizeMultiplier={1.3} style={[styles.label, {color}]}>
+            {timerLabel(timer, phase)}
           </Text>
         </>
       </TouchableRipple>
@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     borderRadius: 8,
   },
+  // Clear of the digits, which lie over the button's end.
+  label: {flex: 1, marginRight: 124, paddingVertical: SPACE.xs},
   overlay: {position: 'absolute', right: SPACE.m, pointerEvents: 'none'},
   digits: {fontVariant: ['tabular-nums']},
 });

@@ -1,20 +1,47 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {ButtonProps} from 'react-native-paper';
+import {Text, TouchableRipple} from 'react-native-paper';
 
-import {Button} from '../../components/Button';
-import {SPACE} from '../../components/theme';
+import {SPACE, useColors} from '../../components/theme';
 
-/** A button for wet hands. It belongs in a `ButtonRow`. */
-export function VatButton(props: ButtonProps): ReactElement {
+interface Props {
+  children: string;
+  /** A smaller second line. */
+  detail?: string | null;
+  /** The one thing to do next. */
+  lead?: boolean;
+  /** Takes twice a neighbour's width. */
+  wide?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** A button for wet hands, in a `ButtonRow`. Unlike Paper's, it wraps a long label. */
+export function VatButton({children, detail, lead, wide, disabled, onPress}: Props): ReactElement {
+  const colors = useColors();
+  const [backgroundColor, color] = lead
+    ? [colors.primary, colors.onPrimary]
+    : [colors.secondaryContainer, colors.onSecondaryContainer];
   return (
-    <Button
-      mode="contained-tonal"
-      {...props}
-      style={styles.button}
-      contentStyle={styles.content}
-      labelStyle={styles.label}
-    />
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={children}
+      accessibilityHint={detail ?? undefined}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, {backgroundColor}, wide && styles.wide, disabled && styles.disabled]}>
+      <>
+        <Text variant="titleLarge" maxFontSizeMultiplier={1.3} style={[styles.text, {color}]}>
+          {children}
+        </Text>
+        {detail ? (
+          <Text variant="bodyMedium" maxFontSizeMultiplier={1.3} style={[styles.text, {color}]}>
+            {detail}
+          </Text>
+        ) : null}
+      </>
+    </TouchableRipple>
   );
 }
 
@@ -23,8 +50,9 @@ export function ButtonRow({children}: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s},
-  button: {flexGrow: 1, minWidth: '40%'},
-  content: {minHeight: 64},
-  label: {fontSize: 20, lineHeight: 26, marginHorizontal: SPACE.s},
+  row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.s},
+  button: {flex: 1, minHeight: 64, justifyContent: 'center', padding: SPACE.xs, borderRadius: 14},
+  wide: {flex: 2},
+  disabled: {opacity: 0.4},
+  text: {textAlign: 'center'},
 });

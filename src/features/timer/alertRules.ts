@@ -1,4 +1,6 @@
 import type {ReminderReport} from '../../data/reminders/rebuildReminders';
+import {isPromptOf} from '../../data/reminders/timerReminders';
+import type {Instant} from '../../utils/dates';
 import type {ReminderFix} from '../reminders/useReminderFix';
 
 export interface AlertProblem {
@@ -34,4 +36,14 @@ export function alertProblem(report: ReminderReport, alertId: string): AlertProb
     return {text, button: 'Allow exact alarms', fix: 'exactAlarms'};
   }
   return null;
+}
+
+/** The last of a batch's prompts that the system has taken. */
+export function promptsSetUntil({outcomes}: ReminderReport, batchId: string): Instant | null {
+  const times = Object.entries(outcomes)
+    .filter(
+      ([id, {result}]) => isPromptOf(batchId, id) && ['scheduled', 'inexact'].includes(result),
+    )
+    .map(([, {fireAt}]) => fireAt);
+  return times.length > 0 ? Math.max(...times) : null;
 }

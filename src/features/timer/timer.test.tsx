@@ -3,7 +3,7 @@ import {AccessibilityInfo, AppState} from 'react-native';
 
 import {flocculationSum} from './timerWords';
 import {answerReminder} from '../../data/reminders/reminderEvents';
-import {nextTimer, secondsLeft} from '../../data/timers/timerRules';
+import {secondsLeft} from '../../data/timers/timerRules';
 import {actOnTimer} from '../../data/timers/timerWrites';
 import {NOW, aBatch, aMakeLog} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
@@ -54,13 +54,15 @@ const returnToApp = () =>
 beforeEach(() => AppState.addEventListener.mockClear());
 
 test.each([
-  [600, 2.5, '10:00 × 2.5 = cut at 25:00', 900],
-  [840, 3, '14:00 × 3 = cut at 42:00', 1680],
-  [1020, 2.5, '17:00 × 2.5 = cut at 42:30', 1530],
-])('flocculation after %d s × %d', (seconds, multiplier, sum, left) => {
-  const now = NOW + seconds * 1000;
-  const running = nextTimer('b', null, {type: 'start', minutes: 45}, NOW);
-  const timer = nextTimer('b', running, {type: 'flocculate', multiplier}, now);
+  [600, 2.5, '10 min × 2.5 = 25 min', 900],
+  [840, 3, '14 min × 3 = 42 min', 1680],
+  [1020, 2.5, '17 min × 2.5 = 42 min 30 s', 1530],
+])('flocculation after %d s × %d', async (seconds, multiplier, sum, left) => {
+  const services = await device();
+  await actOnTimer(services, batch.id, {type: 'start'});
+  const now = (services.clock.time += seconds * 1000);
+  await actOnTimer(services, batch.id, {type: 'flocculate', multiplier});
+  const [timer] = await rowsOf(services, 'timerStates');
   expect([flocculationSum(timer), secondsLeft(timer, now)]).toEqual([sum, left]);
 });
 

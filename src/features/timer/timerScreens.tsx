@@ -5,7 +5,8 @@ import {Stack} from '../../app/Stack';
 
 declare module '../../app/routes' {
   interface RouteParams {
-    Timer: {batchId: string};
+    /** `stepId` is the step to offer while none runs, in place of the next one. */
+    Timer: {batchId: string; stepId?: string};
   }
 }
 

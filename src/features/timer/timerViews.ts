@@ -1,5 +1,7 @@
 import {useAppSelector} from '../../app/hooks';
+import {liveQuery, queries} from '../../app/queries';
 import type {RootState} from '../../app/rootReducer';
+import {readDay, readVatNotes} from '../../data/makeDay/dayReads';
 import type {Timer} from '../../data/timers/timerRules';
 
 const selectTimers = (state: RootState): Timer[] => state.timers;
@@ -14,3 +16,10 @@ export function useTimer(batchId: string): Timer | null {
 export function useTimerActive(batchId: string): boolean {
   return useTimer(batchId)?.cutAt === null;
 }
+
+export const {useMakeDayQuery, useVatNotesQuery} = queries.injectEndpoints({
+  endpoints: build => ({
+    makeDay: build.query(liveQuery(['makeLogs', 'makeSteps', 'timerStates'], readDay)),
+    vatNotes: build.query(liveQuery(['vatNotes'], readVatNotes)),
+  }),
+});

@@ -1,16 +1,22 @@
+import {plannedMinutes, promptName, type PlannedCoagulation} from '../../data/makeLogs/stepRules';
+import type {PlannedStep, VatNote} from '../../data/makeLogs/stepTables';
 import {
+  baseEnd,
   flocculationCut,
-  phaseOf,
+  isCoagulating,
   secondsElapsed,
   secondsLeft,
   type Phase,
   type Timer,
 } from '../../data/timers/timerRules';
-import type {Instant} from '../../utils/dates';
-import {formatDuration} from '../../utils/duration';
-import {countOf, formatNumber} from '../../utils/numbers';
+import {formatDateTime, formatTime} from '../../utils/dateFormat';
+import {dateOf, plusDays, type Instant, type LocalDate} from '../../utils/dates';
+import {formatDuration, formatSpan} from '../../utils/duration';
+import {NO_VALUE, countOf, formatNumber} from '../../utils/numbers';
+import {formatTemperature, type TemperatureUnit} from '../../utils/units';
+import {SECOND} from '../../utils/zone';
 
-export const PHASE_LABELS: Record<Phase, string> = {
+const PHASE_LABELS: Record<Phase, string> = {
   idle: 'Ready',
   running: 'Running',
   paused: 'Paused',
@@ -18,25 +24,73 @@ export const PHASE_LABELS: Record<Phase, string> = {
   cut: 'Cut',
 };
 
+export function phaseLabel(timer: Timer | null, phase: Phase): string {
+  return timer && phase === 'due' && !isCoagulating(timer) ? 'Time is up' : PHASE_LABELS[phase];
+}
+
+/** The phase, and for any step but the coagulation its name. */
+export function timerLabel(timer: Timer | null, phase: Phase): string {
+  if (!timer || isCoagulating(timer)) return PHASE_LABELS[phase];
+  return phase === 'running' ? timer.name : `${timer.name}: ${phaseLabel(timer, phase)}`;
+}
+
+export function elapsedDigits(timer: Timer, now: Instant): string {
+  const seconds = secondsElapsed(timer, now);
+  return seconds < 0 ? NO_VALUE : formatDuration(seconds);
+}
+
 /** The time left, or past zero the time over, or once cut the time that it took. */
 export function digitsOf(timer: Timer, now: Instant): string {
-  const phase = phaseOf(timer, now);
-  if (phase === 'cut') return formatDuration(secondsElapsed(timer, now));
+  if (timer.cutAt !== null) return elapsedDigits(timer, now);
   const left = secondsLeft(timer, now);
-  return phase === 'due' ? `+${formatDuration(Math.abs(left))}` : formatDuration(left);
+  return left > 0 ? formatDuration(left) : `+${formatDuration(Math.abs(left))}`;
 }
 
 export function endedAgo(timer: Timer, now: Instant): string {
   const minutes = Math.floor(-secondsLeft(timer, now) / 60);
-  return minutes < 1 ? 'Ended just now' : `Ended ${countOf(minutes, 'minute')} ago`;
+  if (minutes < 1) return 'Ended just now';
+  return `Ended ${minutes < 120 ? countOf(minutes, 'minute') : formatSpan(minutes * 60)} ago`;
 }
 
 export const timesText = (multiplier: number): string => `× ${formatNumber(multiplier, 2)}`;
 
-/** "14:00 × 3 = cut at 42:00". */
+/** "13 min × 2.5 = 32 min 30 s, plus 5 min": all that makes up the time from rennet to cut. */
 export function flocculationSum(timer: Timer): string {
-  const time = formatDuration(timer.flocSeconds ?? 0);
+  const time = formatSpan(timer.flocSeconds ?? 0);
   const cut = flocculationCut(timer);
-  if (cut === null || timer.flocMultiplier === null) return `Flocculated at ${time}`;
-  return `${time} ${timesText(timer.flocMultiplier)} = cut at ${formatDuration(cut)}`;
+  if (cut === null || timer.flocMultiplier === null) return `Flocculated after ${time}`;
+  const sum = `${time} ${timesText(timer.flocMultiplier)} = ${formatSpan(cut)}`;
+  if (timer.endsAt === null) return `${sum}, plus the pause`;
+  const added = (timer.endsAt - baseEnd(timer)) / SECOND;
+  return added > 0 ? `${sum}, plus ${formatSpan(added)}` : sum;
+}
+
+/** The time alone on the day that goes without saying, and on any other with its date. */
+export function timeOn(instant: Instant, date: LocalDate): string {
+  return dateOf(instant) === date ? formatTime(instant) : formatDateTime(instant);
+}
+
+export function timeAhead(instant: Instant, today: LocalDate): string {
+  const tomorrow = dateOf(instant) === plusDays(today, 1);
+  return tomorrow ? `${formatTime(instant)} tomorrow` : timeOn(instant, today);
+}
+
+/** "1 h 30 min · Turn every 15 min", or null with nothing planned. */
+export function planText(step: PlannedStep, make: PlannedCoagulation): string | null {
+  const minutes = plannedMinutes(step, make);
+  const prompt =
+    step.promptMinutes && `${promptName(step)} every ${formatSpan(step.promptMinutes * 60)}`;
+  return [minutes && formatSpan(minutes * 60), prompt].filter(Boolean).join(' · ') || null;
+}
+
+export function noteText({tempC, ph, remark}: VatNote, unit: TemperatureUnit): string {
+  const acidity = ph === null ? null : `pH ${formatNumber(ph, 2)}`;
+  return [formatTemperature(tempC, unit), acidity, remark].filter(Boolean).join(' · ');
+}
+
+/** "3/11 Heal", or null for a make with the coagulation alone. */
+export function stepHeading(steps: PlannedStep[], id: string): string | null {
+  const counted = steps.filter(step => !step.skipped || step.id === id);
+  const index = counted.findIndex(step => step.id === id);
+  return steps.length > 1 ? `${index + 1}/${counted.length} ${counted[index]?.name}` : null;
 }

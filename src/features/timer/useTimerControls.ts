@@ -1,36 +1,48 @@
-import {useState} from 'react';
-
 import {useServices} from '../../app/hooks';
 import {tapFeedback} from '../../components/haptics';
-import {reportFailure} from '../../components/messages';
-import type {Timer, TimerAction} from '../../data/timers/timerRules';
+import {reportFailure, showUndoable} from '../../components/messages';
+import type {TimerAction} from '../../data/makeDay/runRules';
+import {ClockError} from '../../data/timers/timerMachine';
 import {actOnTimer} from '../../data/timers/timerWrites';
+
+export interface TimerRequest {
+  actions: TimerAction[];
+  /** Says what was done, beside an Undo. */
+  done?: string;
+}
 
 export interface TimerControls {
   /** For a form, which shows the failure itself. */
-  act(action: TimerAction): Promise<void>;
+  act(request: TimerRequest): Promise<void>;
+  /** Shows its own failure, and resolves to whether it worked. */
+  attempt(request: TimerRequest): Promise<boolean>;
   /** For a button. */
-  press(action: TimerAction): () => void;
-  /** Takes back a Reset or "Cut now", until something else is done. */
-  undo: (() => void) | null;
+  press(action: TimerAction, done?: string): () => void;
 }
 
-export function useTimerControls(batchId: string): TimerControls {
+/** `askForStart` gets a request that has to wait until the maker has said when the run began. */
+export function useTimerControls(
+  batchId: string,
+  askForStart?: (waiting: TimerRequest) => void,
+): TimerControls {
   const services = useServices();
-  const [undone, setUndone] = useState<Timer | null>(null);
 
-  async function act(action: TimerAction): Promise<void> {
+  async function act({actions, done}: TimerRequest): Promise<void> {
     tapFeedback();
-    const before = await actOnTimer(services, batchId, action);
-    const ends = action.type === 'reset' || action.type === 'cut';
-    // A doubled tap finds the timer ended already, and must not replace what Undo returns to.
-    if (ends && before?.cutAt === null) setUndone(before);
-    else if (!ends) setUndone(null);
+    const undo = await actOnTimer(services, batchId, ...actions);
+    if (undo && done) showUndoable(done, undo);
   }
 
-  const press = (action: TimerAction) => () => {
-    act(action).catch(reportFailure('The timer did not change'));
-  };
+  async function attempt(request: TimerRequest): Promise<boolean> {
+    try {
+      await act(request);
+      return true;
+    } catch (error) {
+      if (askForStart && error instanceof ClockError) askForStart(request);
+      else reportFailure('The timer did not change')(error);
+      return false;
+    }
+  }
 
-  return {act, press, undo: undone && press({type: 'restore', timer: undone})};
+  return {act, attempt, press: (action, done) => () => attempt({actions: [action], done})};
 }

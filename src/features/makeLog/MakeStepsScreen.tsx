@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+
+import {StepList} from './StepList';
+import {progressOf} from './dayRules';
+import {useBatch} from '../../app/heldSelectors';
+import {useServices} from '../../app/hooks';
+import {useAppNavigation, type ScreenProps} from '../../app/routes';
+import {BatchGone} from '../../components/BatchGone';
+import {Loaded} from '../../components/Loaded';
+import {Screen, Scroll} from '../../components/Screen';
+import {Note} from '../../components/Typography';
+import {showUndoable} from '../../components/messages';
+import type {Batch} from '../../data/batches/batchTables';
+import type {Day} from '../../data/makeDay/day';
+import {editSteps} from '../../data/makeDay/dayWrites';
+import {mayRun, type PlanEdit} from '../../data/makeLogs/stepRules';
+import {useMakeDayQuery} from '../timer/timerViews';
+import {useStartStep} from '../timer/useStartStep';
+import {useTimerControls} from '../timer/useTimerControls';
+
+function BatchSteps({batch, day}: {batch: Batch; day: Day}): ReactElement {
+  const batchId = batch.id;
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const onStart = useStartStep(day, useTimerControls(batchId), stepId => {
+    const fromTimer = navigation.getState().routes.at(-2)?.name === 'Timer';
+    if (fromTimer) navigation.popTo('Timer', {batchId, stepId});
+    else navigation.replace('Timer', {batchId, stepId});
+  });
+
+  async function edit(change: PlanEdit, done?: string): Promise<void> {
+    const undo = await editSteps(services, batchId, change);
+    if (undo && done) showUndoable(done, undo);
+  }
+
+  return (
+    <Scroll>
+      {day.steps.length === 1 && (
+        <Note>Add what else you time, from ripening to brining. Each step gets its own alert.</Note>
+      )}
+      <StepList
+        steps={day.steps}
+        make={day.log}
+        onEdit={edit}
+        batch={{
+          id: batchId,
+          progressOf: step => progressOf(step, day.timer),
+          mayStart: step => mayRun(step, batch.status),
+          onStart,
+        }}
+      />
+    </Scroll>
+  );
+}
+
+export function MakeStepsScreen({route}: ScreenProps<'MakeSteps'>): ReactElement {
+  const {batchId} = route.params;
+  const batch = useBatch(batchId);
+  const query = useMakeDayQuery(batchId);
+  if (!batch) return <BatchGone />;
+  return (
+    <Screen title={`Steps: ${batch.name}`}>
+      <Loaded query={query}>{day => <BatchSteps batch={batch} day={day} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+
+import {useAppNavigation} from '../../app/routes';
+import {Button} from '../../components/Button';
+import {Footer} from '../../components/Screen';
+import type {Batch} from '../../data/batches/batchTables';
+import type {Day} from '../../data/makeDay/day';
+import {hasBegun, mayRun, nextStep} from '../../data/makeLogs/stepRules';
+import {isCoagulating, phaseOf} from '../../data/timers/timerRules';
+import {useClock} from '../timer/useClock';
+import {useStartStep} from '../timer/useStartStep';
+import {useTimerControls} from '../timer/useTimerControls';
+
+interface Props {
+  batch: Batch;
+  day: Day;
+  onBeginAging(): void;
+}
+
+/** The Make section's main button: whatever the day calls for next. */
+export function NextAction({batch, day, onBeginAging}: Props): ReactElement | null {
+  const {steps, timer} = day;
+  const navigation = useAppNavigation();
+  const openTimer = (stepId?: string): void =>
+    navigation.navigate('Timer', {batchId: batch.id, stepId});
+  const start = useStartStep(day, useTimerControls(batch.id), openTimer);
+  const phase = useClock(now => phaseOf(timer, now));
+
+  function choose(): [label: string, onPress: () => void] | null {
+    const following = nextStep(steps, timer?.stepId);
+    const next = following && mayRun(following, batch.status) ? following : null;
+    if (phase === 'cut') return ['Store the minutes', openTimer];
+    if (timer && (phase !== 'due' || isCoagulating(timer) || !next))
+      return ['Open timer', openTimer];
+    if (!next) return batch.status === 'making' ? ['Begin aging', onBeginAging] : null;
+    return steps.some(hasBegun)
+      ? [`Start ${next.name}`, () => start(next)]
+      : ['Start timer', openTimer];
+  }
+
+  const [label, onPress] = choose() ?? [];
+  if (!onPress) return null;
+  return (
+    <Footer>
+      <Button mode="contained" onPress={() => onPress()}>
+        {label}
+      </Button>
+    </Footer>
+  );
+}

@@ -1,0 +1,24 @@
+import type {Day} from '../../data/makeDay/day';
+import {hasBegun, nextStep} from '../../data/makeLogs/stepRules';
+import type {Step, VatNote} from '../../data/makeLogs/stepTables';
+import type {Timer} from '../../data/timers/timerRules';
+
+export type Progress = 'Running' | 'Done' | 'Not finished' | null;
+
+export function progressOf(step: Step, timer: Timer | null): Progress {
+  if (timer?.stepId === step.id) return 'Running';
+  if (step.endedAt !== null) return 'Done';
+  return hasBegun(step) ? 'Not finished' : null;
+}
+
+export const isDayOver = ({steps, timer}: Day): boolean => !timer && !nextStep(steps);
+
+/** The steps in their order, each followed by the notes taken from its start until the next start. */
+export function dayLines(steps: Step[], notes: VatNote[]): (Step | VatNote)[] {
+  const starts = steps
+    .flatMap(({id, startedAt}) => (startedAt === null ? [] : {id, startedAt}))
+    .sort((a, b) => b.startedAt - a.startedAt);
+  const during = (id?: string): VatNote[] =>
+    notes.filter(note => starts.find(start => start.startedAt <= note.takenAt)?.id === id);
+  return [...during(), ...steps.flatMap(step => [step, ...during(step.id)])];
+}

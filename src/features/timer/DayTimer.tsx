@@ -1,0 +1,111 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+import {ActiveTimer} from './ActiveTimer';
+import {CutTimer} from './CutTimer';
+import {IdleTimer} from './IdleTimer';
+import {MoveStartDialog} from './MoveStartDialog';
+import {timerLabel} from './timerWords';
+import {useClock} from './useClock';
+import {useStartStep} from './useStartStep';
+import {useTimerControls, type TimerRequest} from './useTimerControls';
+import {useServices} from '../../app/hooks';
+import {useAppNavigation} from '../../app/routes';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {warningFeedback} from '../../components/haptics';
+import {showUndoable} from '../../components/messages';
+import {useAction} from '../../components/useAction';
+import {stepOf, type Day} from '../../data/makeDay/day';
+import {editSteps} from '../../data/makeDay/dayWrites';
+import {nextStep} from '../../data/makeLogs/stepRules';
+import type {Step} from '../../data/makeLogs/stepTables';
+import {isCoagulating, phaseOf, type Phase} from '../../data/timers/timerRules';
+
+/** A screen reader hears each change of step or phase, and never the seconds. */
+function useAnnounced(label: string, phase: Phase): void {
+  const announced = useRef(label);
+  useEffect(() => {
+    if (announced.current === label) return;
+    announced.current = label;
+    AccessibilityInfo.announceForAccessibility(label);
+    if (phase === 'due') warningFeedback();
+  }, [label, phase]);
+}
+
+/** A Reset may empty the make log's minutes again, but the field should still offer them. */
+function useCoagulationMinutes({log, timer}: Day): number | null {
+  const [last, setLast] = useState<number | null>(null);
+  const running = timer && isCoagulating(timer) ? timer.plannedMinutes : last;
+  if (running !== last) setLast(running);
+  return last ?? log.coagMinutes;
+}
+
+function AllDone({batchId}: {batchId: string}): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="check-circle-outline"
+      title="No step is left"
+      text="The Make section shows how the day went.">
+      <Button mode="contained" onPress={navigation.goBack}>
+        Done
+      </Button>
+      <Button onPress={() => navigation.navigate('MakeSteps', {batchId})}>Add a step</Button>
+    </EmptyState>
+  );
+}
+
+interface Props {
+  day: Day;
+  /** The step to offer while none runs, in place of the next one. */
+  chosenId: string | undefined;
+  onChoose(stepId?: string): void;
+}
+
+/** The step that runs, or else the one that is ready to. */
+export function DayTimer({day, chosenId, onChoose}: Props): ReactElement {
+  const {log, steps, timer} = day;
+  const services = useServices();
+  const phase = useClock(now => phaseOf(timer, now));
+  const [waiting, setWaiting] = useState<TimerRequest | null>(null);
+  const controls = useTimerControls(log.batchId, setWaiting);
+  const start = useStartStep(day, controls, onChoose);
+  const minutes = useCoagulationMinutes(day);
+  useAnnounced(timerLabel(timer, phase), phase);
+  useEffect(() => {
+    if (timer && chosenId) onChoose();
+  }, [timer, chosenId, onChoose]);
+
+  const skip = useAction('Not skipped', async ({id, name}: Step) => {
+    const undo = await editSteps(services, log.batchId, {
+      type: 'change',
+      id,
+      changes: {skipped: true},
+    });
+    onChoose();
+    if (undo) showUndoable(`${name} skipped`, undo);
+  });
+
+  if (!timer) {
+    const alone = steps.length === 1 ? steps[0] : undefined;
+    const step = alone ?? stepOf(day, chosenId ?? '') ?? nextStep(steps);
+    if (!step) return <AllDone batchId={log.batchId} />;
+    return (
+      <IdleTimer key={step.id} {...{day, step, minutes, controls}} onSkip={() => skip(step)} />
+    );
+  }
+  if (phase === 'cut') return <CutTimer day={day} timer={timer} controls={controls} />;
+  return (
+    <>
+      <ActiveTimer
+        {...{day, timer, phase, controls}}
+        onMoveStart={() => setWaiting({actions: []})}
+        onStart={start}
+      />
+      {waiting && (
+        <MoveStartDialog {...{timer, waiting, controls}} onClose={() => setWaiting(null)} />
+      )}
+    </>
+  );
+}

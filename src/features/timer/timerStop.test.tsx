@@ -1,0 +1,83 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {answerReminder} from '../../data/reminders/reminderEvents';
+import {actOnTimer} from '../../data/timers/timerWrites';
+import {aBatch, aMakeLog} from '../../testing/fixtures';
+import {someSteps} from '../../testing/makeDays';
+import {press, renderApp, type} from '../../testing/renderApp';
+import {rowsOf, testServices} from '../../testing/services';
+import {MINUTE} from '../../utils/zone';
+
+const batch = aBatch();
+const shows = (text: string | RegExp) => screen.findByText(text, {}, {timeout: 10_000});
+
+/** The batch's screen, 21 minutes after `first`. */
+async function openAfter(first, ...then) {
+  const services = await testServices({
+    batches: [batch],
+    makeLogs: [aMakeLog(batch, {coagMinutes: 45})],
+    makeSteps: someSteps(batch, ['Coagulation'], ['Brine', 480]),
+  });
+  await actOnTimer(services, batch.id, first);
+  services.clock.time += 21 * MINUTE;
+  await actOnTimer(services, batch.id, ...then);
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  return services;
+}
+
+test.each([
+  ['Store in make log', 21],
+  ['Don’t store', 45],
+])('Begin aging first offers a cut’s minutes: %s', async (answer, coagMinutes) => {
+  const services = await openAfter({type: 'start'}, {type: 'cut'});
+  await press('Begin aging');
+  const begun = press('Begin aging');
+  await shows('Store 21 min?');
+  await press(answer);
+  await begun;
+  await shows('Aging · Tomme');
+  expect(await rowsOf(services, 'makeLogs')).toMatchObject([{coagMinutes}]);
+  expect(await rowsOf(services, 'timerStates')).toEqual([]);
+});
+
+test('Begin aging lets a brine run on', async () => {
+  const services = await openAfter({type: 'start', stepId: 'brine'});
+  await press('Begin aging');
+  expect(screen.queryByText(/stops the running timer/)).toBeNull();
+  await press('Begin aging');
+  await shows('Aging · Tomme');
+  expect([...services.reminders.scheduled.values()]).toMatchObject([
+    {title: 'Brine has ended: Tomme 1'},
+  ]);
+});
+
+test('starting another step over the coagulation asks, and offers its minutes', async () => {
+  const services = await openAfter({type: 'start'});
+  await press('Edit steps');
+  await press(/^2\. Brine/);
+  await press('Start step');
+  await shows('Coagulation has 24:00 left for Tomme 1, and ends here.');
+  await press('Start now');
+  await press('Store in make log');
+  await shows('2/2 Brine');
+  expect(await rowsOf(services, 'makeLogs')).toMatchObject([{coagMinutes: 21}]);
+});
+
+test('an open make log shows the minutes that the timer stored, and keeps what was typed', async () => {
+  const services = await openAfter({type: 'start'});
+  await press('Edit make log');
+  await type({Culture: 'MA 4001'});
+  const subject = {kind: 'timer', batchId: batch.id, endsAt: 0};
+  await act(() => answerReminder(services, {action: 'open', subject}));
+  await press('Cut now');
+  await press('Store in make log');
+  await shows('2/2 Brine');
+  await press('Back');
+  expect(await screen.findByLabelText('Coagulation minutes')).toHaveDisplayValue('21');
+  expect(screen.getByLabelText('Culture')).toHaveDisplayValue('MA 4001');
+  await type({'Coagulation minutes': '45'});
+  await press('Save');
+  await shows('MA 4001');
+  expect(await rowsOf(services, 'makeLogs')).toMatchObject([{coagMinutes: 45}]);
+});
