@@ -10,6 +10,7 @@ const TRANSFORMED = [
   'standard-navigation',
   '@shopify/flash-list',
   '@reduxjs',
+  '@exodus/bytes',
   'immer',
   'react-redux',
   'react-error-boundary',

@@ -1,10 +1,13 @@
 import {NOW} from './fixtures';
-import {readSensorFile} from '../data/sensor/reader/readSensorFile';
-import {hoursOf, portionFor} from '../data/sensor/sensorRules';
+import {partOf} from '../data/sensor/hourParts';
+import {readTable} from '../data/sensor/reader/readTable';
+import {openTable} from '../data/sensor/reader/table';
+import {emptyRows, historyOf, inTimeOrder, tallyOf, toSteps} from '../data/sensor/sensorRows';
+import {importHistory} from '../data/sensor/sensorWrites';
 
 export const noPace = async () => undefined;
 
-function aFile(content: string | Uint8Array, name = 'cave.csv') {
+export function aFile(content: string | Uint8Array, name = 'cave.csv') {
   const bytes = typeof content === 'string' ? Buffer.from(content) : content;
   return {
     name,
@@ -14,11 +17,60 @@ function aFile(content: string | Uint8Array, name = 'cave.csv') {
   };
 }
 
-/** The file as it was read, with the totals and hours of a batch that is older than all its rows. */
-export async function readCsv(content: string | Uint8Array, answers = {}) {
-  const file = await readSensorFile(aFile(content), answers, NOW, noPace);
-  const {quarters = [], faults} = file.readings ?? {};
-  const {total} = portionFor({makeDate: '1900-01-01', completedDate: null}, quarters);
-  const hours = hoursOf('owner', 'import', quarters).sort((a, b) => a.hourAt - b.hourAt);
-  return {...file, quarters, faults, total, hours};
+/** The file as it is read with those answers. `open` has the questions that still wait. */
+export async function readFile(content, answers = {}, {remembered = {}, now = NOW} = {}) {
+  const table = await openTable(aFile(content), noPace);
+  const reading = await readTable(table, {answers, remembered}, now, noPace);
+  const open = reading.questions.filter(question => question.answer === undefined);
+  return {...reading, table, open, faults: reading.readings?.faults};
+}
+
+/** The file read as sensor history, with its totals and hours. A problem is thrown. */
+export async function readCsv(content: string | Uint8Array, answers = {}, options = {}) {
+  const file = await readFile(content, {kind: 'history', ...answers}, options);
+  if (file.problem) throw new Error(file.problem);
+  const {rows, hours} = file.readings?.history ?? {rows: emptyRows(), hours: []};
+  return {
+    ...file,
+    total: {
+      rowCount: rows.count,
+      firstAt: rows.second[0] * 1000,
+      lastAt: rows.second[rows.count - 1] * 1000,
+      tempC: tallyOf(rows, 'tempC', [0, rows.count]),
+      humidityPct: tallyOf(rows, 'humidityPct', [0, rows.count]),
+    },
+    hours: hours.map(hour =>
+      partOf({ownerId: 'owner', importId: 'import', hourAt: hour.start * 1000}, hour),
+    ),
+  };
+}
+
+/** Takes a file through the reader and the write, as sensor history of `{batchId}` or `{caveId}`. */
+export async function importCsv(services, owner, content, options = {}) {
+  const {name = 'cave.csv', replace = false, pace = noPace} = options;
+  const {readings, problem, open} = await readFile(
+    content,
+    {kind: 'history'},
+    {now: services.now()},
+  );
+  if (!readings) throw new Error(problem ?? open[0].title);
+  return importHistory(services, owner, {name, history: readings.history, replace}, pace);
+}
+
+/** The same for rows `{at, tempC, humidityPct}` in any order, with no file. */
+export async function importRows(
+  services,
+  owner,
+  given,
+  {name = 'cave.csv', replace = false} = {},
+) {
+  const filled = given.filter(row => (row.tempC ?? row.humidityPct ?? null) !== null);
+  const {rows} = inTimeOrder({
+    count: filled.length,
+    second: Uint32Array.from(filled, row => row.at / 1000),
+    tempC: Int32Array.from(filled, row => toSteps(row.tempC ?? null)),
+    humidityPct: Int32Array.from(filled, row => toSteps(row.humidityPct ?? null)),
+  });
+  const history = await historyOf(rows, noPace);
+  return importHistory(services, owner, {name, history, replace}, noPace);
 }

@@ -18,3 +18,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 configureGlobal({seed: 20260615});
 
 afterEach(() => setZone(ZONES[0]));
+
+// Where it finds Node's Buffer, the library takes Expo's decoder for a full one. A phone has none.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const {Buffer: nodeBuffer} = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});

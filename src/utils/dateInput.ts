@@ -47,8 +47,6 @@ export function readingsOf(text: string): (LocalDate | null)[] {
   if (words.length > 0 || digits.length !== 3) return [];
   if (yearFirst) return [dateFromParts(a, b, c)];
   if (digits[2]?.length === 1) return [];
-  // Dots are only ever written day first; slashes and dashes go both ways.
-  if (text.includes('.')) return [dateFromParts(c, b, a)];
   return [dateFromParts(c, b, a), dateFromParts(c, a, b)];
 }
 
@@ -58,7 +56,9 @@ export function parseDate(typed: string, today: LocalDate): LocalDate {
   if (text === 'today') return today;
   if (text === 'yesterday') return plusDays(today, -1);
   if (text === 'tomorrow') return plusDays(today, 1);
-  const [first, second] = new Set(readingsOf(text).filter(date => date !== null));
+  // People who type dots put the day first; slashes and dashes go both ways.
+  const readings = readingsOf(text).slice(0, text.includes('.') ? 1 : 2);
+  const [first, second] = new Set(readings.filter(date => date !== null));
   if (!first) throw new InputError(`Enter a real date, such as ${today}.`);
   if (second) {
     throw new InputError(

@@ -1,55 +1,94 @@
-import type {Span} from './reader/quarters';
-import {hoursOf, portionFor} from './sensorRules';
-import {InputError} from '../../utils/errors';
-import type {Pace} from '../../utils/pacing';
-import {existingBatch} from '../batches/batchReads';
+import {idOf} from './destination';
+import {planHistory, type HistoryPlan} from './historyPlan';
+import {firstSecondOf, lastSecondOf, partOf, talliesIn} from './hourParts';
+import type {NewPart} from './hourPlan';
+import {HOURS_PER_STEP, type History} from './sensorRows';
+import type {SensorHour, SensorImport} from './sensorTables';
+import {stageOf, type Pace} from '../../utils/pacing';
+import {SECOND} from '../../utils/zone';
+import type {Database} from '../database/types';
+import type {Owner} from '../log/logRules';
 import {LENGTHS} from '../schema/ranges';
 import type {Services} from '../services';
 
-const HOURS_PER_STEP = 1000;
+/** `parts` are in time order, and there is at least one. */
+const extentOf = (
+  parts: Omit<NewPart, 'start'>[],
+): Pick<SensorImport, 'firstAt' | 'lastAt' | 'rowCount'> => ({
+  firstAt: firstSecondOf(parts[0]!) * SECOND,
+  lastAt: lastSecondOf(parts.at(-1)!) * SECOND,
+  rowCount: parts.reduce((sum, part) => sum + part.rowCount, 0),
+});
 
-/**
- * Gives each batch the rows within its own dates as an import of its own: all or nothing, also when
- * it is cancelled. Returns how many batches got any.
- */
-export async function importReadings(
-  services: Services,
-  batchIds: readonly string[],
-  name: string,
-  quarters: Span[],
+/** An import that lost parts is listed by what it still holds, or goes. */
+async function relist(db: Database, ownerId: string, importId: string): Promise<void> {
+  const parts = (await db.sensorHours.find({ownerId, importId})).map(part => ({
+    ...talliesIn(part),
+    rowCount: Math.max(part.tempCount, part.humidityCount),
+  }));
+  const record = await db.sensorImports.one({id: importId});
+  if (record && parts.length > 0) await db.sensorImports.put({...record, ...extentOf(parts)});
+  else await db.sensorImports.remove({id: importId});
+}
+
+async function giveWay(db: Database, owner: Owner, parts: SensorHour[], pace: Pace): Promise<void> {
+  const isEmpty = (part: SensorHour): boolean => (part.tempMeanC ?? part.humidityMeanPct) === null;
+  for (const [done, {ownerId, hourAt, importId}] of parts.filter(isEmpty).entries()) {
+    await pace(done / parts.length);
+    await db.sensorHours.remove({ownerId, hourAt, importId});
+  }
+  const halved = parts.filter(part => !isEmpty(part));
+  if (halved.length > 0) await db.sensorHours.putAll(halved);
+  for (const id of new Set(parts.map(part => part.importId))) await relist(db, idOf(owner), id);
+}
+
+export interface ImportedHistory extends Pick<HistoryPlan, 'added' | 'stored' | 'differingHours'> {
+  /** Null if nothing was new. */
+  id: string | null;
+}
+
+/** Gives a wheel or a cave what is new in a file: all or nothing, also when it is cancelled. */
+export function importHistory(
+  {repository, now, newId}: Services,
+  owner: Owner,
+  {name, history, replace}: {name: string; history: History; replace: boolean},
   pace: Pace,
-): Promise<number> {
+): Promise<ImportedHistory> {
+  const ownerId = idOf(owner);
   const fileName = [...name].slice(0, LENGTHS.line).join('');
-  const importedAt = services.now();
-  return services.repository.transact(async db => {
-    let served = 0;
-    for (const [done, batchId] of batchIds.entries()) {
-      const portion = portionFor(await existingBatch(db, batchId), quarters);
-      const {firstAt, lastAt, rowCount} = portion.total;
-      if (rowCount === 0) continue;
-      const id = services.newId();
-      await db.sensorImports.put({
-        id,
-        batchId,
-        caveId: null,
-        fileName,
-        importedAt,
-        firstAt,
-        lastAt,
-        rowCount,
-      });
-      const hours = hoursOf(batchId, id, portion.quarters);
-      for (let start = 0; start < hours.length; start += HOURS_PER_STEP) {
-        await pace((done + start / hours.length) / batchIds.length);
-        await db.sensorHours.putAll(hours.slice(start, start + HOURS_PER_STEP));
+  return repository.transact(async db => {
+    const plan = await planHistory(db, owner, history, replace, stageOf(pace, 0, 0.2));
+    const earlier = await db.sensorImports.find(owner);
+    // One file's records are known by the time that they share.
+    let importedAt = now();
+    while (earlier.some(record => record.importedAt === importedAt)) importedAt++;
+    await giveWay(db, owner, plan.trimmed, stageOf(pace, 0.2, 0.4));
+
+    const ids = plan.layers.map(() => newId());
+    for (const [layer, parts] of plan.layers.entries()) {
+      const importId = ids[layer]!;
+      const record = {batchId: null, caveId: null, ...owner, fileName, importedAt};
+      await db.sensorImports.put({...record, id: importId, ...extentOf(parts)});
+      for (let done = 0; done < parts.length; done += HOURS_PER_STEP) {
+        await stageOf(pace, 0.4, 1)((layer + done / parts.length) / ids.length);
+        await db.sensorHours.putAll(
+          parts
+            .slice(done, done + HOURS_PER_STEP)
+            .map(part => partOf({ownerId, hourAt: part.start * SECOND, importId}, part)),
+        );
       }
-      served++;
     }
-    if (served === 0) throw new InputError('No row falls within the batch’s dates.');
-    return served;
+    const {added, stored, differingHours} = plan;
+    return {id: ids[0] ?? null, added, stored, differingHours};
   });
 }
 
-export function removeImport(services: Services, id: string): Promise<void> {
-  return services.repository.transact(db => db.sensorImports.remove({id}));
+/** Removes all that one file added. */
+export function removeImport({repository}: Services, id: string): Promise<void> {
+  return repository.transact(async db => {
+    const record = await db.sensorImports.one({id});
+    if (!record) return;
+    const {batchId, caveId, fileName, importedAt} = record;
+    await db.sensorImports.remove({batchId, caveId, fileName, importedAt});
+  });
 }

@@ -24,7 +24,7 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
         <ChartCard batch={batch} />
         <PhotoStrip batch={batch} />
         <PlaceRows batch={batch} />
-        <ReadingFilesRow batch={batch} hasEntries />
+        <ReadingFilesRow owner={{batchId}} />
       </ScrollView>
       <Footer>
         <View style={styles.buttons}>

@@ -1,85 +1,99 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {describeFigures, describeLeftOut, describeNoRows} from './previewWords';
+import {describeFigures, describeLeftOut, describeNothingNew, describeUnused} from './previewWords';
+import type {ChosenTable} from './useChosenTable';
+import type {ImportRequest} from './usePreview';
 import {useAppNavigation} from '../../app/routes';
+import {CheckRow} from '../../components/CheckRow';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
-import type {Batch} from '../../data/batches/batchTables';
-import type {Readings} from '../../data/sensor/reader/readRows';
-import type {SensorFile} from '../../data/sensor/reader/readSensorFile';
-import type {Portion} from '../../data/sensor/sensorRules';
+import type {Preview} from '../../data/sensor/importPreview';
 import {formatDate, formatDateTime} from '../../utils/dateFormat';
 import {dateOf} from '../../utils/dates';
-import {degreeSign, fromCelsius} from '../../utils/units';
+import {countOf} from '../../utils/numbers';
+import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
 
-interface Props {
-  batch: Batch;
-  file: SensorFile;
-  readings: Readings;
-  portion: Portion;
+function NewRows({preview, unit}: {preview: Preview; unit: TemperatureUnit}): ReactElement {
+  const {added, stored, period, figures, notes} = preview;
+  return (
+    <View>
+      <ValueRow label="New rows" value={String(added)} />
+      <ValueRow label="Already there" value={String(stored)} />
+      <ValueRow label="First" value={period && formatDateTime(period.from)} />
+      <ValueRow label="Last" value={period && formatDateTime(period.to)} />
+      <ValueRow
+        label="Temperature: min / mean / max"
+        value={describeFigures(figures.tempC, degreeSign(unit), value => fromCelsius(value, unit))}
+      />
+      <ValueRow
+        label="Humidity: min / mean / max"
+        value={describeFigures(figures.humidityPct, '%')}
+      />
+      <ValueRow label="Weight: min / mean / max" value={describeFigures(figures.weightG, 'g')} />
+      <ValueRow label="Notes" value={notes > 0 ? String(notes) : null} />
+    </View>
+  );
 }
 
-/** The rows that this batch would get, in the file's own unit, and those that it would not. */
-export function FilePreview({batch, file, readings, portion}: Props): ReactElement {
+interface Props {
+  chosen: ChosenTable;
+  request: ImportRequest;
+  preview: Preview;
+  onReplace(replace: boolean): void;
+}
+
+/** The rows that would be added, in the file's own unit, and those that would not. */
+export function FilePreview({chosen, request, preview, onReplace}: Props): ReactElement {
   const navigation = useAppNavigation();
-  const unit = file.unit ?? 'C';
-  const {rowCount, firstAt, lastAt, tempC, humidityPct} = portion.total;
-  const leftOut = describeLeftOut(batch, portion, readings.faults, unit);
-  const {agingStartDate} = batch;
+  const {table, reading} = chosen;
+  const {readings, to, replace} = request;
+  const {stored, before, after, period, differingHours} = preview;
+  const batch = typeof to === 'string' ? null : to;
+  const agingStart = batch?.agingStartDate;
+  const leftOut = [
+    ...describeLeftOut(batch, preview, readings, reading.unit),
+    ...describeUnused(table, reading, !batch),
+  ];
   return (
     <>
-      {rowCount === 0 ? (
-        <Notice
-          text={describeNoRows(readings)}
-          action={readings.quarters.length > 0 ? 'Edit batch' : undefined}
-          onAction={() => navigation.navigate('BatchForm', {batchId: batch.id})}
-        />
-      ) : (
+      {period ? (
         <Section title="To import">
-          <View>
-            <ValueRow label="Rows" value={String(rowCount)} />
-            <ValueRow label="First" value={formatDateTime(firstAt)} />
-            <ValueRow label="Last" value={formatDateTime(lastAt)} />
-            <ValueRow
-              label="Temperature: min / mean / max"
-              value={describeFigures(tempC, degreeSign(unit), value => fromCelsius(value, unit))}
-            />
-            <ValueRow
-              label="Humidity: min / mean / max"
-              value={describeFigures(humidityPct, '%')}
-            />
-          </View>
-          {agingStartDate && dateOf(firstAt) < agingStartDate ? (
+          <NewRows preview={preview} unit={reading.unit} />
+          {agingStart && dateOf(period.from) < agingStart ? (
             <Note>
-              The chart’s All range begins at the aging start, {formatDate(agingStartDate)}. Earlier
+              The chart’s All range begins at the aging start, {formatDate(agingStart)}. Earlier
               rows are kept, and appear there if you move that date back.
             </Note>
           ) : null}
         </Section>
+      ) : (
+        <Notice
+          text={describeNothingNew(preview, readings)}
+          action={stored === 0 && before + after > 0 ? 'Edit batch' : undefined}
+          onAction={() => navigation.navigate('BatchForm', {batchId: batch?.id})}
+        />
+      )}
+      {differingHours > 0 && (
+        <Section title="The file disagrees">
+          <Note>
+            For {countOf(differingHours, 'hour')} it has other values, or more rows, than an earlier
+            import stored. What is stored stays unless you replace it.
+          </Note>
+          <CheckRow
+            label={`Replace ${countOf(differingHours, 'hour')} with this file’s`}
+            checked={replace}
+            onChange={onReplace}
+          />
+        </Section>
       )}
       <Section title="Left out">
-        {(leftOut.length > 0 ? leftOut : ['No rows.']).map(line => (
+        {(leftOut.length > 0 ? leftOut : ['Nothing.']).map(line => (
           <Note key={line}>{line}</Note>
         ))}
       </Section>
     </>
-  );
-}
-
-export function ColumnsFound({file: {layout, unit}}: {file: SensorFile}): ReactElement {
-  const names = (...columns: (number | undefined)[]): string =>
-    columns.flatMap(column => layout.header[column ?? -1] ?? []).join(', ') || 'None';
-  return (
-    <Section title="Columns found">
-      <View>
-        <ValueRow label="Time" value={names(layout.time, layout.clock)} />
-        <ValueRow label="Temperature" value={names(layout.temperature)} />
-        <ValueRow label="Unit" value={unit && degreeSign(unit)} />
-        <ValueRow label="Humidity" value={names(layout.humidity)} />
-      </View>
-    </Section>
   );
 }

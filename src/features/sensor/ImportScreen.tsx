@@ -1,74 +1,121 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {ColumnsFound, FilePreview} from './FilePreview';
-import {FileQuestions} from './FileQuestions';
+import {FilePreview} from './FilePreview';
+import {FileQuestion} from './FileQuestion';
+import {FirstRows} from './FirstRows';
+import {KindChoice, OwnerChoice} from './ImportChoices';
 import {ImportedFiles} from './ImportedFiles';
-import {useSensorFile} from './useSensorFile';
-import {useBatch} from '../../app/heldSelectors';
+import {countImported} from './previewWords';
+import {useChosenTable} from './useChosenTable';
+import {ownerOf, usePreview, type ImportRequest} from './usePreview';
+import {useBatch, useCave, useStays} from '../../app/heldSelectors';
 import {useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
-import {AlsoLogFor} from '../../components/AlsoLogFor';
 import {BatchGone} from '../../components/BatchGone';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {ProgressDialog} from '../../components/ProgressDialog';
 import {Footer, Screen, Scroll} from '../../components/Screen';
+import {Note} from '../../components/Typography';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {showStatus} from '../../components/messages';
+import {showStatus, showUndoable} from '../../components/messages';
 import {useAction} from '../../components/useAction';
-import {useAlsoLogFor} from '../../components/useAlsoLogFor';
 import {useLongWork} from '../../components/useLongWork';
 import type {Batch} from '../../data/batches/batchTables';
-import {portionFor} from '../../data/sensor/sensorRules';
-import {importReadings} from '../../data/sensor/sensorWrites';
-import {countOf} from '../../utils/numbers';
-import {createPace} from '../../utils/pacing';
+import type {Cave} from '../../data/caves/caveTables';
+import {stayAt} from '../../data/caves/stayRules';
+import {rememberChoices} from '../../data/sensor/rememberedChoices';
+import {importHistory} from '../../data/sensor/sensorWrites';
+import {importSheet} from '../../data/sensor/sheetWrites';
+import type {Services} from '../../data/services';
+import {createPace, type Pace} from '../../utils/pacing';
 
-function ImportForm({batch}: {batch: Batch}): ReactElement {
+const TITLE = 'Import readings';
+
+async function importAndTell(
+  services: Services,
+  name: string,
+  {readings, to, replace}: ImportRequest,
+  pace: Pace,
+): Promise<void> {
+  const owner = ownerOf(to);
+  const words = (count: number): string =>
+    `${countImported(count, readings.kind, 'caveId' in owner)} imported`;
+  if (readings.kind === 'entries') {
+    const {added, undo} = await importSheet(services, owner, readings, pace);
+    showUndoable(words(added), undo);
+  } else {
+    const {added} = await importHistory(services, owner, {name, ...readings, replace}, pace);
+    showStatus(words(added));
+  }
+}
+
+/** For a cave, or for a wheel and the cave that it may be in. */
+function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
   const services = useServices();
   const {busy, progress, run} = useLongWork();
-  const {file, answers, problem, choose, answer} = useSensorFile(run);
-  const alsoLogFor = useAlsoLogFor(batch.id);
+  const place = {batchId: batch?.id ?? null, caveId: cave?.id ?? null};
+  const {chosen, refusal, choose, answer} = useChosenTable(place, run);
   const {leave, leaving} = useLeaveGuard(false);
-  const readings = file?.readings;
-  const portion = useMemo(
-    () => readings && portionFor(batch, readings.quarters),
-    [batch, readings],
+  const [prefersCave, setPrefersCave] = useState(false);
+  const to = batch && !(prefersCave && cave) ? batch : cave!.id;
+  const toCave = typeof to === 'string';
+
+  const readings = chosen?.reading.readings;
+  // Agreeing to replace holds for the readings and the owner that were shown then.
+  const [agreed, setAgreed] = useState<ImportRequest | null>(null);
+  const replace = agreed !== null && agreed.readings === readings && agreed.to === to;
+  const request = useMemo(
+    () => (readings ? {readings, to, replace} : null),
+    [readings, to, replace],
   );
-  const rowCount = portion?.total.rowCount ?? 0;
+  const {preview, isStale} = usePreview(request);
+  const waits = chosen?.reading.questions.some(question => question.answer === undefined);
 
   const save = useAction('Not imported', async () => {
-    if (!file || !readings) return;
-    const batchIds = [batch.id, ...alsoLogFor.ticked];
-    const served = await run('Importing', watch =>
-      importReadings(services, batchIds, file.name, readings.quarters, createPace(watch)),
+    if (!chosen || !request) return;
+    const {table, reading} = chosen;
+    await run('Importing', watch =>
+      importAndTell(services, table.file.name, request, createPace(watch)),
     );
-    await alsoLogFor.remember();
-    const also = batchIds.length > 1 ? `, also for ${countOf(served - 1, 'other wheel')}` : '';
-    showStatus(`${countOf(rowCount, 'row')} imported${also}`);
+    const choices = {answers: reading.known, isSheet: reading.kind === 'entries' && !toCave};
+    // The import stands, and at worst the next file asks again.
+    await rememberChoices(services.preferences, place, table, choices).catch(() => undefined);
     leave();
   });
 
   return (
-    <Screen title="Import readings">
+    <Screen title={TITLE}>
       <Scroll readOnly>
-        {problem && <Notice text={problem} />}
-        {file ? (
+        {refusal && <Notice text={refusal} />}
+        {chosen ? (
           <>
-            <Text variant="bodyLarge">{file.name}</Text>
-            <FileQuestions file={file} answers={answers} onAnswer={answer} />
-            {readings && portion && (
-              <FilePreview batch={batch} file={file} readings={readings} portion={portion} />
-            )}
-            {rowCount > 0 && (
-              <AlsoLogFor
-                choice={alsoLogFor}
-                explanation="Each gets the rows within its own dates."
+            <Text variant="bodyLarge">{chosen.table.file.name}</Text>
+            <FirstRows table={chosen.table} roles={chosen.reading.roles} onAnswer={answer} />
+            {chosen.reading.questions.map(question => (
+              <FileQuestion key={question.key} question={question} onAnswer={answer} />
+            ))}
+            {chosen.reading.problem && <Notice text={chosen.reading.problem} />}
+            {chosen.reading.kind && (
+              <KindChoice
+                kind={chosen.reading.kind}
+                toCave={toCave}
+                onChange={kind => answer({kind})}
               />
             )}
-            <ColumnsFound file={file} />
+            {batch && cave && readings && (
+              <OwnerChoice cave={cave} toCave={toCave} onChange={setPrefersCave} />
+            )}
+            {request && preview && (
+              <FilePreview
+                chosen={chosen}
+                request={request}
+                preview={preview}
+                onReplace={checked => setAgreed(checked ? request : null)}
+              />
+            )}
             <Button mode="outlined" disabled={busy} onPress={() => choose()}>
               Choose another file
             </Button>
@@ -77,19 +124,21 @@ function ImportForm({batch}: {batch: Batch}): ReactElement {
           <>
             <EmptyState
               icon="file-delimited-outline"
-              title="Chart your hygrometer’s readings"
-              text="Export a CSV file from the hygrometer’s app and choose it here. You see what it holds before anything is imported."
+              title="Bring in a table of readings"
+              text="Choose a CSV file from a hygrometer’s app, or your own spreadsheet saved as CSV. You see what it holds before anything is imported."
             />
-            <ImportedFiles batchId={batch.id} />
+            {batch && <ImportedFiles to={batch} title="Imported files" />}
+            {cave && <ImportedFiles to={cave.id} title={`Imported to ${cave.name}`} />}
           </>
         )}
       </Scroll>
       <Footer>
+        {waits && <Note>Import waits for your answer above.</Note>}
         <Button
           mode="contained"
-          disabled={busy || leaving || (!!file && rowCount === 0)}
-          onPress={() => (file ? save() : choose())}>
-          {file ? 'Import' : 'Choose file'}
+          disabled={busy || leaving || (!!chosen && (isStale || !preview?.added))}
+          onPress={() => (chosen ? save() : choose())}>
+          {chosen ? 'Import' : 'Choose file'}
         </Button>
       </Footer>
       {progress && <ProgressDialog {...progress} />}
@@ -97,7 +146,26 @@ function ImportForm({batch}: {batch: Batch}): ReactElement {
   );
 }
 
-export function ImportScreen({route}: ScreenProps<'ImportReadings'>): ReactElement {
-  const batch = useBatch(route.params.batchId);
-  return batch ? <ImportForm batch={batch} /> : <BatchGone />;
+function WheelImport({batchId}: {batchId: string}): ReactElement {
+  const batch = useBatch(batchId);
+  const cave = useCave(stayAt(useStays(batchId), useServices().now())?.caveId);
+  return batch ? (
+    <ImportForm batch={batch} cave={cave?.retired ? undefined : cave} />
+  ) : (
+    <BatchGone />
+  );
+}
+
+function CaveImport({caveId}: {caveId: string}): ReactElement {
+  const cave = useCave(caveId);
+  if (cave) return <ImportForm cave={cave} />;
+  return (
+    <Screen title={TITLE}>
+      <EmptyState icon="fridge-off-outline" title="This cave no longer exists" />
+    </Screen>
+  );
+}
+
+export function ImportScreen({route: {params}}: ScreenProps<'ImportReadings'>): ReactElement {
+  return 'caveId' in params ? <CaveImport {...params} /> : <WheelImport {...params} />;
 }

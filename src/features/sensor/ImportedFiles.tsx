@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useSensorImportsQuery} from './sensorViews';
+import {ownerOf, type ImportRequest} from './usePreview';
 import {useServices} from '../../app/hooks';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {Loaded} from '../../components/Loaded';
@@ -12,20 +13,29 @@ import {Note} from '../../components/Typography';
 import {showStatus} from '../../components/messages';
 import {SPACE, useColors} from '../../components/theme';
 import {useAction} from '../../components/useAction';
-import {describePeriod} from '../../data/chart/rangeRules';
 import type {SensorImport} from '../../data/sensor/sensorTables';
 import {removeImport} from '../../data/sensor/sensorWrites';
+import {formatDateTime} from '../../utils/dateFormat';
 import {countOf} from '../../utils/numbers';
 
-function ImportedFile({id, fileName, firstAt, lastAt, rowCount}: SensorImport): ReactElement {
+function ImportedFile({
+  id,
+  caveId,
+  fileName,
+  firstAt,
+  lastAt,
+  rowCount,
+}: SensorImport): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
-  const summary = `${countOf(rowCount, 'row')}, ${describePeriod({from: firstAt, to: lastAt})}`;
+  const span = [...new Set([firstAt, lastAt].map(at => formatDateTime(at)))].join(' – ');
+  const summary = `${countOf(rowCount, 'row')}, ${span}`;
+  const place = caveId ? 'the cave and its wheels' : 'this wheel';
 
   const remove = useAction('Not removed', async () => {
     const agreed = await confirm({
       title: 'Remove this import?',
-      text: `${fileName} (${summary}) leaves this batch’s chart. Your own entries and other imports stay.`,
+      text: `What ${fileName} added (${summary}) leaves ${place}. Typed readings and other imports stay. Importing a file that covers that time fills it again.`,
       yes: 'Remove',
       destructive: true,
     });
@@ -45,13 +55,13 @@ function ImportedFile({id, fileName, firstAt, lastAt, rowCount}: SensorImport): 
   );
 }
 
-export function ImportedFiles({batchId}: {batchId: string}): ReactElement {
-  const query = useSensorImportsQuery(batchId);
+export function ImportedFiles({to, title}: {to: ImportRequest['to']; title: string}): ReactElement {
+  const query = useSensorImportsQuery(ownerOf(to));
   return (
     <Loaded query={query}>
       {imports =>
         imports.length > 0 && (
-          <Section title="Imported files">
+          <Section title={title}>
             {imports.map(item => (
               <ImportedFile key={item.id} {...item} />
             ))}

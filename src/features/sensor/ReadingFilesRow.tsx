@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {exportReadings} from './exportReadings';
+import {useHasReadingsQuery} from './sensorViews';
+import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
@@ -9,23 +11,23 @@ import {Button} from '../../components/Button';
 import {SPACE, useColors} from '../../components/theme';
 import {useAction} from '../../components/useAction';
 import type {Batch} from '../../data/batches/batchTables';
+import type {Owner} from '../../data/log/logRules';
 
-interface Props {
-  batch: Batch;
-  hasEntries: boolean;
-}
-
-export function ReadingFilesRow({batch, hasEntries}: Props): ReactElement {
+function ExportButton({batch}: {batch: Batch}): ReactElement | null {
   const services = useServices();
-  const navigation = useAppNavigation();
+  const {data: hasReadings} = useHasReadingsQuery({batchId: batch.id});
   const unit = useAppSelector(selectUnit);
   const share = useAction('Not exported', () => exportReadings(services, batch, unit));
+  return hasReadings ? <Button onPress={() => share()}>Export readings</Button> : null;
+}
+
+export function ReadingFilesRow({owner}: {owner: Owner}): ReactElement {
+  const navigation = useAppNavigation();
+  const batch = useBatch('batchId' in owner ? owner.batchId : undefined);
   return (
     <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
-      <Button onPress={() => navigation.navigate('ImportReadings', {batchId: batch.id})}>
-        Import readings
-      </Button>
-      {hasEntries && <Button onPress={() => share()}>Export readings</Button>}
+      <Button onPress={() => navigation.navigate('ImportReadings', owner)}>Import readings</Button>
+      {batch && <ExportButton batch={batch} />}
     </View>
   );
 }

@@ -1,35 +1,15 @@
 import Papa from 'papaparse';
 
 import type {Batch} from '../../data/batches/batchTables';
-import type {EntryKey} from '../../data/entries/entryQueries';
-import type {AgingEntry} from '../../data/entries/entryTables';
+import {exportHeader} from '../../data/sensor/exportFormat';
+import {eachExportPage} from '../../data/sensor/exportLines';
 import type {Services} from '../../data/services';
 import {formatNumber} from '../../utils/numbers';
-import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
-import {toWall} from '../../utils/zone';
-
-const PAGE_SIZE = 500;
-const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
-
-type Line = (string | null)[];
-
-function lineOf(entry: AgingEntry, unit: TemperatureUnit, decimalComma: boolean): Line {
-  const {takenAt, tempC, humidityPct, weightG, memo} = entry;
-  const number = (value: number | null): string | null =>
-    value === null ? null : String(Number(value.toFixed(4))).replace('.', decimalComma ? ',' : '.');
-  return [
-    new Date(toWall(takenAt)).toISOString().slice(0, 19).replace('T', ' '),
-    number(tempC === null ? null : fromCelsius(tempC, unit)),
-    number(humidityPct),
-    number(weightG),
-    // Papa's own escaping would also turn negative numbers into text.
-    memo && FORMULA.test(memo) ? `'${memo}` : memo,
-  ];
-}
+import type {TemperatureUnit} from '../../utils/units';
 
 /**
- * Shares a batch's typed entries as a CSV file, newest first. Where the decimal sign is a comma,
- * spreadsheets expect semicolons between cells.
+ * Shares all that a wheel's log shows as a CSV file, newest first. Where the decimal sign is a
+ * comma, spreadsheets expect semicolons between cells.
  */
 export async function exportReadings(
   {documents, repository}: Services,
@@ -38,13 +18,7 @@ export async function exportReadings(
   decimalComma = formatNumber(0.5).includes(','),
 ): Promise<void> {
   const delimiter = decimalComma ? ';' : ',';
-  const header = [
-    'Time',
-    `Temperature (${degreeSign(unit)})`,
-    'Humidity (%)',
-    'Weight (g)',
-    'Memo',
-  ];
+  const header = exportHeader(unit);
   const quotes = header.map(name => name === 'Memo');
   const file = await documents.create(`${batch.name} readings`, 'csv');
   const write = (text: string): Promise<void> =>
@@ -52,15 +26,9 @@ export async function exportReadings(
   try {
     // Without the byte order mark, Excel garbles the degree sign and accents.
     await write(Papa.BYTE_ORDER_MARK + header.join(delimiter));
-    let after: EntryKey | null = null;
-    do {
-      const page: AgingEntry[] = await repository.read(db =>
-        db.entryPage({batchId: batch.id, after, limit: PAGE_SIZE}),
-      );
-      const lines = page.map(entry => lineOf(entry, unit, decimalComma));
-      if (lines.length > 0) await write(Papa.unparse(lines, {delimiter, quotes}));
-      after = page[PAGE_SIZE - 1] ?? null;
-    } while (after);
+    await eachExportPage(repository, batch.id, {unit, decimalComma}, lines =>
+      write(Papa.unparse(lines, {delimiter, quotes})),
+    );
     await file.share();
   } catch (error) {
     await file.discard().catch(() => undefined);

@@ -1,64 +1,135 @@
 import type {Batch} from '../../data/batches/batchTables';
-import {RANGES} from '../../data/schema/ranges';
-import {quoted} from '../../data/sensor/reader/csvRows';
-import type {Span, Tally} from '../../data/sensor/reader/quarters';
-import type {Fault, Readings} from '../../data/sensor/reader/readRows';
-import {figuresOf, type Portion} from '../../data/sensor/sensorRules';
-import {formatDate} from '../../utils/dateFormat';
+import {LENGTHS, RANGES} from '../../data/schema/ranges';
+import type {Figures, Preview} from '../../data/sensor/importPreview';
+import {isDewPoint} from '../../data/sensor/reader/candidates';
+import {ENCODING_ADVICE, quoted} from '../../data/sensor/reader/csvRows';
+import type {Fault} from '../../data/sensor/reader/faults';
+import type {ImportKind, Reading, Readings} from '../../data/sensor/reader/readTable';
+import type {Role} from '../../data/sensor/reader/roles';
+import {nameOf, type Table} from '../../data/sensor/reader/table';
+import {formatDate, formatDateTime} from '../../utils/dateFormat';
 import {dateOf} from '../../utils/dates';
 import {countOf, formatNumber} from '../../utils/numbers';
 import {formatTemperature, type TemperatureUnit} from '../../utils/units';
+import {SECOND} from '../../utils/zone';
 
-function reasonsIn(unit: TemperatureUnit): Record<Fault, string> {
+type Reason = [one: string, many: string, why: string];
+
+function reasonsIn(unit: TemperatureUnit): Record<Fault, Reason> {
   const [low, high] = [RANGES.tempC.min, RANGES.tempC.max].map(c => formatTemperature(c, unit));
+  const row = (why: string): Reason => ['row', 'rows', why];
   return {
-    extraCells: 'with more cells than there are headers',
-    badTime: 'without a readable date and time',
-    notNumber: 'with a value that is not a number',
-    tempRange: `with a temperature outside ${low} to ${high}`,
-    humidityRange: `with a humidity outside ${RANGES.humidityPct.min} to ${RANGES.humidityPct.max} %`,
-    noValue: 'with neither temperature nor humidity',
-    future: 'in the future',
-    repeated: 'with the same time as an earlier row',
+    extraCells: row('with more cells than there are columns'),
+    badTime: row('without a readable date and time'),
+    garbledTime: row('with a garbled date'),
+    noValue: row('with no value to import'),
+    future: row('in the future'),
+    otherSensor: row('from other sensors'),
+    otherSource: row(
+      'from a cave or a sensor, since an export brings back the wheel’s own entries',
+    ),
+    'tempC notNumber': ['temperature', 'temperatures', 'not written as a number'],
+    'tempC outOfRange': ['temperature', 'temperatures', `outside ${low} to ${high}`],
+    'humidityPct notNumber': ['humidity', 'humidities', 'not written as a number'],
+    'humidityPct outOfRange': ['humidity', 'humidities', 'outside 0 to 105 %'],
+    'weightG notNumber': ['weight', 'weights', 'not written as a number'],
+    'weightG outOfRange': ['weight', 'weights', 'that no cheese can have'],
+    longMemo: ['note', 'notes', `longer than ${LENGTHS.notes} characters`],
   };
 }
 
-/** One sentence for each reason, with the first row that it applies to. */
+/** One sentence for each reason, with the first row that it applies to. `batch` is null for a cave. */
 export function describeLeftOut(
-  {makeDate, completedDate}: Batch,
-  {before, after}: Portion,
-  faults: Readings['faults'],
+  batch: Batch | null,
+  {before, after, withoutClimate}: Preview,
+  readings: Readings,
   unit: TemperatureUnit,
 ): string[] {
   const reasons = reasonsIn(unit);
-  const outside = (count: number, words: string, date: string | null): string[] =>
-    count > 0 && date ? [`${countOf(count, 'row')} ${words}, ${formatDate(date)}.`] : [];
+  const rows = (count: number, words: string): string[] =>
+    count > 0 ? [`${countOf(count, 'row')} ${words}.`] : [];
+  const outside = (count: number, words: string, date?: string | null): string[] =>
+    date ? rows(count, `${words}, ${formatDate(date)}`) : [];
+  const repeated = readings.kind === 'history' ? readings.repeated : null;
   return [
-    ...outside(before, 'from before the make date', makeDate),
-    ...outside(after, 'from after the completion date', completedDate),
-    ...Object.entries(faults).map(
-      ([fault, {count, row, text}]) =>
-        `${countOf(count, 'row')} ${reasons[fault as Fault]}. Row ${row} reads ${quoted(text)}.`,
+    ...outside(before, 'from before the make date', batch?.makeDate),
+    ...outside(after, 'from after the completion date', batch?.completedDate),
+    ...rows(withoutClimate, 'with only a weight or a note'),
+    ...(repeated
+      ? rows(
+          repeated.count,
+          `with the same time as an earlier row, first at ${formatDateTime(repeated.firstAt)}`,
+        )
+      : []),
+    ...Object.entries(readings.faults).map(([fault, {count, row, text}]) => {
+      const [one, many, why] = reasons[fault as Fault];
+      const advice = fault === 'garbledTime' ? ` ${ENCODING_ADVICE}` : '';
+      return `${countOf(count, one, many)} ${why}. Row ${row} reads ${quoted(text)}.${advice}`;
+    }),
+  ];
+}
+
+/** The columns that hold something and go unused, and why where that is not the maker's choice. */
+export function describeUnused(
+  {columns}: Table,
+  {roles, kind}: Reading,
+  toCave: boolean,
+): string[] {
+  const taken = (...wanted: Role[]): typeof columns =>
+    columns.filter(({index, holds}) => holds !== 'nothing' && wanted.includes(roles[index]!));
+  const sentence = (some: typeof columns, rest: string): string[] =>
+    some.length > 0
+      ? [`${some.map(column => quoted(nameOf(column, columns))).join(', ')}: ${rest}`]
+      : [];
+  const wheelsOnly = toCave || kind === 'history' ? taken('weightG', 'memo') : [];
+  return [
+    ...sentence(
+      taken('nothing').filter(isDewPoint),
+      'in degrees, so a dew point and not a humidity.',
+    ),
+    ...sentence(wheelsOnly, 'weights and notes go only to a wheel’s entries.'),
+    ...sentence(
+      taken('nothing').filter(column => !isDewPoint(column)),
+      'not used.',
     ),
   ];
 }
 
 /** "11.2 / 12.05 / 13 °C", or null without values. */
 export function describeFigures(
-  tally: Tally,
+  figures: Figures | null,
   sign: string,
   convert = (value: number): number => value,
 ): string | null {
-  const figures = figuresOf(tally)?.map(value => formatNumber(convert(value), 3));
-  return figures ? `${figures.join(' / ')} ${sign}` : null;
+  if (!figures) return null;
+  const {min, mean, max} = figures;
+  const decimals = sign === 'g' ? 1 : 3;
+  return `${[min, mean, max].map(value => formatNumber(convert(value), decimals)).join(' / ')} ${sign}`;
 }
 
-export function describeNoRows({quarters}: Readings): string {
-  if (quarters.length === 0) return 'No row of this file can be imported. The reasons are below.';
-  const edge = (pick: (a: Span, b: Span) => Span): string =>
-    formatDate(dateOf(quarters.reduce(pick).firstAt));
-  const first = edge((a, b) => (a.firstAt < b.firstAt ? a : b));
-  const last = edge((a, b) => (a.firstAt > b.firstAt ? a : b));
-  const days = first === last ? `is from ${first}` : `runs from ${first} to ${last}`;
-  return `This file ${days}, so no row falls within this batch’s dates. Choose another file, or correct the batch’s dates.`;
+function daysOf(readings: Readings): string {
+  const times =
+    readings.kind === 'entries'
+      ? readings.rows.map(row => row.takenAt).sort((a, b) => a - b)
+      : [0, readings.history.rows.count - 1].map(at => readings.history.rows.second[at]! * SECOND);
+  const [first, last] = [times[0]!, times.at(-1)!].map(at => formatDate(dateOf(at)));
+  return first === last ? `is from ${first}` : `runs from ${first} to ${last}`;
+}
+
+export function describeNothingNew(
+  {stored, before, after, differingHours}: Preview,
+  readings: Readings,
+): string {
+  if (differingHours > 0) return 'The times in this file are all covered already.';
+  if (stored > 0) {
+    return `This file adds nothing: ${countOf(stored, 'row is', 'rows are')} already there.`;
+  }
+  if (before + after === 0) return 'No row of this file can be imported. The reasons are below.';
+  return `This file ${daysOf(readings)}, so no row falls within this batch’s dates. Choose another file, or correct the batch’s dates.`;
+}
+
+/** "3 entries". */
+export function countImported(count: number, kind: ImportKind, toCave: boolean): string {
+  if (kind === 'history') return countOf(count, 'row');
+  return toCave ? countOf(count, 'reading') : countOf(count, 'entry', 'entries');
 }

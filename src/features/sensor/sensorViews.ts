@@ -1,14 +1,12 @@
 import {liveQuery, queries} from '../../app/queries';
+import {LOG_TABLES, type Owner} from '../../data/log/logRules';
+import {hasReadings, readImports} from '../../data/sensor/sensorReads';
 
-export const {useSensorImportsQuery} = queries.injectEndpoints({
+export const {useSensorImportsQuery, useHasReadingsQuery} = queries.injectEndpoints({
   endpoints: build => ({
-    /** The latest readings first. */
     sensorImports: build.query(
-      liveQuery(['sensorImports'], async (db, batchId: string) =>
-        (await db.sensorImports.find({batchId})).sort(
-          (a, b) => b.lastAt - a.lastAt || b.importedAt - a.importedAt,
-        ),
-      ),
+      liveQuery(['sensorImports'], (db, owner: Owner) => readImports(db, owner)),
     ),
+    hasReadings: build.query(liveQuery(LOG_TABLES, (db, owner: Owner) => hasReadings(db, owner))),
   }),
 });

@@ -1,21 +1,24 @@
+import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 
 import type {IncomingFile} from '../../../services/documents/types';
 import {InputError} from '../../../utils/errors';
+import type {Pace} from '../../../utils/pacing';
 
-const PIECE_BYTES = 64 * 1024;
+export const PIECE_BYTES = 64 * 1024;
 const LONGEST_ROW = 4 * PIECE_BYTES;
 
 export type Cells = string[];
 
 /** Each call gives the file's next piece of text, with every kind of line end as `\n`. */
 export function textOf(file: IncomingFile): () => Promise<{text: string; share: number}> {
-  const decoder = new TextDecoder();
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
   let offset = 0;
   let endedInReturn = false;
   return async () => {
     const bytes = await file.read(offset, PIECE_BYTES);
     offset += PIECE_BYTES;
+    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
     const raw = decoder.decode(bytes, {stream: offset < file.size});
     const text = endedInReturn && raw.startsWith('\n') ? raw.slice(1) : raw;
     endedInReturn = raw.endsWith('\r');
@@ -24,18 +27,30 @@ export function textOf(file: IncomingFile): () => Promise<{text: string; share: 
 }
 
 /** With `more` to come, the last row is left for later. Papa's own streams all need Node or a browser. */
-export function parseRows(text: string, delimiter: string, more: boolean): Papa.ParseResult<Cells> {
-  return new Papa.Parser({delimiter, newline: '\n'}).parse(text, 0, more);
+export function parseRows(
+  text: string,
+  delimiter: string,
+  more: boolean,
+  most?: number,
+): Papa.ParseResult<Cells> {
+  return new Papa.Parser({delimiter, newline: '\n', preview: most}).parse(text, 0, more);
+}
+
+/** A file whose readings begin after `skip` rows. */
+export interface CsvFile {
+  file: IncomingFile;
+  delimiter: string;
+  skip: number;
 }
 
 /**
- * Hands over the file's rows a piece at a time, with the count of rows that came before and the
- * share that is done. `take` resolves to whether it wants more.
+ * Hands over the rows of readings a piece at a time, with the count of rows that came before and
+ * the share that is done. `take` says whether it wants more.
  */
 export async function eachPiece(
-  file: IncomingFile,
-  delimiter: string,
-  take: (rows: Cells[], before: number, share: number) => Promise<boolean>,
+  {file, delimiter, skip}: CsvFile,
+  pace: Pace,
+  take: (rows: Cells[], before: number, share: number) => boolean,
 ): Promise<void> {
   const next = textOf(file);
   let rest = '';
@@ -52,8 +67,10 @@ export async function eachPiece(
         `Row ${before + (broken?.row ?? data.length) + 1} does not end properly. Look for a stray quotation mark there, or export the file again.`,
       );
     }
-    more = (await take(data, before, share)) && share < 1;
+    const rows = before < skip ? data.slice(skip - before) : data;
+    more = take(rows, Math.max(before, skip), share) && share < 1;
     before += data.length;
+    await pace(share);
   }
 }
 
@@ -70,3 +87,9 @@ export function quoted(text: string): string {
   const letters = [...text.trim().slice(0, 200)];
   return `“${letters.slice(0, 60).join('')}${letters.length > 60 ? '…' : ''}”`;
 }
+
+/** The decoder puts this character where bytes are not UTF-8. */
+export const isGarbled = (cell = ''): boolean => cell.includes('\uFFFD');
+
+export const ENCODING_ADVICE =
+  'The file’s encoding is not UTF-8: it may be Windows-1252, as in Excel’s plain CSV. Open it in a spreadsheet and save it as “CSV UTF-8”.';

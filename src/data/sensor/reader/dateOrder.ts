@@ -1,61 +1,97 @@
-import {eachPiece, tidy} from './csvRows';
-import {timeCell, type Layout} from './layout';
+import {eachPiece, quoted, tidy, type CsvFile} from './csvRows';
+import type {Interview} from './interview';
 import {memoize} from './memoize';
 import {DATE_ORDERS, datePart, meaningsOf, type DateMeanings, type DateOrder} from './timeParts';
-import type {IncomingFile} from '../../../services/documents/types';
+import {formatDate} from '../../../utils/dateFormat';
+import {dateOf, type Instant} from '../../../utils/dates';
 import type {Pace} from '../../../utils/pacing';
-
-/** A date from the file that can be read in several orders, and what it means in each. */
-export interface DateDoubt {
-  date: string;
-  orders: DateOrder[];
-  meanings: DateMeanings;
-}
 
 const PATTERNS = {
   dayFirst: /\bdd?\W+mm?\W+yy/i,
   monthFirst: /\bmm?\W+dd?\W+yy/i,
   yearFirst: /yy\W+mm?\W+d/i,
 };
+const LABELS = {dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first'};
+const RECENT_YEARS = 2;
 
-/**
- * Reads on until a date rules out all orders but one. Failing that, a pattern in the header decides.
- * Null if the dates need no order.
- */
-export async function findDateOrder(
-  file: IncomingFile,
-  layout: Layout,
+interface DateSurvey {
+  /** Those that every date allows. */
+  orders: DateOrder[];
+  /** A date that means another day in each. */
+  doubt: {date: string; meanings: DateMeanings} | null;
+}
+
+/** Few write a short year first, except between dashes. So 12/05/26 is not taken for 2012. */
+function likelyMeanings(date: string, thisYear: number): DateMeanings {
+  const meanings = meaningsOf(date);
+  if (!/^\d\d[^-\d]\d\d\W\d\d$/.test(date)) return meanings;
+  const age = thisYear - 2000 - Number(date.slice(0, 2));
+  return age >= 0 && age <= RECENT_YEARS ? meanings : {...meanings, yearFirst: null};
+}
+
+/** Reads on until a date rules out all orders but one. */
+async function surveyDates(
+  csv: CsvFile,
+  column: number,
+  now: Instant,
   pace: Pace,
-): Promise<DateOrder | DateDoubt | null> {
-  let orders: DateOrder[] = [...DATE_ORDERS];
-  let doubt: Omit<DateDoubt, 'orders'> | undefined;
+): Promise<DateSurvey> {
+  const thisYear = Number(dateOf(now).slice(0, 4));
+  const survey: DateSurvey = {orders: [...DATE_ORDERS], doubt: null};
   let plain = false;
 
   const weigh = memoize(date => {
-    const meanings = meaningsOf(date);
-    const possible = orders.filter(order => meanings[order]);
-    if (possible.length === 0) return null;
-    orders = possible;
-    if (new Set(orders.map(order => meanings[order])).size > 1) doubt ??= {date, meanings};
+    const meanings = likelyMeanings(date, thisYear);
+    const possible = survey.orders.filter(order => meanings[order]);
+    if (possible.length === 0) return false;
+    survey.orders = possible;
+    if (new Set(possible.map(order => meanings[order])).size > 1) survey.doubt ??= {date, meanings};
     // Dates such as 2026-01-31 mean the same in every order.
-    else plain = orders.length === DATE_ORDERS.length;
-    return null;
+    else plain = possible.length === DATE_ORDERS.length;
+    return true;
   });
 
   let head = '\n';
-  await eachPiece(file, layout.delimiter, async (rows, before, share) => {
-    for (const row of rows.slice(Math.max(0, layout.skip - before))) {
-      const cell = timeCell(row, layout);
+  await eachPiece(csv, pace, rows => {
+    for (const row of rows) {
+      const cell = row[column] ?? '';
       if (cell.startsWith(head)) continue;
       head = cell.slice(0, cell.indexOf(':') + 1) || '\n';
       weigh(tidy(datePart(cell)));
     }
-    await pace(share);
-    return orders.length > 1 && (!plain || doubt !== undefined);
+    return survey.orders.length > 1 && (!plain || survey.doubt !== null);
   });
+  return survey;
+}
 
-  if (orders.length === 1) return orders[0]!;
+/**
+ * The whole file decides, then a pattern in the header, then the maker. Null if the dates need no
+ * order, or the maker has not answered.
+ */
+export async function findDateOrder(
+  csv: CsvFile,
+  {index, title}: {index: number; title: string},
+  interview: Interview,
+  now: Instant,
+  pace: Pace,
+): Promise<DateOrder | null> {
+  const {orders, doubt} = await surveyDates(csv, index, now, pace);
+  const key = `order ${index}`;
+  if (orders.length === 1) {
+    interview.learn(key, orders[0]!);
+    return orders[0]!;
+  }
   if (!doubt) return null;
-  const title = layout.header[layout.time]!;
-  return orders.find(order => PATTERNS[order].test(title)) ?? {...doubt, orders};
+  const answer =
+    orders.find(order => PATTERNS[order].test(title)) ??
+    interview.ask({
+      key,
+      title: `Which day is ${quoted(doubt.date)}?`,
+      note: 'The file does not show the order of day and month.',
+      options: orders.map(value => ({
+        value,
+        label: `${LABELS[value]}: ${formatDate(doubt.meanings[value]!)}`,
+      })),
+    });
+  return answer ?? null;
 }

@@ -29,6 +29,7 @@ const FORMS = {
   'quotes and spaces': eachLine(line => `"${line.split(',').join('", "')}"`),
   'title rows': `sep=,\nTemperature log; cave\nStart time,2026-05-12,Temperature,°C\n\n${csv()}`,
   'a row of units': csv('Time,Temperature,Humidity\n,°C,%'),
+  'dashes in its row of units': csv('Time,Temperature (°C),Humidity\n-,-,%'),
   'empty rows': `\n${csv().replaceAll('\n', '\n\n , ,\n')}`,
   'an empty last column': eachLine(line => `${line},`),
   capitals: csv(HEADER.toUpperCase()),
@@ -72,6 +73,22 @@ const FORMS = {
     /(\d\S+) (\d\d:\d\d)/g,
     '$2,$1 00:00:00',
   ),
+  'UTF-16': Buffer.from(`\uFEFF${csv().replaceAll(',', '\t')}`, 'utf16le'),
+  'big-endian UTF-16': Buffer.from(`\uFEFF${csv()}`, 'utf16le').swap16(),
+  'remarks in its headers': csv('Time,Temperature (°C) (offset +0.2),Humidity (%) (alarm on)'),
+  'headers in an unknown language': csv('Päivämäärä,Lämpötila (°C),Ilmankosteus (%)'),
+  'unknown headers over a row of units': csv('Aika,Lämpö,Kosteus\n,°C,%'),
+  'units and no headers': rowsAt(TIMES, ['11.5°C,84%', '-1.5°C,86.5%', '12°C,90%']).join('\n'),
+  'an empty channel': eachLine(line => `${line},${line.includes('°') ? 'CH2 Temp (°C)' : '--'}`),
+  'one sensor’s name in each row': eachLine(
+    line => `${line.includes('°') ? 'Sensor' : 'A'},${line}`,
+  ),
+  'zone names': timed('2026-05-12 11:30 CEST', '2026-05-12 6:10 PM EDT', '2026-05-13 19:45 (JST)'),
+  'a zone name in the header': csv(
+    HEADER.replace('Time', 'Time (CET)'),
+    rowsAt(['2026-05-12 10:30', '2026-05-12 23:10', '2026-05-13 11:45']),
+  ),
+  'dots and the month first': timed('05.12.2026 11:30', '05.13.2026 00:10', '05.13.2026 12:45'),
   'Unix times': timed('1778578200', '1778623800000', '1778669100'),
   'a spreadsheet’s day numbers': timed('46154.4791666667', '46155.0069444444', '46155.53125'),
 };
@@ -91,22 +108,22 @@ test('an empty cell leaves the row’s other value, and is not zero', async () =
   const {total} = await readCsv(csv(HEADER, rowsAt(TIMES, [',84', '0,n/a', '12'])));
   expect(total).toMatchObject({
     rowCount: 3,
-    tempC: {count: 2, sum: 12},
+    tempC: {count: 2, mean: 6},
     humidityPct: {count: 1, min: 84},
   });
 });
 
-test('faulty rows are left out and counted by reason', async () => {
-  const {total, faults} = await readCsv(
+test('a bad cell costs only itself, and what is left out is counted by reason', async () => {
+  const {total, faults, readings} = await readCsv(
     csv(HEADER, [
       '2026-05-12 10:00,-10,0',
       '2026-05-12 10:01,60,100',
       '2026-05-12 10:00,12,85',
       '2026-05-12 10:02,60.1,85',
       '2026-05-12 10:03,-40,85',
-      '2026-05-12 10:04,12,101',
+      '2026-05-12 10:04,12,105.1',
       '2026-05-12 10:05,0x10,85',
-      '2026-05-12 10:06,54 °F,85',
+      '2026-05-12 10:06,12 mm,105',
       '2026-05-12 10:07,,',
       '2026-05-12 10:08,12,5,85',
       '2026-02-30 10:00,12,85',
@@ -115,12 +132,16 @@ test('faulty rows are left out and counted by reason', async () => {
       '2026-06-15 12:06,12,85',
     ]),
   );
-  expect(total.rowCount).toBe(2);
+  expect(total).toMatchObject({
+    rowCount: 7,
+    tempC: {count: 3, min: -10, max: 60},
+    humidityPct: {count: 6, min: 0, max: 100},
+  });
+  expect(readings.repeated).toMatchObject({count: 1, firstAt: Date.parse('2026-05-12T08:00Z')});
   expect(faults).toMatchObject({
-    repeated: {count: 1, row: 4},
-    tempRange: {count: 2, row: 5, text: '2026-05-12 10:02,60.1,85'},
-    humidityRange: {count: 1},
-    notNumber: {count: 2},
+    'tempC outOfRange': {count: 2, row: 5, text: '2026-05-12 10:02,60.1,85'},
+    'humidityPct outOfRange': {count: 1},
+    'tempC notNumber': {count: 2},
     noValue: {count: 1},
     extraCells: {count: 1},
     badTime: {count: 3},
@@ -135,24 +156,39 @@ describe('what the file leaves open is asked', () => {
     'the unit of %s',
     async name => {
       const content = `Time,${name}\n2026-05-12 10:00,50`;
-      expect(await readCsv(content)).toMatchObject({asksUnit: true, readings: null});
-      expect((await readCsv(content, {unit: 'F'})).total.tempC.max).toBe(10);
+      expect(await readCsv(content)).toMatchObject({
+        open: [{key: 'scale tempC 1'}],
+        readings: null,
+      });
+      expect((await readCsv(content, {'scale tempC 1': 'F'})).total.tempC.max).toBe(10);
     },
   );
 
   test('the order of day and month', async () => {
     expect(await readCsv(timed(...unsettled))).toMatchObject({
-      dateDoubt: {date: '04/05/2026', orders: ['dayFirst', 'monthFirst']},
+      open: [
+        {
+          title: 'Which day is “04/05/2026”?',
+          options: [{value: 'dayFirst'}, {value: 'monthFirst'}],
+        },
+      ],
       readings: null,
     });
-    const {total} = await readCsv(timed(...unsettled), {order: 'monthFirst'});
+    const {total} = await readCsv(timed(...unsettled), {'order 0': 'monthFirst'});
     expect(total.firstAt).toBe(Date.parse('2026-04-05T08:00Z'));
   });
 
-  test('whether a two-digit year comes first', async () => {
-    const {dateDoubt} = await readCsv(timed('26-05-13 10:00'));
-    expect(dateDoubt.orders).toEqual(['dayFirst', 'yearFirst']);
+  test('the order of day and month between dots', async () => {
+    expect((await readCsv(timed('04.05.2026 10:00'))).open).toMatchObject([{key: 'order 0'}]);
   });
+
+  test.each(['26-05-13', '26/05/13', '26.05.13'])(
+    'whether the year comes first in %s',
+    async date => {
+      const {open} = await readCsv(timed(`${date} 10:00`));
+      expect(open[0].options.map(option => option.value)).toEqual(['dayFirst', 'yearFirst']);
+    },
+  );
 
   test('but not an order that the header, or a row far down, settles', async () => {
     const named = csv(HEADER.replace('Time', 'Time(MM/DD/YYYY H:mm)'), rowsAt(unsettled));
@@ -166,10 +202,9 @@ describe('what the file leaves open is asked', () => {
 test.each([
   ['nothing', ' \n', /is empty/],
   ['only headers', csv(HEADER, []), /headers but no readings/],
-  ['no headers', rowsAt().join('\n'), /No temperature or humidity column.*begins “2026-05-12/],
   ['no time', 'No.,Temperature\n1,12', /No date and time column/],
-  ['only decoys', 'Time,Dew point (°C)\n2026-05-12 10:00,9', /No temperature or humidity/],
-  ['UTF-16', Buffer.from(csv(), 'utf16le'), /not UTF-8 text.*CSV UTF-8/],
+  ['only decoys', 'Time,Dew point (°C)\n2026-05-12 10:00,9', /No column is taken for a temp/],
+  ['UTF-16 and no byte order mark', Buffer.from(csv(), 'utf16le'), /not UTF-8 text.*CSV UTF-8/],
   ['a workbook', Buffer.from('PK\x03\x04\x14\0\x06\0'), /spreadsheet workbook/],
   ['a stray quotation mark', csv().replace('-1.5', '"-1.5'), /^Row 3 .*quotation mark/],
   ['a row without end', csv() + 'x'.repeat(400_000), /^Row 5 does not end/],

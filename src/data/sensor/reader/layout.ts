@@ -1,101 +1,135 @@
-import {isBlank, parseRows, quoted, textOf, tidy, type Cells} from './csvRows';
-import {columnsNamed, unitIn} from './headers';
-import {datePart, meaningsOf, parseOffset} from './timeParts';
+import {isBlank, parseRows, PIECE_BYTES, quoted, textOf, tidy, type Cells} from './csvRows';
+import {isUnit, names} from './headers';
+import {MEASURES} from './scales';
+import {holdsDate} from './timeParts';
+import {amountIn, isNothing} from './values';
 import type {IncomingFile} from '../../../services/documents/types';
 import {InputError} from '../../../utils/errors';
-import type {TemperatureUnit} from '../../../utils/units';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-/** How far down the header may stand. */
-const TOP_ROWS = 100;
-const MIDNIGHT = /[ T](0?0:00(:00)?|12:00(:00)? AM)\s*$/i;
-const CLOCK = /^\d\d?[:.h]\d\d(?!\.\d+\.|\.\d{4})/;
+/** The rows from which the layout is found and the columns are proposed. */
+const TOP_ROWS = 200;
+/** So many rows with a date settle where the dates are. */
+const ENOUGH_DATED = 25;
 
-/** Where a file keeps what. Columns are counted from 0. */
+/** How a file is cut into a table. */
 export interface Layout {
   delimiter: string;
-  header: Cells;
   /** How many rows stand above the readings. */
   skip: number;
-  time: number;
-  /** The time of day, where it has a column of its own. */
-  clock: number | undefined;
-  temperature: number | undefined;
-  humidity: number | undefined;
-  unit: TemperatureUnit | null;
-  /** The zone that the time's header names, in ms ahead of UTC. */
-  offset: number | null;
+  /** One for each column, with the unit from the row below. Empty where there is no header. */
+  titles: string[];
+  /** The first rows of readings. */
+  sample: Cells[];
 }
 
-export function timeCell(row: Cells, {time, clock}: Layout): string {
-  const cell = row[time] ?? '';
-  if (clock === undefined) return cell;
-  // The lone colon keeps a row without its time of day from passing as midnight.
-  return `${cell.includes(':') ? datePart(cell) : cell} ${row[clock] || ':'}`;
+const filledIn = (row: Cells): Cells => row.filter(cell => cell.trim() !== '');
+
+function commonest(values: number[]): number {
+  const counts = new Map<number, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].reduce((best, next) => (next[1] > best[1] ? next : best))[0];
 }
 
-const holdsDate = (cell = ''): boolean => Object.values(meaningsOf(datePart(cell))).some(Boolean);
-
-/** The layout that follows if row `index` is the header, and how many rows down its first date is. */
-function layoutAt(rows: Cells[], index: number, delimiter: string): [Layout, number][] {
-  const header = rows[index]!.map(tidy);
-  const named = columnsNamed(header, 'time');
-  const measure = (kind: 'temperature' | 'humidity', taken?: number): number | undefined =>
-    columnsNamed(header, kind).find(column => column !== taken && column !== named[0]);
-  const temperature = measure('temperature');
-  const humidity = measure('humidity', temperature);
-  const times = named.filter(column => column !== temperature && column !== humidity);
-  if (times.length === 0 || (temperature ?? humidity) === undefined) return [];
-
-  const below = rows.slice(index + 1);
-  const distance = below.findIndex(row => times.some(column => holdsDate(row[column])));
-  const sample = below[distance] ?? [];
-  const dated = times.filter(column => holdsDate(sample[column]));
-  // Spreadsheets add midnight to a bare date.
-  const full = dated.find(column => /:/.test(sample[column]!) && !MIDNIGHT.test(sample[column]!));
-  const time = full ?? dated[0] ?? times[0]!;
-  const clocks = times.filter(
-    column => !dated.includes(column) && CLOCK.test(tidy(sample[column])),
-  );
-  const clock = full === undefined ? clocks[0] : undefined;
-
-  const hasUnitsRow = distance > 0 && !/\d/.test(below[0]![temperature ?? humidity!] ?? '');
-  const titleOf = (column: number): string =>
-    `${header[column]} ${hasUnitsRow ? tidy(below[0]![column]) : ''}`;
-  const degrees = below.map(row => row[temperature ?? -1] ?? '').find(cell => /\d/.test(cell));
-  const unit =
-    temperature === undefined ? null : (unitIn(titleOf(temperature)) ?? unitIn(degrees ?? ''));
-  const zone = /(?<![a-z])(utc|gmt)(\s?[-+][\d:]+)?/i.exec(titleOf(clock ?? time))?.[0];
-  const offset = parseOffset(zone ?? '');
-  const skip = index + (hasUnitsRow ? 2 : 1);
-  const layout = {delimiter, header, skip, time, clock, temperature, humidity, unit, offset};
-  return [[layout, distance < 0 ? TOP_ROWS : distance]];
+/** The column with the most dates, and the places of the rows that have one there. */
+function datesIn(rows: Cells[]): {column: number; places: number[]} | null {
+  const found: number[][] = [];
+  for (let place = 0, seen = 0; place < rows.length && seen < ENOUGH_DATED; place++) {
+    const row = rows[place]!;
+    const columns = row.length < 2 ? [] : row.flatMap((cell, at) => (holdsDate(cell) ? at : []));
+    for (const column of columns) (found[column] ??= []).push(place);
+    if (columns.length > 0) seen++;
+  }
+  if (found.length === 0) return null;
+  const column = commonest(found.flatMap((places, at) => places.map(() => at)));
+  return {column, places: found[column]!};
 }
 
-function noHeader(tables: Cells[][]): InputError {
-  const rows = tables.flat().filter(row => !isBlank(row));
-  const has = (kind: 'temperature' | 'humidity'): boolean =>
-    rows.some(row => row.length > 1 && columnsNamed(row, kind).length > 0);
-  const missing =
-    has('temperature') || has('humidity') ? 'date and time' : 'temperature or humidity';
+function isWordy(row: Cells): boolean {
+  const cells = filledIn(row);
+  const numbers = cells.filter(cell => amountIn(cell));
+  return cells.length > 0 && numbers.length <= cells.length / 2 && !cells.some(holdsDate);
+}
+
+const isUnitRow = (row: Cells = []): boolean =>
+  isWordy(row) && row.filter(isUnit).length >= row.filter(cell => !isNothing(cell)).length / 2;
+
+const namesColumns = (row: Cells): boolean =>
+  row.some(cell => names(cell, 'time')) &&
+  row.some(cell => !names(cell, 'time') && MEASURES.some(measure => names(cell, measure)));
+
+interface Cut extends Layout {
+  /** How sure it is that this separator is the file's. */
+  score: number;
+}
+
+/** The header is the nearest row above the dates that names columns, or else is as wide as they are. */
+function cutOf(rows: Cells[], delimiter: string): Cut | null {
+  const dates = datesIn(rows);
+  if (!dates) return null;
+  const {column, places} = dates;
+  const width = commonest(places.map(place => rows[place]!.length));
+  const isReading = (row: Cells): boolean =>
+    row.length >= width && row.some((cell, at) => at !== column && amountIn(cell));
+  const first = places.find(place => isReading(rows[place]!)) ?? places[0]!;
+
+  const above = rows.slice(0, first).flatMap((row, place) => (isWordy(row) ? place : []));
+  const named = above.findLast(place => namesColumns(rows[place]!));
+  const header =
+    named ??
+    above.findLast(
+      place =>
+        rows[place]!.length >= width &&
+        filledIn(rows[place]!).length > 1 &&
+        !(isUnitRow(rows[place]) && above.includes(place - 1) && filledIn(rows[place - 1]!)[1]),
+    );
+
+  let [skip, titles] = [places[0]!, Array<string>(width).fill('')];
+  if (header !== undefined) {
+    const units = isUnitRow(rows[header + 1]) ? rows[header + 1]! : null;
+    skip = header + (units ? 2 : 1);
+    titles = rows[header]!.map((cell, at) => `${tidy(cell)} ${tidy(units?.[at])}`.trim());
+  }
+  const sample = rows.slice(skip).filter(row => !isBlank(row));
+  const score = places.length + (named === undefined ? 0 : ENOUGH_DATED);
+  return {delimiter, skip, titles, sample, score};
+}
+
+function noDates(tables: Cells[][]): InputError {
+  const rows = tables[0]!.filter(row => !isBlank(row));
+  if (tables.some(table => namesColumns(table.findLast(row => !isBlank(row)) ?? []))) {
+    return new InputError('This file has headers but no readings. Export a period that has some.');
+  }
   return new InputError(
-    `No ${missing} column was found. The file begins ${quoted(rows[0]?.join(' ') ?? '')}. Above its readings it needs a row of headers, such as “Time, Temperature (°C), Humidity (%)”.`,
+    `No date and time column was found. The file begins ${quoted(rows.slice(0, 2).flat().join(' '))}. Each row needs a date with its year, such as 2026-01-31, and a value beside it.`,
   );
 }
 
-/** Finds the header among title rows, and the separator with it: the one that stands closest above dates. */
+async function topOf(file: IncomingFile): Promise<{text: string; more: boolean}> {
+  const next = textOf(file);
+  const top = {text: '', more: true};
+  while (top.more && top.text.length < PIECE_BYTES - TOP_ROWS) {
+    const {text, share} = await next();
+    top.text += text;
+    top.more = share < 1;
+  }
+  return top;
+}
+
+/** Finds the table by its dates, so that it needs no header, or none in words that we know. */
 export async function findLayout(file: IncomingFile): Promise<Layout> {
-  const {text, share} = await textOf(file)();
+  const {text, more} = await topOf(file);
   if (text.includes('\0')) {
     throw new InputError(
-      'This file is not UTF-8 text: it may be a spreadsheet workbook, a ZIP or UTF-16 text. Open it in a spreadsheet and save it as “CSV UTF-8”.',
+      'This file is not UTF-8 text: it may be a spreadsheet workbook, a ZIP, or UTF-16 without its byte order mark. Open it in a spreadsheet and save it as “CSV UTF-8”.',
     );
   }
   if (text.trim() === '') throw new InputError('This file is empty. Export it again.');
-  const tables = DELIMITERS.map(mark => parseRows(text, mark, share < 1).data.slice(0, TOP_ROWS));
+  const tables = DELIMITERS.map(mark => parseRows(text, mark, more, TOP_ROWS).data);
   const [best] = tables
-    .flatMap((rows, table) => rows.flatMap((_, index) => layoutAt(rows, index, DELIMITERS[table]!)))
-    .sort((a, b) => a[1] - b[1]);
-  if (!best) throw noHeader(tables);
-  return best[0];
+    .flatMap((rows, table) => cutOf(rows, DELIMITERS[table]!) ?? [])
+    .sort((a, b) => b.score - a.score);
+  if (!best) throw noDates(tables);
+  const {delimiter, skip, titles, sample} = best;
+  return {delimiter, skip, titles, sample};
 }

@@ -1,16 +1,26 @@
-const MOST_KEPT = 10_000;
+const MOST_KEPT = 20_000;
+
+export interface Memo<Key, T> {
+  /** A loop over millions of rows looks here first, and saves itself a call. */
+  known: Map<Key, T>;
+  learn(key: Key): T;
+}
 
 /** A sensor repeats the same few dates, minutes and values, so each spelling is parsed only once. */
-export function memoize<T extends object | number | null>(
-  parse: (text: string) => T,
-): (text: string) => T {
-  const known = new Map<string, T>();
-  return text => {
-    let value = known.get(text);
-    if (value === undefined) {
+export function createMemo<Key, T>(parse: (key: Key) => T): Memo<Key, T> {
+  const known = new Map<Key, T>();
+  return {
+    known,
+    learn(key) {
+      const value = parse(key);
       if (known.size === MOST_KEPT) known.clear();
-      known.set(text, (value = parse(text)));
-    }
-    return value;
+      known.set(key, value);
+      return value;
+    },
   };
+}
+
+export function memoize<T>(parse: (text: string) => T): (text: string) => T {
+  const {known, learn} = createMemo(parse);
+  return text => known.get(text) ?? learn(text);
 }

@@ -1,7 +1,8 @@
 import {tidy} from './csvRows';
+import {zoneIn} from './zones';
 import {readingsOf} from '../../../utils/dateInput';
 import type {LocalDate} from '../../../utils/dates';
-import {DAY, HOUR, MINUTE, SECOND} from '../../../utils/zone';
+import {DAY, SECOND} from '../../../utils/zone';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -15,7 +16,7 @@ export function meaningsOf(date: string): DateMeanings {
   const text = tidy(date).toLowerCase().replace(WEEKDAY, '');
   const [dayFirst, ...others] = readingsOf(text);
   if (others.length === 0) return {dayFirst, monthFirst: dayFirst, yearFirst: dayFirst};
-  const yearFirst = /^\d\d-\d\d-\d\d$/.test(text) ? readingsOf(`20${text}`)[0] : null;
+  const yearFirst = /^\d\d\W\d\d\W\d\d$/.test(text) ? readingsOf(`20${text}`)[0] : null;
   return {dayFirst, monthFirst: others[0], yearFirst};
 }
 
@@ -25,33 +26,23 @@ export function dateAndHour(head: string): {date: string; hour: number} | null {
   return date ? {date, hour: Number(hour)} : null;
 }
 
-/** How far ahead of UTC a text such as `Z`, `+02:00` or `GMT-5` is. Null if it is no such text. */
-export function parseOffset(text: string): number | null {
-  const match = /^(?:z|utc|gmt|(?:utc|gmt)?\s?([-+])([01]?\d)(?::?([0-5]\d))?)$/i.exec(text);
-  if (!match) return null;
-  const [, sign, hours = 0, minutes = 0] = match;
-  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
-}
-
 export interface PastTheHour {
-  elapsed: number;
-  /** Null on a 24-hour clock. */
-  afternoon: boolean | null;
-  offset: number | null;
+  seconds: number;
+  /** "a" or "p", or empty on a 24-hour clock. */
+  half: string;
+  /** An offset or a zone's name, or empty. */
+  zone: string;
 }
 
-const PAST_THE_HOUR = /^:([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(.*)$/i;
+const PAST_THE_HOUR =
+  /^:([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b\.?|uhr|h\b)?\s*(.*)$/i;
 
 /** Reads from a time's first colon on, to the whole second. */
 export function pastTheHour(tail: string): PastTheHour | null {
-  const [, minutes, seconds = 0, half, zone] = PAST_THE_HOUR.exec(tidy(tail)) ?? [];
-  const offset = zone ? parseOffset(zone) : null;
-  if (!minutes || (zone && offset === null)) return null;
-  return {
-    elapsed: Number(minutes) * MINUTE + Number(seconds) * SECOND,
-    afternoon: half ? half.toLowerCase() === 'p' : null,
-    offset,
-  };
+  const [, minutes, seconds = 0, half = '', rest = ''] = PAST_THE_HOUR.exec(tidy(tail)) ?? [];
+  const zone = rest === '' ? rest : zoneIn(rest);
+  if (!minutes || zone === null) return null;
+  return {seconds: Number(minutes) * 60 + Number(seconds), half: half.toLowerCase(), zone};
 }
 
 /** The spreadsheet's number for 1 January 1970. */
@@ -67,9 +58,10 @@ export function withColon(cell: string): string {
     const seconds = Math.round(((number - SERIAL_1970) * DAY) / SECOND);
     return new Date(seconds * SECOND).toISOString().slice(0, -1);
   }
-  const clock = /( \d\d?)[.h](\d\d)(?:\.(\d\d))?$/.exec(text);
+  const clock = / (\d\d?)(?:[.h](\d\d)(?:\.(\d\d))?|(?= ?[ap]m))( ?[a-z]{2,5})?$/i.exec(text);
   if (!clock) return `${text} 0:00`;
-  return `${text.slice(0, clock.index)}${clock[1]}:${clock[2]}:${clock[3] ?? '00'}`;
+  const [, hour, minute = '00', second = '00', rest = ''] = clock;
+  return `${text.slice(0, clock.index)} ${hour}:${minute}:${second}${rest}`;
 }
 
 /** The part of a date and time that names the day. */
@@ -77,3 +69,9 @@ export function datePart(cell: string): string {
   const text = cell.includes(':') ? cell : withColon(cell);
   return dateAndHour(text.slice(0, text.indexOf(':')))?.date ?? '';
 }
+
+/** A cell that was split at the wrong separator holds none. */
+export const holdsDate = (cell = ''): boolean =>
+  cell.length > 4 &&
+  !/[;|\t]|:.*,.*,/.test(cell.trim()) &&
+  Object.values(meaningsOf(datePart(cell))).some(Boolean);

@@ -1,18 +1,60 @@
 import {tidy} from './csvRows';
-import {unitIn} from './headers';
-import type {TemperatureUnit} from '../../../utils/units';
+import {isSign, SCALES, scaleIn, type Measure} from './scales';
+import {inRange} from '../../../utils/numbers';
+import {RANGES} from '../../schema/ranges';
 
-const NOTHING = /^(-*|[–—]|#?n\/?a|nan|null|none)$/i;
-const NUMBER = /^([-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?)\s*(.*)$/i;
-const PERCENT = /^(%\s?(rh)?)?$/i;
-const DEGREES = /^[°o\uFFFD]?\s?[cf]?$/i;
+const NOTHING = /^([-–—.]*|#?n\/?a|nan|null|none|unavailable|unknown)$/i;
+const NUMBER = /^([-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?)\s*(\D*)$/i;
+/** Thousands that cannot be decimals: 1 420, 1'420, 1,420.5 and 1.420,5. */
+const GROUPED = /^(\d{1,3})(?:[ '’](?=\d{3}\b)|,(?=\d{3}\.\d)|\.(?=\d{3},\d))/;
+const POUNDS_AND_OUNCES = /^(\d+) ?lbs?\.?,? ?(\d+(?:[.,]\d+)?) ?oz\.?$/i;
+/** 1,420 is 1420 to some and 1.42 to others. */
+export const MAYBE_THOUSANDS = /^([1-9]\d{0,2})[.,](\d{3})(?![\d.,]|\s*(kg|lb))/i;
+/** A sensor in saturated air reads up to this. */
+const SATURATED_PCT = 105;
 
-/** Null for an empty cell, and NaN for anything but a number, which may have its own unit beside it. */
-export function parseValue(cell: string, unit: TemperatureUnit | '%'): number | null {
-  const text = tidy(cell).replace(/^[−–](?=\d)/, '-');
-  if (NOTHING.test(text)) return null;
+export const isNothing = (cell = ''): boolean => NOTHING.test(tidy(cell));
+
+/** A number, and the text after it. */
+export interface Amount {
+  number: number;
+  sign: string;
+}
+
+const decimal = (digits: string): number => Number(digits.replace(',', '.'));
+
+export function amountIn(cell = ''): Amount | null {
+  const text = tidy(cell)
+    .replace(/^[−–](?=\d)/, '-')
+    .replace(GROUPED, '$1');
   const [, digits, sign = ''] = NUMBER.exec(text) ?? [];
-  const signFits =
-    unit === '%' ? PERCENT.test(sign) : DEGREES.test(sign) && (unitIn(sign) ?? unit) === unit;
-  return digits && signFits ? Number(digits.replace(',', '.')) : NaN;
+  if (digits) return {number: decimal(digits), sign};
+  const [, pounds, ounces] = POUNDS_AND_OUNCES.exec(text) ?? [];
+  return pounds && ounces ? {number: Number(pounds) * 16 + decimal(ounces), sign: 'oz'} : null;
+}
+
+/** How one measure is written in a file. */
+export interface Notation {
+  scale: string;
+  thousands: boolean;
+}
+
+/** In the stored unit, or null outside its range. */
+export function storedValue(measure: Measure, scale: string, number: number): number | null {
+  const value = SCALES[measure][scale]!.toStored(number) + 0;
+  if (measure === 'humidityPct' && value > 100 && value <= SATURATED_PCT) return 100;
+  return inRange(value, RANGES[measure]) ? value : null;
+}
+
+/** Null for an empty cell. A unit beside the number goes before the column's. */
+export function readValue(
+  measure: Measure,
+  {scale, thousands}: Notation,
+  cell = '',
+): number | null | 'notNumber' | 'outOfRange' {
+  if (isNothing(cell)) return null;
+  const amount = amountIn(thousands ? tidy(cell).replace(MAYBE_THOUSANDS, '$1$2') : cell);
+  if (!amount || !isSign(measure, amount.sign)) return 'notNumber';
+  const own = amount.sign === '' ? null : scaleIn(measure, amount.sign);
+  return storedValue(measure, own ?? scale, amount.number) ?? 'outOfRange';
 }

@@ -1,0 +1,99 @@
+import {quoted} from './csvRows';
+import type {Interview} from './interview';
+import {SCALES, scaleIn, type Measure} from './scales';
+import {amountIn, MAYBE_THOUSANDS, storedValue, type Notation} from './values';
+import {formatNumber, inRange} from '../../../utils/numbers';
+
+/** Where nearly all of a cave's and a wheel's values lie. Outside, another scale is likelier. */
+const USUAL = {
+  tempC: {min: -3, max: 30},
+  humidityPct: {min: 1.06, max: 105},
+  weightG: {min: 20, max: 60_000},
+};
+const WORDS = {
+  tempC: {many: 'temperatures', sign: '°C'},
+  humidityPct: {many: 'humidities', sign: '%'},
+  weightG: {many: 'weights', sign: 'g'},
+};
+
+/** Some values of one measure, and the header or sensor name that they stand under. */
+export interface Specimen {
+  /** Tells this one's answers from those about another column. */
+  key: string;
+  title: string;
+  cells: string[];
+}
+
+function askThousands({key, cells}: Specimen, interview: Interview): boolean {
+  const cell = cells.find(text => MAYBE_THOUSANDS.test(text));
+  if (!cell) return false;
+  const [, whole, rest] = MAYBE_THOUSANDS.exec(cell)!;
+  const answer = interview.ask({
+    key: `thousands ${key}`,
+    title: `Which number is ${quoted(cell)}?`,
+    note: 'Its separator could mark thousands or decimals.',
+    options: [
+      {value: true, label: `${whole}${rest}`},
+      {value: false, label: formatNumber(Number(`${whole}.${rest}`), 3)},
+    ],
+  });
+  return answer ?? true;
+}
+
+/** The header's scale where the values bear it out, and otherwise the maker's. */
+export function findNotation(measure: Measure, specimen: Specimen, interview: Interview): Notation {
+  const {key, title, cells} = specimen;
+  const titled = scaleIn(measure, title);
+  // Nobody weighs a wheel in thousands of pounds.
+  const mayGroup = measure === 'weightG' && titled !== 'kg' && titled !== 'lb';
+  const thousands = mayGroup && askThousands(specimen, interview);
+  const amounts = cells.flatMap(
+    cell => amountIn(thousands ? cell.replace(MAYBE_THOUSANDS, '$1$2') : cell) ?? [],
+  );
+  const beside = new Set(amounts.flatMap(({sign}) => (sign && scaleIn(measure, sign)) || []));
+  const numbers = amounts
+    .flatMap(({number, sign}) => (sign && scaleIn(measure, sign) ? [] : number))
+    .sort((a, b) => a - b);
+  const scales = SCALES[measure];
+  if (numbers.length === 0) {
+    return {scale: titled ?? [...beside][0] ?? Object.keys(scales)[0]!, thousands};
+  }
+
+  const unsaid = measure === 'humidityPct' ? 'percent' : null;
+  const stated = titled ?? (beside.size === 1 ? [...beside][0]! : unsaid);
+  const fits = (scale: string): boolean =>
+    numbers.filter(number => inRange(scales[scale]!.toStored(number), USUAL[measure])).length >=
+    numbers.length / 4;
+  const likely = Object.keys(scales).filter(fits);
+  const isFar = (scale: string): boolean =>
+    !fits(scale) && likely.some(other => !scales[other]!.rare || !holds(scale));
+  const middle = numbers[Math.floor(numbers.length / 2)]!;
+  // Hardly any air is drier than 1 %.
+  const holds = (scale: string): boolean =>
+    storedValue(measure, scale, middle) !== null && (measure !== 'humidityPct' || fits(scale));
+  const isAnswered = interview.said(`scale ${measure} ${key}`) !== undefined;
+  if (stated && !isFar(stated) && holds(stated) && (titled || !isAnswered)) {
+    return {scale: stated, thousands};
+  }
+
+  const {many, sign} = WORDS[measure];
+  const needsRare = likely.every(scale => scales[scale]!.rare);
+  const options = Object.entries(scales)
+    .filter(([scale, {rare}]) => !rare || (needsRare && fits(scale)))
+    .map(([value, {label, toStored}]) => ({
+      value,
+      label: `${label}: ${formatNumber(toStored(middle), 2)} ${sign}`,
+    }));
+  const scale = interview.ask(
+    {
+      key: `scale ${measure} ${key}`,
+      title: `Which unit are the ${many} in?`,
+      note: titled
+        ? `${quoted(title)} holds values such as ${formatNumber(middle, 3)}, which do not look like that unit.`
+        : `The file does not say. One value is ${formatNumber(middle, 3)}.`,
+      options,
+    },
+    earlier => fits(earlier),
+  );
+  return {scale: scale ?? options[0]!.value, thousands};
+}

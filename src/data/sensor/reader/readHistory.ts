@@ -1,0 +1,109 @@
+import {eachPiece, isBlank, type Cells} from './csvRows';
+import {createFaults, type CellFault, type Faults} from './faults';
+import {createMemo, type Memo} from './memoize';
+import {timeFault, type Method} from './rowShape';
+import {createTimeReader, NO_TIME} from './timeReader';
+import {readValue} from './values';
+import {stageOf, type Pace} from '../../../utils/pacing';
+import type {ClimateField} from '../../log/logRules';
+import {
+  emptyRows,
+  historyOf,
+  inTimeOrder,
+  NONE,
+  toSteps,
+  withRoom,
+  type History,
+  type OrderedRows,
+} from '../sensorRows';
+
+/** Faults take the place of a value, below `NONE`. */
+const NOT_NUMBER = NONE - 1;
+const OUT_OF_RANGE = NONE - 2;
+
+export interface HistoryReadings {
+  kind: 'history';
+  history: History;
+  repeated: OrderedRows['repeated'];
+  faults: Faults;
+}
+
+function cellReader(field: ClimateField, {notations}: Method): Memo<string | undefined, number> {
+  return createMemo(cell => {
+    const value = readValue(field, notations[field], cell);
+    if (typeof value !== 'string') return toSteps(value);
+    return value === 'notNumber' ? NOT_NUMBER : OUT_OF_RANGE;
+  });
+}
+
+const faultOf = (field: ClimateField, code: number): CellFault =>
+  `${field} ${code === NOT_NUMBER ? 'notNumber' : 'outOfRange'}`;
+
+/** One pass over the file. The loop runs millions of times without a JIT, so it is kept flat. */
+export async function readHistory(method: Method, pace: Pace): Promise<HistoryReadings> {
+  const {table, shape, roles} = method;
+  const {faults, note} = createFaults(table.delimiter);
+  const readTime = createTimeReader(method.times);
+  const temperatures = cellReader('tempC', method);
+  const humidities = cellReader('humidityPct', method);
+  const clock = roles.indexOf('clock');
+  let rows = emptyRows();
+  let isOrdered = true;
+
+  function take(piece: Cells[], before: number): void {
+    const {time: timeAt, tempC: tempAt, humidityPct: humidityAt} = shape.at;
+    const widest = shape.isIrregular ? -1 : shape.width;
+    const {latest} = method;
+    const {second: seconds, tempC: temps, humidityPct: humids} = rows;
+    const [knownTemps, knownHumids, {length}] = [temperatures.known, humidities.known, piece];
+    let {count} = rows;
+    let previous = seconds[count - 1] ?? 0;
+    for (let index = 0; index < length; index++) {
+      let cells: Cells = piece[index]!;
+      if (cells.length > widest) {
+        const prepared = shape.prepare(cells);
+        // Among a sensor's rows, one without its time of day must not pass as midnight.
+        const isTimeless = clock >= 0 && isBlank([cells[clock] ?? '']);
+        if (typeof prepared === 'string' || isTimeless) {
+          note(typeof prepared === 'string' ? prepared : 'badTime', cells, before + index + 1);
+          continue;
+        }
+        cells = prepared;
+      }
+      const second = readTime(cells[timeAt]);
+      let tempC = knownTemps.get(cells[tempAt]) ?? temperatures.learn(cells[tempAt]);
+      let humidity = knownHumids.get(cells[humidityAt]) ?? humidities.learn(cells[humidityAt]);
+      if (second <= previous || second > latest || tempC <= NONE || humidity < NONE) {
+        const [row, number] = [piece[index]!, before + index + 1];
+        if (second === NO_TIME || second > latest) {
+          note(second > latest ? 'future' : timeFault(cells[timeAt]), row, number);
+          continue;
+        }
+        if (tempC < NONE) note(faultOf('tempC', tempC), row, number);
+        if (humidity < NONE) note(faultOf('humidityPct', humidity), row, number);
+        if (tempC <= NONE && humidity <= NONE) {
+          note('noValue', row, number);
+          continue;
+        }
+        tempC = Math.max(tempC, NONE);
+        humidity = Math.max(humidity, NONE);
+        if (second <= previous) isOrdered = false;
+      }
+      seconds[count] = previous = second;
+      temps[count] = tempC;
+      humids[count++] = humidity;
+    }
+    rows.count = count;
+  }
+
+  await eachPiece(table, stageOf(pace, 0, 0.9), (piece, before, share) => {
+    const needed = rows.count + piece.length;
+    // The share that is read foretells the count of rows, which saves copying them again and again.
+    if (needed > rows.second.length) rows = withRoom(rows, Math.ceil((needed / share) * 1.05));
+    take(piece, before);
+    return true;
+  });
+  const ordered = isOrdered ? {rows, repeated: null} : inTimeOrder(rows);
+  const history = await historyOf(ordered.rows, stageOf(pace, 0.9, 1));
+  return {kind: 'history', history, repeated: ordered.repeated, faults};
+}

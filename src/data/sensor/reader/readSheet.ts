@@ -1,0 +1,84 @@
+import {eachPiece, ENCODING_ADVICE, isGarbled, quoted, type Cells} from './csvRows';
+import {createFaults, type Fault, type Faults} from './faults';
+import type {Method} from './rowShape';
+import type {Measure} from './scales';
+import {createTimeReader, NO_TIME} from './timeReader';
+import {isNothing, readValue} from './values';
+import {InputError} from '../../../utils/errors';
+import type {Pace} from '../../../utils/pacing';
+import {SECOND} from '../../../utils/zone';
+import type {AgingEntry} from '../../entries/entryTables';
+import {LENGTHS} from '../../schema/ranges';
+import {unguarded} from '../exportFormat';
+
+const MOST_ENTRIES = 20_000;
+
+export type SheetRow = Pick<AgingEntry, 'takenAt' | Measure | 'memo' | 'cut'>;
+
+export interface SheetReadings {
+  kind: 'entries';
+  rows: SheetRow[];
+  faults: Faults;
+  isExport: boolean;
+}
+
+function memoIn(cells: Cells, {table, roles}: Method): string | null {
+  const notes = cells.filter((_, index) => roles[index] === 'memo');
+  if (table.isExport) return notes.map(unguarded).join('\n') || null;
+  return notes.flatMap(note => (isNothing(note) ? [] : note.trim())).join('\n') || null;
+}
+
+/** A sheet is a maker's own record, so no part of it is stored garbled or quietly lost. */
+function refuseGarbled(text: string | null | undefined, number: number): void {
+  if (!text || !isGarbled(text)) return;
+  throw new InputError(`Row ${number} reads ${quoted(text)}. ${ENCODING_ADVICE}`);
+}
+
+/** Each row as an entry of its own. */
+export async function readSheet(method: Method, pace: Pace): Promise<SheetReadings> {
+  const {table, shape, notations, latest} = method;
+  const {faults, note} = createFaults(table.delimiter);
+  const readTime = createTimeReader(method.times);
+  const rows: SheetRow[] = [];
+
+  function take(row: Cells, number: number): void {
+    const leaveOut = (fault: Fault): void => note(fault, row, number);
+    const cells = shape.prepare(row);
+    if (typeof cells === 'string') return leaveOut(cells);
+    refuseGarbled(cells[shape.at.time], number);
+    const second = readTime(cells[shape.at.time]);
+    if (second === NO_TIME || second > latest)
+      return leaveOut(second > latest ? 'future' : 'badTime');
+
+    const valueOf = (measure: Measure): number | null => {
+      const value = readValue(measure, notations[measure], cells[shape.at[measure]]);
+      if (typeof value !== 'string') return value;
+      leaveOut(`${measure} ${value}`);
+      return null;
+    };
+    let memo = memoIn(cells, method);
+    // An export is UTF-8 while its degree sign is whole, so such a character is the memo's own.
+    if (!table.isExport) refuseGarbled(memo, number);
+    if (memo && memo.length > LENGTHS.notes && [...memo].length > LENGTHS.notes) {
+      leaveOut('longMemo');
+      memo = null;
+    }
+    const values = {
+      tempC: valueOf('tempC'),
+      humidityPct: valueOf('humidityPct'),
+      weightG: valueOf('weightG'),
+      memo,
+    };
+    if (Object.values(values).every(value => value === null)) return leaveOut('noValue');
+    rows.push({takenAt: second * SECOND, ...values, cut: !isNothing(cells[shape.at.cut])});
+  }
+
+  await eachPiece(table, pace, (piece, before) => {
+    piece.forEach((row, index) => take(row, before + index + 1));
+    if (rows.length <= MOST_ENTRIES) return true;
+    throw new InputError(
+      `This file has more than ${MOST_ENTRIES} rows, too many for entries. Import it as sensor history, or split it.`,
+    );
+  });
+  return {kind: 'entries', rows, faults, isExport: table.isExport};
+}

@@ -1,0 +1,171 @@
+import {tidy, type Cells} from './csvRows';
+import {findDateOrder} from './dateOrder';
+import {createInterview, type Answers, type AskedQuestion, type Interview} from './interview';
+import {findNotation, type Specimen} from './notation';
+import {readHistory, type HistoryReadings} from './readHistory';
+import {readSheet, type SheetReadings} from './readSheet';
+import {findRoles, type Role} from './roles';
+import {shapeOf, type Method} from './rowShape';
+import {MEASURES, scaleIn, SCALES, type Measure} from './scales';
+import {chooseSensors, type SensorChoice} from './sensors';
+import type {Table} from './table';
+import {createTimeReader, NO_TIME} from './timeReader';
+import {isNothing, type Notation} from './values';
+import {createZoneReader, zoneInTitle} from './zones';
+import type {Instant} from '../../../utils/dates';
+import {InputError} from '../../../utils/errors';
+import {countOf} from '../../../utils/numbers';
+import type {Pace} from '../../../utils/pacing';
+import type {TemperatureUnit} from '../../../utils/units';
+import {SECOND} from '../../../utils/zone';
+import {CLOCK_GRACE} from '../../entries/entryRules';
+import {HOUR_SECONDS} from '../sensorRows';
+
+export type Readings = HistoryReadings | SheetReadings;
+export type ImportKind = Readings['kind'];
+
+/** People look at a cave this many hours apart or more, and sensors more often. */
+const SHEET_STEP = 4 * HOUR_SECONDS;
+const FEW_ROWS = 50;
+const MANY_CLASHES = 0.2;
+
+/** What a table comes to with the answers so far. */
+export interface Reading {
+  roles: Role[];
+  questions: AskedQuestion[];
+  /** Null until the times can be read. */
+  kind: ImportKind | null;
+  /** The temperatures' unit. */
+  unit: TemperatureUnit;
+  /** Null while a question is open, or there is a problem. */
+  readings: Readings | null;
+  /** Why the table cannot be read this way. Other choices may mend it. */
+  problem: string | null;
+  /** What to remember for the next file with this header. */
+  known: Answers;
+}
+
+function specimenOf(
+  {columns}: Table,
+  measure: Measure,
+  roles: Role[],
+  sensors: SensorChoice | null,
+): Specimen | undefined {
+  if (sensors?.each && measure !== 'weightG') return sensors.each[measure];
+  const column = columns[roles.indexOf(measure)];
+  if (!column) return undefined;
+  const own = sensors?.sample.map(row => tidy(row[column.index])).filter(cell => !isNothing(cell));
+  return {key: `${column.index}`, title: column.title, cells: own?.length ? own : column.cells};
+}
+
+function notationsOf(
+  table: Table,
+  roles: Role[],
+  sensors: SensorChoice | null,
+  interview: Interview,
+): Record<Measure, Notation> {
+  const notation = (measure: Measure): Notation => {
+    const specimen = specimenOf(table, measure, roles, sensors);
+    if (specimen && !table.isExport) return findNotation(measure, specimen, interview);
+    const scale = scaleIn(measure, specimen?.title ?? '') ?? Object.keys(SCALES[measure])[0]!;
+    return {scale, thousands: false};
+  };
+  return {
+    tempC: notation('tempC'),
+    humidityPct: notation('humidityPct'),
+    weightG: notation('weightG'),
+  };
+}
+
+function proposeKind({table, roles, shape, times}: Method, sample: Cells[]): ImportKind {
+  const readTime = createTimeReader(times);
+  const cells = sample.flatMap(row => {
+    const prepared = shape.prepare(row);
+    return typeof prepared === 'string' ? [] : (prepared[shape.at.time] ?? '');
+  });
+  const seconds = cells.map(cell => readTime(cell)).filter(second => second !== NO_TIME);
+  const isSheet = roles.includes('weightG') || (roles.includes('memo') && sample.length < FEW_ROWS);
+  if (table.isExport || isSheet) return 'entries';
+  if (roles.includes('value')) return 'history';
+  const steps = seconds.slice(1).map((second, index) => Math.abs(second - seconds[index]!));
+  const step =
+    steps.filter(Boolean).sort((a, b) => a - b)[Math.floor(steps.length / 2) - 1] ?? steps[0];
+  const isSparse = step ? step >= SHEET_STEP : !cells.some(cell => cell.includes(':'));
+  return isSparse ? 'entries' : 'history';
+}
+
+/** Sensors that no column tells apart still give themselves away. */
+function askAboutClashes({history, repeated}: HistoryReadings, interview: Interview): void {
+  if (!repeated || repeated.clashing < history.rows.count * MANY_CLASHES) return;
+  interview.ask({
+    key: 'clashes',
+    title: 'Is this more than one sensor?',
+    note: `${countOf(repeated.clashing, 'row')} give other values for a time that came before. If a column tells sensors apart, take it for the sensor name above.`,
+    options: [{value: true, label: 'One sensor: keep the first row of each time'}],
+  });
+}
+
+async function findMethod(
+  table: Table,
+  roles: Role[],
+  interview: Interview,
+  now: Instant,
+  pace: Pace,
+): Promise<{method: Method; sample: Cells[]}> {
+  const time = table.columns[roles.indexOf('time')];
+  if (!time) throw new InputError('No column is taken for the time. Choose one above.');
+  if (!roles.some(role => [...MEASURES, 'value', 'memo'].includes(role))) {
+    throw new InputError(
+      'No column is taken for a temperature, humidity, weight or note. Choose one above.',
+    );
+  }
+  const sensors = await chooseSensors(table, roles, interview, pace);
+  const order = await findDateOrder(table, time, interview, now, pace);
+  const zone = zoneInTitle(`${table.columns[roles.indexOf('clock')]?.title} ${time.title}`);
+  const method = {
+    table,
+    roles,
+    shape: shapeOf(roles, sensors),
+    times: {order, zone, readZone: createZoneReader(interview)},
+    notations: notationsOf(table, roles, sensors, interview),
+    latest: Math.floor((now + CLOCK_GRACE) / SECOND),
+  };
+  return {method, sample: sensors?.sample ?? table.sample};
+}
+
+/** Reads a table as far as the answers allow, and changes nothing. */
+export async function readTable(
+  table: Table,
+  {answers, remembered}: {answers: Answers; remembered: Answers},
+  now: Instant,
+  pace: Pace,
+): Promise<Reading> {
+  const interview = createInterview(answers, remembered);
+  const roles = findRoles(table, interview);
+  const {questions, known} = interview;
+  const open: Reading = {
+    roles,
+    questions,
+    known,
+    kind: null,
+    unit: 'C',
+    readings: null,
+    problem: null,
+  };
+  if (interview.isOpen()) return open;
+  try {
+    const {method, sample} = await findMethod(table, roles, interview, now, pace);
+    if (interview.isOpen()) return open;
+    const proposed = proposeKind(method, sample);
+    const said = interview.said('kind');
+    open.kind = said === 'entries' || said === 'history' ? said : proposed;
+    open.unit = method.notations.tempC.scale === 'F' ? 'F' : 'C';
+    if (interview.isOpen()) return open;
+    const readings = await (open.kind === 'entries' ? readSheet : readHistory)(method, pace);
+    if (readings.kind === 'history') askAboutClashes(readings, interview);
+    return interview.isOpen() ? open : {...open, readings};
+  } catch (error) {
+    if (error instanceof InputError) return {...open, problem: error.message};
+    throw error;
+  }
+}

@@ -1,0 +1,184 @@
+import {
+  clockCandidates,
+  hasClock,
+  measureCandidates,
+  sensorCandidates,
+  suits,
+  timeCandidates,
+  unknownNumbers,
+} from './candidates';
+import {quoted} from './csvRows';
+import {names, probeOf} from './headers';
+import type {Answers, Interview} from './interview';
+import type {Measure} from './scales';
+import {nameOf, type Column, type Table} from './table';
+
+/** What a column is taken for. The maker can choose any but the last two, which only exports have. */
+export const ROLES = {
+  time: 'Time',
+  tempC: 'Temperature',
+  humidityPct: 'Humidity',
+  weightG: 'Weight',
+  memo: 'Note',
+  nothing: 'Nothing',
+  clock: 'Time of day',
+  sensor: 'Sensor name',
+  value: 'Sensor’s value',
+  cut: 'Cut',
+  source: 'Source',
+};
+export type Role = keyof typeof ROLES;
+
+const REPEATABLE: Role[] = ['memo', 'sensor', 'nothing'];
+const EXPORTED: Role[] = ['time', 'tempC', 'humidityPct', 'weightG', 'memo', 'cut'];
+
+const keyOf = (index: number): string => `role ${index}`;
+
+/** The answers that give a column that role, which another column then loses. */
+export function roleAnswers(roles: Role[], index: number, role: Role): Answers {
+  const holder = REPEATABLE.includes(role) ? -1 : roles.indexOf(role);
+  return {...(holder < 0 ? {} : {[keyOf(holder)]: 'nothing'}), [keyOf(index)]: role};
+}
+
+/** The roles as they are being given out. */
+interface Casting {
+  table: Table;
+  interview: Interview;
+  roles: (Role | undefined)[];
+}
+
+const freeIn = ({table, roles}: Casting): Column[] =>
+  table.columns.filter(({index}) => roles[index] === undefined);
+
+const holderOf = ({table, roles}: Casting, role: Role): Column | undefined =>
+  table.columns[roles.indexOf(role)];
+
+/** Gives the role to a lone candidate unless there is a `doubt`, and otherwise asks. */
+function cast(casting: Casting, role: Role, candidates: Column[], doubt: string | null): void {
+  const {table, interview, roles} = casting;
+  if (roles.includes(role) || candidates.length === 0) return;
+  const key = `column ${role}`;
+  const word = ROLES[role].toLowerCase();
+  // A file in which the chosen probe is silent must not hand its place to another.
+  if (candidates.length === 1 && !doubt && interview.said(key) === undefined) {
+    roles[candidates[0]!.index] = role;
+    return;
+  }
+  const options = candidates.map(column => ({
+    value: column.index,
+    label: `${nameOf(column, table.columns)}: ${quoted(column.cells[0] ?? '')}`,
+  }));
+  const index = interview.ask<number | null>({
+    key,
+    title: `Which column is the ${word}?`,
+    note: doubt ?? 'More than one could be. Choose the one for this cheese.',
+    options: role === 'time' ? options : [...options, {value: null, label: `No ${word}`}],
+  });
+  if (typeof index === 'number') roles[index] = role;
+}
+
+function doubtAbout(measure: Measure, [column, rival]: Column[]): string | null {
+  if (!column || rival) return null;
+  if (!suits(measure, column))
+    return `The values under ${quoted(column.title)} do not look like it.`;
+  // Salt and milk are weighed too.
+  const isUnnamed = measure === 'weightG' && !names(column.title, measure);
+  return isUnnamed ? 'Only its unit suggests it.' : null;
+}
+
+/** Of several probes side by side, the humidity is that of the probe whose temperature was chosen. */
+function castClimate(casting: Casting): void {
+  const {columns} = casting.table;
+  const several = (['tempC', 'humidityPct'] as const).some(
+    measure => measureCandidates(measure, columns).length > 1,
+  );
+  const temperatures = measureCandidates('tempC', freeIn(casting));
+  cast(casting, 'tempC', temperatures, doubtAbout('tempC', temperatures));
+
+  const humidities = measureCandidates('humidityPct', freeIn(casting));
+  const chosen = holderOf(casting, 'tempC');
+  const awaited = casting.interview.questions.some(
+    ({key, answer}) => key === 'column tempC' && answer === undefined,
+  );
+  if (several && awaited) return;
+  const paired = humidities.filter(({title}) => chosen && probeOf(title) === probeOf(chosen.title));
+  const isChoice = temperatures.length > 1 || measureCandidates('tempC', columns).length > 1;
+  if (isChoice && paired.length === 1 && suits('humidityPct', paired[0]!)) {
+    if (!casting.roles.includes('humidityPct')) casting.roles[paired[0]!.index] = 'humidityPct';
+    return;
+  }
+  const doubt =
+    isChoice && chosen ? 'Choose the one from the same sensor as the temperature.' : null;
+  cast(casting, 'humidityPct', humidities, doubt ?? doubtAbout('humidityPct', humidities));
+}
+
+const UNNAMED = 'The headers do not say.';
+
+function castUnknown(casting: Casting): void {
+  const isAsked = (role: Role): boolean =>
+    casting.interview.questions.some(({key}) => key === `column ${role}`);
+  for (const measure of ['tempC', 'humidityPct'] as const) {
+    if (isAsked(measure) || measureCandidates(measure, freeIn(casting)).length > 0) continue;
+    const numbers = unknownNumbers(freeIn(casting)).filter(column => suits(measure, column));
+    cast(casting, measure, numbers, UNNAMED);
+  }
+}
+
+function castAll(casting: Casting): void {
+  const {table, roles, interview} = casting;
+  const give = (role: Role, columns: Column[]): void => {
+    for (const {index} of columns) roles[index] = role;
+  };
+  cast(casting, 'time', timeCandidates(freeIn(casting)), null);
+  const time = holderOf(casting, 'time');
+  if (time && !hasClock(time)) cast(casting, 'clock', clockCandidates(freeIn(casting)), null);
+
+  castClimate(casting);
+  const weights = measureCandidates('weightG', freeIn(casting));
+  cast(casting, 'weightG', weights, doubtAbout('weightG', weights));
+  const notes = freeIn(casting).filter(
+    ({title, holds}) => holds !== 'nothing' && names(title, 'memo'),
+  );
+  give('memo', notes);
+
+  const reading =
+    holderOf(casting, 'tempC') ??
+    holderOf(casting, 'humidityPct') ??
+    holderOf(casting, 'weightG') ??
+    unknownNumbers(freeIn(casting)).at(-1);
+  give('sensor', sensorCandidates(table, freeIn(casting), reading));
+
+  const hasMeasure =
+    reading && roles[reading.index] !== undefined && roles[reading.index] !== 'sensor';
+  const values = unknownNumbers(freeIn(casting));
+  const isLong =
+    roles.includes('sensor') && !hasMeasure && !interview.isOpen() && values.length === 1;
+  if (isLong && !roles.includes('value')) give('value', values);
+  if (!roles.includes('value')) castUnknown(casting);
+
+  const isProse = ({holds, cells}: Column): boolean =>
+    holds === 'text' && cells.some(cell => /^\D{4}/.test(cell));
+  if (!roles.includes('memo')) {
+    const prose = freeIn(casting).filter(
+      column => isProse(column) && !/zone|day/i.test(column.title),
+    );
+    if (prose.length === 1 && !names(prose[0]!.title, 'tempC')) give('memo', prose);
+  }
+}
+
+/** The maker's own choices come first. For the rest, headers and values propose. */
+export function findRoles(table: Table, interview: Interview): Role[] {
+  const roles = table.columns.map(({index}) => {
+    const said = interview.said(keyOf(index));
+    return typeof said === 'string' && said in ROLES ? (said as Role) : undefined;
+  });
+  if (table.isExport) {
+    table.columns.forEach(({index, title}) => {
+      const role = title === ROLES.source ? 'source' : EXPORTED[index];
+      if (role && title && !roles.includes(role)) roles[index] ??= role;
+    });
+  } else {
+    castAll({table, interview, roles});
+  }
+  return roles.map(role => role ?? 'nothing');
+}

@@ -1,0 +1,173 @@
+import * as fc from 'fast-check';
+
+import {exportReadings} from './exportReadings';
+import {hasReadings} from '../../data/sensor/sensorReads';
+import {importSheet} from '../../data/sensor/sheetWrites';
+import {NOW, aBatch, aCave, aCaveReading, aStay, anEntry} from '../../testing/fixtures';
+import {importRows, noPace, readFile} from '../../testing/sensorFiles';
+import {rowsOf, testServices} from '../../testing/services';
+import {DAY, HOUR, MINUTE} from '../../utils/zone';
+
+const [batch, fresh, cave] = [aBatch({status: 'aging'}), aBatch(), aCave()];
+
+async function exported(services, unit = 'C', decimalComma = false) {
+  await exportReadings(services, batch, unit, decimalComma);
+  return Buffer.from(services.documents.shared.at(-1).bytes).toString();
+}
+const withEntries = agingEntries => testServices({batches: [batch, fresh], agingEntries});
+
+async function bringBack(services, text, {id}) {
+  const {readings, questions} = await readFile(text);
+  expect(questions).toEqual([]);
+  return (await importSheet(services, {batchId: id}, readings, noPace)).added;
+}
+
+test('with a decimal comma, cells part at semicolons and negative numbers stay numbers', async () => {
+  const entry = anEntry(batch, {tempC: -1.5, humidityPct: null, memo: 'Said "é";\nwashed'});
+  expect(await exported(await withEntries([entry]), 'C', true)).toBe(
+    '\uFEFFTime;Temperature (°C);Humidity (%);Weight (g);Memo;Cut;Temperature min (°C);Temperature max (°C);Humidity min (%);Humidity max (%);Source\r\n' +
+      '2026-06-15 12:00:00;-1,5;;;"Said ""é"";\nwashed";;;;;;Entry\r\n',
+  );
+});
+
+test.each(['=SUM(A1)', '+1', '-2 degrees', '@cave', ' =1', '\t1', '=1\n+2'])(
+  'the memo %j stays text',
+  async memo => {
+    expect(await exported(await withEntries([anEntry(batch, {memo})]))).toContain(`,"'${memo}",`);
+  },
+);
+
+test('it has all that the chart shows, and only the wheel’s own entries come back', async () => {
+  const services = await testServices({
+    batches: [batch, fresh],
+    caves: [cave],
+    stays: [aStay(batch, cave, {since: NOW - DAY})],
+    agingEntries: [anEntry(batch, {weightG: 700, cut: true})],
+    caveReadings: [2 * DAY, 90 * MINUTE].map(ago => aCaveReading(cave, {takenAt: NOW - ago})),
+  });
+  const rows = [48, 3, 2.5].map(ago => ({at: NOW - ago * HOUR, tempC: 8 + ago, humidityPct: 90}));
+  await importRows(services, {caveId: cave.id}, rows);
+  await importRows(services, {batchId: batch.id}, [
+    {at: NOW - HOUR, tempC: 13, humidityPct: 80},
+    {at: NOW - 3 * HOUR, tempC: 14},
+  ]);
+  const text = await exported(services);
+  expect(text.split('\r\n').slice(1, -1)).toEqual([
+    '2026-06-15 12:00:00,12,85,700,,yes,,,,,Entry',
+    '2026-06-15 11:00:00,13,80,,,,13,13,80,80,Sensor',
+    '2026-06-15 10:30:00,12,85,,,,,,,,Cave: Wine fridge',
+    '2026-06-15 09:00:00,14,,,,,14,14,,,Sensor',
+    '2026-06-15 09:00:00,,90,,,,,,90,90,Cave sensor: Wine fridge',
+  ]);
+  expect((await readFile(text)).faults).toMatchObject({otherSource: {count: 4}});
+  expect(await bringBack(services, text, fresh)).toBe(1);
+});
+
+test('a wheel with only its cave’s sensor hours has something to export', async () => {
+  const services = await testServices({
+    batches: [batch, fresh],
+    caves: [cave],
+    stays: [aStay(batch, cave)],
+  });
+  await importRows(services, {caveId: cave.id}, [{at: NOW - HOUR, tempC: 12}]);
+  const has = ({id}) => services.repository.read(db => hasReadings(db, {batchId: id}));
+  expect([await has(batch), await has(fresh)]).toEqual([true, false]);
+});
+
+test.each([1000, 1001])(
+  'with %i entries among sensor hours, no page loses or repeats a row',
+  async count => {
+    const times = Array.from({length: count}, (_, index) => NOW - Math.floor(index / 3) * HOUR);
+    const services = await withEntries(times.map(takenAt => anEntry(batch, {takenAt})));
+    await importRows(
+      services,
+      {batchId: batch.id},
+      times.map(at => ({at, tempC: 12})),
+    );
+    const lines = (await exported(services)).split('\r\n').slice(1, -1);
+    const stamps = lines.map(line => line.slice(0, 19));
+    expect(lines).toHaveLength(count + 334);
+    expect(stamps).toEqual([...stamps].sort().reverse());
+  },
+);
+
+test('any entries come back as they left, in each locale and unit, and only once', async () => {
+  const between = (min, max) => fc.option(fc.double({min, max, noNaN: true}), {freq: 3});
+  const clocksGoBack = Date.parse('2025-10-26T01:00Z');
+  const entry = fc.record({
+    takenAt: fc.oneof(
+      fc.integer({min: NOW - 30 * DAY, max: NOW}),
+      fc.integer({min: clocksGoBack - 2 * HOUR, max: clocksGoBack + 2 * HOUR}),
+    ),
+    tempC: between(-10, 60),
+    humidityPct: fc.double({min: 0, max: 100, noNaN: true}),
+    weightG: fc.oneof(between(1, 1e6), fc.constant(123.456)),
+    memo: fc.option(
+      fc.oneof(
+        fc.string({unit: 'grapheme', minLength: 1}),
+        fc.constantFrom(
+          "'=1",
+          "''+",
+          "'a",
+          '-',
+          'n/a',
+          ' a ',
+          '½ ℃',
+          'a,\n"b";',
+          '\n2026-06-01\t5',
+        ),
+      ),
+    ),
+    cut: fc.boolean(),
+  });
+  const entries = fc.array(entry, {minLength: 1, maxLength: 8});
+  await fc.assert(
+    fc.asyncProperty(
+      entries,
+      fc.constantFrom('C', 'F'),
+      fc.boolean(),
+      async (given, unit, comma) => {
+        const services = await withEntries(given.map(fields => anEntry(batch, fields)));
+        const text = await exported(services, unit, comma);
+        expect(await bringBack(services, text, batch)).toBe(0);
+        expect(await bringBack(services, text, fresh)).toBe(given.length);
+        expect(await bringBack(services, text, fresh)).toBe(0);
+        const near = value => (value === null ? null : expect.closeTo(value, 3));
+        const back = await rowsOf(services, 'agingEntries', {batchId: fresh.id});
+        for (const {takenAt, tempC, humidityPct, weightG, memo, cut} of given) {
+          expect(back).toContainEqual(
+            expect.objectContaining({
+              takenAt: Math.floor(takenAt / 1000) * 1000,
+              ...{
+                tempC: near(tempC),
+                humidityPct: near(humidityPct),
+                weightG: near(weightG),
+                memo,
+                cut,
+              },
+            }),
+          );
+        }
+      },
+    ),
+    {seed: 20260615, numRuns: 150},
+  );
+});
+
+test('an export from before there were caves comes back too', async () => {
+  const text = `Time,Temperature (°F),Humidity (%),Weight (g),Memo\n2026-05-01 10:00:00,50,,123.456,"'=1"`;
+  const services = await withEntries([]);
+  await bringBack(services, text, fresh);
+  expect(await rowsOf(services, 'agingEntries')).toMatchObject([
+    {tempC: 10, weightG: 123.456, memo: '=1'},
+  ]);
+});
+
+test('a failure shares nothing and leaves no file', async () => {
+  const services = await withEntries([]);
+  services.sql.onStatement = () => {
+    throw new Error('Disk I/O error');
+  };
+  await expect(exportReadings(services, batch, 'C')).rejects.toThrow('Disk I/O');
+  expect([services.documents.shared, services.documents.open.size]).toEqual([[], 0]);
+});
