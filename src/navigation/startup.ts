@@ -22,6 +22,8 @@ export const launch = (): AppThunk<Promise<void>> => async (dispatch, _getState,
   services.billing.onOwned(() => dispatch(storeAnswered('owned')));
   await Promise.all([dispatch(loadSettings()), dispatch(resume())]);
   await dispatch(recoverPhotos());
+  // Not sooner: in a browser, two first calls at once would both try to start SQLite.
+  services.databases.clearLeftovers().catch(() => undefined);
 };
 
 /**
@@ -31,6 +33,5 @@ export const launch = (): AppThunk<Promise<void>> => async (dispatch, _getState,
 export const start = (): AppThunk<() => void> => (_dispatch, _getState, services) => {
   // What stays behind is cleared by the next launch.
   services.documents.clearLeftovers().catch(() => undefined);
-  services.databases.clearLeftovers().catch(() => undefined);
   return services.repository.onCommit(() => noteChange(services));
 };
