@@ -2,14 +2,17 @@ import {button, dialog, expect, field, fill, openBatch, START, test, text} from 
 import {expectAccessible} from './support/axe';
 import {
   choosePhoto,
+  cornerColor,
   inspectImage,
   makeJpeg,
   makePng,
   pickFile,
+  pickFiles,
   storedPhotos,
   withRotationAndGps,
 } from './support/images';
 import {openAppWith} from './support/seed';
+import {withTakenTime} from '../src/testing/exif';
 import {aBatch, anEntry} from '../src/testing/fixtures';
 import {DAY, HOUR} from '../src/utils/zone';
 
@@ -43,7 +46,10 @@ test('a rotated 12-megapixel JPEG is stored upright, capped and without its posi
 
   await page.reload();
   await openBatch(page, batch.name);
-  await expect(image(page, 'Photo, Day 14').locator('img')).toHaveJSProperty('naturalHeight', 2048);
+  await expect(button(page, 'View photo, Day 14').locator('img')).toHaveJSProperty(
+    'naturalHeight',
+    2048,
+  );
   const [[path, stored], ...rest] = Object.entries(await storedPhotos(page));
   expect(rest).toEqual([]);
   expect(path).toMatch(/^photos\/[\da-f-]{36}\.jpg$/);
@@ -76,6 +82,7 @@ test('a file that is no picture is refused, and the entry saves without it', asy
   await pickFile(page, Buffer.from('Shopping list'));
   await expect(page.getByRole('alert')).toContainText('could not be read as a picture');
   await button(page, 'Save').click();
+  await button(page, 'Timeline').click();
   await expect(button(page, /^Day 14 .*12 °C$/)).toBeVisible();
   expect(await storedPaths(page)).toEqual([]);
 });
@@ -92,7 +99,9 @@ test('a form that is ended behind the picker reopens with its text and photo', a
   await button(page, 'Back').click();
   await button(dialog(page), 'Keep editing').click();
   await button(page, 'Save').click();
-  await expect(button(page, /^Day 14 .*11.5 °C Grey patch/).locator('img')).toHaveJSProperty(
+  await button(page, 'Timeline').click();
+  await expect(button(page, /^Day 14 .*11.5 °C, Grey patch/)).toBeVisible();
+  await expect(button(page, 'View photo, Day 14').locator('img')).toHaveJSProperty(
     'naturalWidth',
     800,
   );
@@ -121,21 +130,24 @@ test('photos stay with their own entries through scrolling, replacing and deleti
     files.push(await storedPaths(page));
   }
   await expect(button(page, 'Compare')).toBeVisible();
+  await button(page, 'Timeline').click();
 
-  const pictured = button(page, /Entry \d+/).filter({has: page.locator('img')});
+  const pictured = button(page, /Entry \d+/)
+    .locator('..')
+    .filter({has: page.locator('img')});
   await scrollTo(page, row(40), 600);
-  await expect(pictured.filter({hasNotText: /Entry [12]$/})).toHaveCount(0);
+  await expect(pictured.filter({hasNot: button(page, /Entry [12]$/)})).toHaveCount(0);
   await scrollTo(page, row(1), -400);
   await expect(pictured).toHaveCount(2);
 
   await row(1).click();
   await choosePhoto(page, await makeJpeg(page, {width: 500, color: '#C97B3C'}));
   await button(page, 'Save').click();
-  await expect(row(1).locator('img')).toHaveJSProperty('naturalWidth', 500);
+  await expect(row(1).locator('..').locator('img')).toHaveJSProperty('naturalWidth', 500);
   await row(1).click();
   await button(page, 'Delete entry').click();
   await button(dialog(page), 'Delete').click();
-  await expect(row(2).locator('img')).toHaveJSProperty('naturalWidth', 800);
+  await expect(row(2).locator('..').locator('img')).toHaveJSProperty('naturalWidth', 800);
   await expect.poll(() => storedPaths(page)).toEqual(files[0]);
 });
 
@@ -174,12 +186,137 @@ test('the viewer swipes and zooms, and the comparison starts on the first and la
   await button(page, 'Back').click();
 
   await button(page, 'Compare').click();
-  await expect(image(page, 'Left photo, Day 2')).toBeVisible();
-  await expect(image(page, 'Right photo, Day 14')).toBeVisible();
+  await expect(image(page, 'First photo, Day 2')).toBeVisible();
+  await expect(image(page, 'Second photo, Day 14')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Day 2, choose another').click();
-  await button(dialog(page), /^Day 10/).click();
-  await expect(image(page, 'Left photo, Day 10')).toBeVisible();
-  await button(page, 'Right photo, earlier').click();
-  await expect(image(page, 'Right photo, Day 10')).toBeVisible();
+  await dialog(page)
+    .getByRole('radio', {name: /^Day 10/})
+    .click();
+  await expect(image(page, 'First photo, Day 10')).toBeVisible();
+  await button(page, 'Second photo, older').click();
+  await expect(image(page, 'Second photo, Day 10')).toBeVisible();
+});
+
+/** A photo a day, the newest today. */
+async function openWithPhotos(page, count, picture = {}) {
+  const old = {...batch, makeDate: '2026-04-01'};
+  const agingEntries = Array.from({length: count}, (_, n) =>
+    anEntry(old, {takenAt: START - n * DAY, photoPath: `photos/${n}.jpg`, memo: `Entry ${n}`}),
+  );
+  const jpeg = await makeJpeg(page, picture);
+  const photos = Object.fromEntries(agingEntries.map(({photoPath}) => [photoPath, jpeg]));
+  await openAppWith(page, {batches: [old], agingEntries}, photos);
+  await openBatch(page, batch.name);
+}
+
+test('landscape photos are stacked, and the day list opens at the chosen one', async ({page}) => {
+  await openWithPhotos(page, 41);
+  await button(page, 'Compare').click();
+  await expect(image(page, 'Second photo, Day 75').locator('img')).toBeVisible();
+  const first = await image(page, 'First photo, Day 35').boundingBox();
+  const second = await image(page, 'Second photo, Day 75').boundingBox();
+  expect([first.width, second.width]).toEqual([390, 390]);
+  expect(second.y).toBeGreaterThan(first.y + first.height);
+  // In the viewer too, the right arrow leads to the older photo.
+  const x = async name => (await button(page, name).boundingBox()).x;
+  expect(await x('Second photo, older')).toBeGreaterThan(await x('Second photo, newer'));
+
+  await button(page, 'Day 35, choose another').click();
+  const chosen = dialog(page).getByRole('radio', {checked: true});
+  await expect(chosen).toHaveAccessibleName('Day 35, 6 May 2026, 12:00');
+  await expect(chosen).toBeInViewport({ratio: 0.9});
+  await expectAccessible(page);
+});
+
+test('upright photos are compared side by side', async ({page}) => {
+  await openWithPhotos(page, 2, {width: 600, height: 800});
+  await button(page, 'Compare').click();
+  await expect
+    .poll(async () => (await image(page, 'Second photo, Day 75').boundingBox()).x)
+    .toBeGreaterThan(190);
+});
+
+test('the strip stays filled after a deletion and a fast scroll', async ({page}) => {
+  await openWithPhotos(page, 41);
+  const thumbnail = day => button(page, `View photo, Day ${day}`);
+  const {y} = await thumbnail(75).boundingBox();
+  async function flingTo(day, by) {
+    await page.mouse.move(200, y + 40);
+    await expect(async () => {
+      await page.mouse.wheel(by, 0);
+      await expect(thumbnail(day)).toBeInViewport({timeout: 300});
+    }).toPass({intervals: [50], timeout: 15_000});
+  }
+  await flingTo(35, 5000);
+  await flingTo(75, -5000);
+
+  await button(page, 'Timeline').click();
+  await button(page, /Entry 1$/).click();
+  await button(page, 'Delete entry').click();
+  await button(dialog(page), 'Delete').click();
+  await button(page, 'Back').click();
+  await expect(thumbnail(73)).toBeInViewport();
+  await page.mouse.move(200, y + 40);
+  await page.mouse.wheel(20 * 96, 0);
+  for (const day of [54, 53, 52]) await expect(thumbnail(day)).toBeInViewport();
+  await flingTo(35, 5000);
+});
+
+test('a transparent PNG gets a white ground', async ({page}) => {
+  await openLog(page);
+  await button(page, 'Add entry').click();
+  await choosePhoto(page, await makePng(page, {cutOut: true}));
+  const [stored] = Object.values(await storedPhotos(page));
+  expect(await cornerColor(page, stored)).toEqual([255, 255, 255]);
+});
+
+test('a photo from the library offers the time at which it was taken', async ({page}) => {
+  await openLog(page);
+  await button(page, 'Add entry').click();
+  await choosePhoto(page, withTakenTime(await makeJpeg(page), '2026:06:03 08:15:30'));
+  await expect(page.getByRole('alert')).toHaveText(/^This photo was taken on 3 Jun 2026, 0?8:15.$/);
+  await button(page, 'Use that time').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect(button(page, 'View photo, Day 2')).toBeVisible();
+  const [stored] = Object.values(await storedPhotos(page));
+  expect(stored.includes('Exif')).toBe(false);
+});
+
+test('several photos become one entry each, on their own days, and only once', async ({page}) => {
+  await openLog(page);
+  const jpeg = await makeJpeg(page);
+  const dated = [
+    withTakenTime(jpeg, '2026:06:10 18:00:00'),
+    // Past midnight in Berlin.
+    withTakenTime(jpeg, '2026:06:03 20:30:00', '-04:00'),
+  ];
+  await pickFiles(page, [...dated, jpeg, Buffer.from('Shopping list')]);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^1 photo left out. That file could not be read/,
+  );
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveText([
+    /Day 3$/,
+    /Day 9$/,
+    /Day 14$/,
+  ]);
+  await expect(text(page, 'It does not say when it was taken.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Change the time').last().click();
+  await fill(dialog(page), {Date: '2026-06-20'});
+  await button(dialog(page), 'Set').click();
+  await expect(dialog(page).getByRole('alert')).toHaveText('The date cannot be in the future.');
+  await fill(dialog(page), {Date: '2026-06-12'});
+  await button(dialog(page), 'Set').click();
+  await button(page, 'Add 3 entries').dblclick();
+  await expect(button(page, 'Compare')).toBeVisible();
+  await expect(button(page, /^View photo/)).toHaveText(['Day 11', 'Day 9', 'Day 3']);
+  const kept = await storedPaths(page);
+
+  await pickFiles(page, dated);
+  await expect(text(page, 'The log already has a photo from that minute.')).toHaveCount(2);
+  await expect(button(page, 'Add 0 entries')).toBeDisabled();
+  await button(page, 'Back').click();
+  await expect.poll(() => storedPaths(page)).toEqual(kept);
 });

@@ -9,12 +9,14 @@ interface Picture {
   color?: string;
   /** The radius of a grey patch, as a share of the short edge. */
   patch?: number;
+  /** Leaves the shelf out, so that a PNG is transparent there. */
+  cutOut?: boolean;
 }
 
 /** A wheel on a shelf, drawn by the browser. Its top left corner is pure red, to show which way is up. */
 async function draw(page: Page, type: string, picture: Picture) {
   const address = await page.evaluate(
-    ({type, width = 800, height = 600, color = '#E3C47F', patch = 0.04}) => {
+    ({type, width = 800, height = 600, color = '#E3C47F', patch = 0.04, cutOut}) => {
       const canvas = Object.assign(document.createElement('canvas'), {width, height});
       const pen = canvas.getContext('2d')!;
       const edge = Math.min(width, height);
@@ -25,7 +27,7 @@ async function draw(page: Page, type: string, picture: Picture) {
         pen.fill();
       };
       pen.fillStyle = '#5C4630';
-      pen.fillRect(0, 0, width, height);
+      if (!cutOut) pen.fillRect(0, 0, width, height);
       disc(color, 0, 0.42);
       disc('#8A8F8C', 0.15, patch);
       pen.fillStyle = '#FF0000';
@@ -56,6 +58,15 @@ export function withRotationAndGps(jpeg: Buffer) {
   ]);
   const marker = Buffer.of(0xff, 0xe1, 0, exif.length + 2);
   return Buffer.concat([jpeg.subarray(0, 2), marker, exif, jpeg.subarray(2)]);
+}
+
+/** Answers "Add photos" with those JPEGs. */
+export async function pickFiles(page: Page, buffers: Buffer[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photos').click();
+  await (
+    await chooser
+  ).setFiles(buffers.map((buffer, at) => ({name: `${at}.jpg`, mimeType: 'image/jpeg', buffer})));
 }
 
 /** Answers a form's photo button with that file, without waiting for the resize. */
@@ -114,4 +125,13 @@ export const inspectImage = (page: Page, bytes: Buffer) =>
     };
     const isRed = ([x, y]) => pen.getImageData(x, y, 1, 1).data[0] > 200;
     return {width, height, mark: Object.keys(corners).find(name => isRed(corners[name]))};
+  }, bytes.toString('base64'));
+
+/** The red, green and blue of a picture's top right corner. */
+export const cornerColor = (page: Page, bytes: Buffer) =>
+  page.evaluate(async base64 => {
+    const image = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
+    const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
+    pen.drawImage(image, 1 - image.width, 0);
+    return [...pen.getImageData(0, 0, 1, 1).data.slice(0, 3)];
   }, bytes.toString('base64'));

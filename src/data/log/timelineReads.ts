@@ -1,7 +1,6 @@
 import type {LogPage} from './logQueries';
 import {newestFirst} from './logRules';
 import {ALL_TIME} from '../../utils/dates';
-import {taskName} from '../care/careRules';
 import type {CaveReading, Stay} from '../caves/caveTables';
 import type {TableName} from '../database/tables';
 import type {Database} from '../database/types';
@@ -33,15 +32,9 @@ async function readMoves(db: Database, batchId: string): Promise<LogEvent[]> {
   });
 }
 
-async function readDone(db: Database, batchId: string, page: LogPage): Promise<LogEvent[]> {
-  const tasks = await db.careTasks.find({batchId});
-  const names = new Map(tasks.map(task => [task.id, taskName(task)]));
-  return (await db.donePage(page)).map(({id, taskId, doneAt}) => ({
-    kind: 'done',
-    id,
-    takenAt: doneAt,
-    name: names.get(taskId)!,
-  }));
+async function readDone(db: Database, page: LogPage): Promise<LogEvent[]> {
+  const done = await db.donePage(page);
+  return done.map(({id, doneAt, name}) => ({kind: 'done', id, takenAt: doneAt, name}));
 }
 
 /** Newest first. Each kind is read from an index, so a page costs the same however long the log is. */
@@ -54,7 +47,5 @@ export async function readTimeline(db: Database, page: LogPage): Promise<LogEven
   const moves = (await readMoves(db, batchId)).filter(move =>
     isOlder(move, page.after ?? END_OF_LOG),
   );
-  return [...typed, ...moves, ...(await readDone(db, batchId, page))]
-    .sort(newestFirst)
-    .slice(0, page.limit);
+  return [...typed, ...moves, ...(await readDone(db, page))].sort(newestFirst).slice(0, page.limit);
 }

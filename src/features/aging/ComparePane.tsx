@@ -2,68 +2,83 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ResumableZoom} from 'react-native-zoom-toolkit';
 
+import {PhotoDayList} from './PhotoDayList';
 import type {DescribePhoto} from './WheelPhotos';
 import {Button} from '../../components/Button';
-import {OptionList} from '../../components/form/OptionList';
 import type {EntryPhoto} from '../../data/entries/entryQueries';
 import {Photo} from '../photos/Photo';
 import {Stage} from '../photos/Stage';
 import {StepButton} from '../photos/StepButton';
 
 interface Props {
-  side: 'Left' | 'Right';
+  name: string;
   /** Newest first. */
   photos: EntryPhoto[];
   describe: DescribePhoto;
   initialIndex: number;
+  /** It has the screen's whole width, so its day fits between its arrows. */
+  wide: boolean;
+  onShape(aspect: number): void;
 }
 
 /** One half of the comparison. Its zoom stays as the photo changes, to follow one patch of rind. */
-export function ComparePane({side, photos, describe, initialIndex}: Props): ReactElement | null {
+export function ComparePane(props: Props): ReactElement | null {
+  const {name, photos, describe, initialIndex, wide, onShape} = props;
   const [index, setIndex] = useState(initialIndex);
   const [choosing, setChoosing] = useState(false);
   const photo = photos[index];
   if (!photo) return null;
   const {path, label} = describe(photo);
-  const name = `${side} photo`;
+  const day = (
+    <Button
+      icon="menu-down"
+      accessibilityLabel={`${label}, choose another`}
+      style={styles.day}
+      contentStyle={styles.choose}
+      onPress={() => setChoosing(true)}>
+      {label}
+    </Button>
+  );
   return (
     <View role="group" aria-label={name} style={styles.pane}>
-      <Button
-        icon="menu-down"
-        accessibilityLabel={`${label}, choose another`}
-        contentStyle={styles.choose}
-        onPress={() => setChoosing(true)}>
-        {label}
-      </Button>
+      {!wide && day}
       <Stage>
         {size => (
           <ResumableZoom maxScale={8}>
-            <Photo path={path} label={`${name}, ${label}`} fit="contain" zoomable style={size} />
+            <Photo
+              path={path}
+              label={`${name}, ${label}`}
+              fit="contain"
+              zoomable
+              style={size}
+              onShape={onShape}
+            />
           </ResumableZoom>
         )}
       </Stage>
+      {/* As in the strip and the viewer, newer photos lie to the left. */}
       <View style={styles.steps}>
         <StepButton
           icon="chevron-left"
-          label={`${name}, earlier`}
-          disabled={index === photos.length - 1}
-          onPress={() => setIndex(index + 1)}
-        />
-        <StepButton
-          icon="chevron-right"
-          label={`${name}, later`}
+          label={`${name}, newer`}
           disabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
+        {wide && day}
+        <StepButton
+          icon="chevron-right"
+          label={`${name}, older`}
+          disabled={index === photos.length - 1}
+          onPress={() => setIndex(index + 1)}
+        />
       </View>
       {choosing && (
-        <OptionList
-          label={name}
-          options={photos
-            .map(describe)
-            .map((each, at) => ({value: `${at}`, label: `${each.label} · ${each.detail}`}))}
-          value={`${index}`}
-          onPick={at => setIndex(Number(at))}
+        <PhotoDayList
+          title={name}
+          photos={photos}
+          describe={describe}
+          chosen={index}
+          onPick={setIndex}
           onClose={() => setChoosing(false)}
         />
       )}
@@ -73,6 +88,7 @@ export function ComparePane({side, photos, describe, initialIndex}: Props): Reac
 
 const styles = StyleSheet.create({
   pane: {flex: 1},
+  day: {flexShrink: 1},
   choose: {flexDirection: 'row-reverse'},
-  steps: {flexDirection: 'row', justifyContent: 'space-evenly'},
+  steps: {flexDirection: 'row', justifyContent: 'space-between'},
 });

@@ -2,6 +2,7 @@ import {useEffect, type ReactElement} from 'react';
 
 import {ClimateFields} from './ClimateFields';
 import {FieldPair} from './FieldPair';
+import {PhotoTimeOffer} from './PhotoTimeOffer';
 import {WeightFields} from './WeightFields';
 import {useLatestQuery} from './agingViews';
 import {useEntryEditor} from './useEntryEditor';
@@ -71,6 +72,9 @@ export function EntryForm({batch, entry}: Props): ReactElement {
       <ClimateFields editor={editor} autoFocus={!entry} latest={latest} />
       {path ? (
         <FormPhotoRow path={path} label="Photo" onRemove={() => photos.remove(path)} />
+      ) : null}
+      {photos.taken && photos.taken.path === path ? (
+        <PhotoTimeOffer editor={editor} takenAt={photos.taken.at} />
       ) : null}
       <PhotoButtons form={photos} tag={null} replaces={path} />
       <WeightFields editor={editor} batchId={batch.id} entry={entry} />

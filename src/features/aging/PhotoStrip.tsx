@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {usePhotoPages} from './agingViews';
+import {useAddPhotos} from './useAddPhotos';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Heading} from '../../components/Typography';
@@ -12,11 +13,11 @@ import type {AgingEntry} from '../../data/entries/entryTables';
 import {Thumbnail} from '../photos/Thumbnail';
 
 /** The wheel's photos, newest first. */
-export function PhotoStrip({batch}: {batch: Batch}): ReactElement | null {
+export function PhotoStrip({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;
   const navigation = useAppNavigation();
-  const {data, loadMore} = usePhotoPages(batchId);
-  if (!data?.length) return null;
+  const {data = [], loadMore} = usePhotoPages(batchId);
+  const addPhotos = useAddPhotos(batchId);
 
   function renderItem({item: {id, takenAt, photoPath}}: {item: AgingEntry}): ReactElement | null {
     const day = dayOrDate(batch, takenAt);
@@ -29,12 +30,15 @@ export function PhotoStrip({batch}: {batch: Batch}): ReactElement | null {
   return (
     <View>
       <View style={styles.title}>
-        <Heading>Photos</Heading>
+        <Heading style={styles.heading}>Photos</Heading>
         {data.length > 1 && (
-          <Button icon="compare" onPress={() => navigation.navigate('ComparePhotos', {batchId})}>
+          <Button compact onPress={() => navigation.navigate('ComparePhotos', {batchId})}>
             Compare
           </Button>
         )}
+        <Button compact onPress={() => addPhotos()}>
+          Add photos
+        </Button>
       </View>
       {/* Unlike a FlashList, this takes its height from the captions, whatever their text size. */}
       <FlatList
@@ -56,9 +60,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    columnGap: SPACE.s,
     paddingLeft: SPACE.l,
-    paddingRight: SPACE.xs,
+    paddingRight: SPACE.s,
   },
+  heading: {flexGrow: 1},
   strip: {paddingHorizontal: SPACE.l, gap: SPACE.s},
 });

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {AddPhotosScreen} from './AddPhotosScreen';
 import {AgingPhotosScreen} from './AgingPhotosScreen';
 import {CompareScreen} from './CompareScreen';
 import {EntryFormScreen} from './EntryFormScreen';
@@ -9,11 +10,10 @@ import {Stack} from '../../app/Stack';
 declare module '../../app/routes' {
   interface RouteParams {
     Timeline: {batchId: string};
-    CaveReading: {caveId: string; readingId?: string};
-    Move: {batchId: string};
-    Stays: {batchId: string};
     /** Without an `entryId`, a new entry. */
     EntryForm: {batchId: string; entryId?: string};
+    /** `uris` are the picker's copies. */
+    AddPhotos: {batchId: string; uris: string[]};
     /** Opens on that entry's photo. */
     AgingPhotos: {batchId: string; entryId: string};
     /** Sets that entry's photo, or else the first, beside the latest. */
@@ -25,6 +25,7 @@ export const agingScreens: ReactNode = (
   <>
     <Stack.Screen name="Timeline" component={TimelineScreen} />
     <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+    <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
     <Stack.Screen name="AgingPhotos" component={AgingPhotosScreen} />
     <Stack.Screen name="ComparePhotos" component={CompareScreen} />
   </>

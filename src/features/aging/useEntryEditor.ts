@@ -11,17 +11,14 @@ import {
   timeCodec,
   type Codec,
 } from '../../components/form/codecs';
+import {instantOf, momentOf, type Moment} from '../../components/form/moment';
 import {useEditor, type Editor} from '../../components/form/useEditor';
 import type {EntryFields} from '../../data/entries/entryRules';
 import type {AgingEntry} from '../../data/entries/entryTables';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
-import {dateOf, instantAt, timeOf, type LocalDate, type LocalTime} from '../../utils/dates';
 
-export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath' | 'cut'> & {
-  cut: boolean;
-  date: LocalDate;
-  time: LocalTime;
-};
+export type EntryValues = Omit<EntryFields, 'takenAt' | 'photoPath' | 'cut'> &
+  Moment & {cut: boolean};
 
 const BLANK = {tempC: null, humidityPct: null, weightG: null, memo: null, cut: false};
 
@@ -36,10 +33,7 @@ interface EntryEditor {
 /** The typed part of an entry. A new one starts at the present moment. */
 export function useEntryEditor(entry: AgingEntry | null): EntryEditor {
   const services = useServices();
-  const [start] = useState(() => {
-    const takenAt = entry?.takenAt ?? services.now();
-    return {takenAt, date: dateOf(takenAt), time: timeOf(takenAt)};
-  });
+  const [start] = useState(() => entry?.takenAt ?? services.now());
   const editor = useEditor<EntryValues>({
     codecs: {
       tempC: temperatureCodec(useAppSelector(selectUnit)),
@@ -50,14 +44,14 @@ export function useEntryEditor(entry: AgingEntry | null): EntryEditor {
       date: dateCodec(useAppSelector(selectToday)),
       time: timeCodec,
     },
-    initial: {...(entry ?? BLANK), ...start},
+    initial: {...(entry ?? BLANK), ...momentOf(start)},
   });
   return {
     editor,
     toFields: ({date, time, ...values}, photoPath) => ({
       ...values,
       photoPath,
-      takenAt: date === start.date && time === start.time ? start.takenAt : instantAt(date, time),
+      takenAt: instantOf({date, time}, start),
     }),
   };
 }

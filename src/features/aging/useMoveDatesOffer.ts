@@ -17,7 +17,7 @@ export function useMoveDatesOffer(batch: Batch): (takenAt: Instant) => Promise<v
     const which = moved.agingStartDate ? 'the make date and the aging start' : 'the make date';
     const question = {
       title: 'Move the dates back?',
-      text: `The entry is saved, but it is from before the make date, ${formatDate(batch.makeDate)}, so it has no day number. You can move ${which} to ${formatDate(moved.makeDate)}.`,
+      text: `An entry that you saved is from before the make date, ${formatDate(batch.makeDate)}, so it has no day number. You can move ${which} to ${formatDate(moved.makeDate)}.`,
       yes: 'Move dates',
       no: 'Keep dates',
     };

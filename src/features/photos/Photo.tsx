@@ -15,10 +15,12 @@ interface Props {
   fit?: 'cover' | 'contain';
   /** Decodes every pixel, not only as many as fill the frame. */
   zoomable?: boolean;
+  /** Told its width over its height, once it has loaded. */
+  onShape?(aspect: number): void;
 }
 
 /** A stored photo, or a placeholder if its file is missing or unreadable. */
-export function Photo({path, label, style, fit = 'cover', zoomable}: Props): ReactElement {
+export function Photo({path, label, style, fit = 'cover', zoomable, onShape}: Props): ReactElement {
   const colors = useColors();
   const uri = usePhotoUri(path);
   const [brokenPath, setBrokenPath] = useState<string>();
@@ -40,6 +42,7 @@ export function Photo({path, label, style, fit = 'cover', zoomable}: Props): Rea
           draggable={false}
           // The file is already on this device, so a disk cache would only hold a second copy.
           cachePolicy="memory"
+          onLoad={onShape && (({source}) => onShape(source.width / source.height))}
           onError={() => setBrokenPath(path)}
           style={StyleSheet.absoluteFill}
         />

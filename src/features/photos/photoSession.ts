@@ -1,7 +1,9 @@
 import {keepDraft, type Draft, type FormPhoto, type Slot} from './drafts';
+import {readTakenAt} from './takenAt';
 import {discardUnowned, storePhoto} from '../../data/photos/photoWrites';
 import type {Services} from '../../data/services';
 import type {PhotoSource, PickResult} from '../../services/photoPicker/types';
+import type {Instant} from '../../utils/dates';
 import {describeError} from '../../utils/errors';
 
 export interface PhotoState<Tag> {
@@ -9,6 +11,8 @@ export interface PhotoState<Tag> {
   activity: 'picking' | 'resizing' | null;
   /** Why the last photo was not added. */
   problem: {denied: PhotoSource} | {failed: string} | null;
+  /** When the photo that was last chosen from the library was taken, if it said so. */
+  taken?: {path: string; at: Instant} | null;
 }
 
 /** The rest of the form, for its draft. */
@@ -65,9 +69,13 @@ export function createPhotoSession<Tag>(
       if (result.status === 'picked') {
         update({activity: 'resizing'});
         await keepDraft(services, {...draft, pickedUri: result.uri});
+        const at = source === 'library' ? await readTakenAt(services, result.uri) : null;
         const path = await storePhoto(services, result.uri);
         added.push(path);
-        update({photos: placed(state.photos, draft.slot, path)});
+        update({
+          photos: placed(state.photos, draft.slot, path),
+          taken: at === null ? null : {path, at},
+        });
       }
     } catch (error) {
       update({problem: {failed: describeError(error)}});

@@ -1,12 +1,24 @@
-import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import {Platform} from 'react-native';
 
-import {PHOTO_LONG_EDGE, type PhotoPicker} from './types';
+import {exifTime} from './exifTime';
+import {PHOTO_LONG_EDGE, type PhotoPicker, type PickedSeveral} from './types';
 import {InputError} from '../../utils/errors';
 
 // Older systems ask for further permissions as the picker opens, and reject if those are refused.
 const isDenial = (error: unknown): boolean =>
   /PERMISSION/.test(`${(error as {code?: string})?.code}`);
+
+async function answerOf(launched: Promise<ImagePicker.ImagePickerResult>): Promise<PickedSeveral> {
+  try {
+    const uris = (await launched).assets?.map(asset => asset.uri);
+    return uris?.length ? {status: 'picked', uris} : {status: 'cancelled'};
+  } catch (error) {
+    if (isDenial(error)) return {status: 'denied'};
+    throw error;
+  }
+}
 
 export function createPhotoPicker(): PhotoPicker {
   return {
@@ -16,19 +28,29 @@ export function createPhotoPicker(): PhotoPicker {
       }
       const launch =
         source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-      try {
-        const uri = (await launch({mediaTypes: 'images'})).assets?.[0]?.uri;
-        return uri ? {status: 'picked', uri} : {status: 'cancelled'};
-      } catch (error) {
-        if (isDenial(error)) return {status: 'denied'};
-        throw error;
-      }
+      const answer = await answerOf(launch({mediaTypes: 'images'}));
+      return answer.status === 'picked' ? {status: 'picked', uri: answer.uris[0]!} : answer;
     },
+
+    pickSeveral: selectionLimit =>
+      answerOf(
+        ImagePicker.launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: true,
+          selectionLimit,
+        }),
+      ),
 
     async recover() {
       const result = await ImagePicker.getPendingResultAsync();
       return (result && 'assets' in result && result.assets?.[0]?.uri) || null;
     },
+
+    // The address is the picker's own copy: a `file:` on a phone and a `blob:` in a browser.
+    takenAt: uri =>
+      fetch(uri)
+        .then(async copy => exifTime(await copy.arrayBuffer()))
+        .catch(() => null),
 
     async toJpeg(uri) {
       const context = ImageManipulator.manipulate(uri);
@@ -36,12 +58,22 @@ export function createPhotoPicker(): PhotoPicker {
         context.release();
         throw new InputError('That file could not be read as a picture.');
       });
+
+      async function change(step: ImageManipulatorContext): Promise<void> {
+        const changed = await step.renderAsync();
+        image.release();
+        image = changed;
+      }
+
       try {
         if (Math.max(image.width, image.height) > PHOTO_LONG_EDGE) {
           const edge = image.width >= image.height ? 'width' : 'height';
-          const resized = await context.resize({[edge]: PHOTO_LONG_EDGE}).renderAsync();
-          image.release();
-          image = resized;
+          await change(context.resize({[edge]: PHOTO_LONG_EDGE}));
+        }
+        // A canvas encodes what is transparent as black. The library has this step for browsers only.
+        if (Platform.OS === 'web') {
+          const {width, height} = image;
+          await change(context.extent({width, height, backgroundColor: 'white'}));
         }
         return (await image.saveAsync({format: SaveFormat.JPEG, compress: 0.8})).uri;
       } finally {
