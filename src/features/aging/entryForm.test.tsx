@@ -4,6 +4,7 @@ import {Linking} from 'react-native';
 import {NOW, aBatch, anEntry} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
+import {DAY} from '../../utils/zone';
 
 // After renderApp, which keeps the device's own services out.
 const App = require('../../../App').default;
@@ -20,6 +21,7 @@ async function openForm(rows = {}) {
 }
 
 async function savedEntries(services) {
+  await press('Timeline');
   await screen.findByRole('button', {name: /^Day 14/}, {timeout: 10_000});
   return rowsOf(services, 'agingEntries', {batchId: batch.id});
 }
@@ -82,11 +84,9 @@ test('a denied camera shows a message and a link to settings', async () => {
 });
 
 test('when Android ends the app behind the camera, the form returns with the shot', async () => {
-  const brie = aBatch({name: 'Brie'});
-  const services = await openForm({batches: [batch, brie]});
+  const services = await openForm();
   await type({Temperature: '11,5', Memo: 'Grey patch'});
-  await press(/^Also log for…/);
-  await press(/Brie$/, 'checkbox');
+  await press('The wheel was cut', 'checkbox');
   const camera = jest.spyOn(services.photoPicker, 'pick').mockReturnValue(new Promise(() => {}));
   press('Take photo');
   await waitFor(() => expect(camera).toHaveBeenCalled());
@@ -99,9 +99,8 @@ test('when Android ends the app behind the camera, the form returns with the sho
   await screen.findByRole('button', {name: 'Remove photo'}, {timeout: 15_000});
   await press('Save');
   const [entry] = await savedEntries(next);
-  expect(entry).toMatchObject({takenAt: NOW, tempC: 11.5, memo: 'Grey patch'});
+  expect(entry).toMatchObject({takenAt: NOW, tempC: 11.5, memo: 'Grey patch', cut: true});
   expect(contentOf(next, entry.photoPath)).toBe(PICKED.uri);
-  expect(await rowsOf(next, 'agingEntries', {batchId: brie.id})).toHaveLength(1);
   expect(await next.preferences.get('photoDraft')).toBeNull();
 });
 
@@ -111,8 +110,42 @@ test('in °F, an edit leaves the untouched temperature and time exact', async ()
   await services.preferences.set('temperatureUnit', 'F');
   await renderApp(services);
   await press(/^Tomme 1/);
+  await press('Timeline');
   await press(/^Day 14.*54.2 °F/);
   await type({Humidity: '80'});
   await press('Save');
-  expect(await savedEntries(services)).toEqual([{...entry, humidityPct: 80}]);
+  await screen.findByRole('button', {name: /^Day 14.*80 %/}, {timeout: 10_000});
+  expect(await rowsOf(services, 'agingEntries')).toEqual([{...entry, humidityPct: 80}]);
+});
+
+async function previewPhotos(times) {
+  const services = await testServices({batches: [batch]});
+  Object.assign(services.photoPicker, {several: Object.keys(times), times});
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  await press('Add photos');
+  await screen.findByRole('button', {name: 'Add 2 entries'}, {timeout: 10_000});
+  return services;
+}
+
+test('an unticked photo leaves no file, and one from the future is dated now', async () => {
+  const services = await previewPhotos({'file:///a': NOW - DAY, 'file:///b': NOW + DAY});
+  await press('Day 13', 'checkbox');
+  await press('Add 1 entry');
+  const [entry, ...rest] = await savedEntries(services);
+  expect([entry.takenAt, contentOf(services, entry.photoPath), rest]).toEqual([
+    NOW,
+    'file:///b',
+    [],
+  ]);
+  await waitFor(() => expect([...services.files.stored.keys()]).toEqual([entry.photoPath]));
+});
+
+test('photos that fail to save stay in the preview for another try', async () => {
+  const services = await previewPhotos({'file:///a': NOW - DAY, 'file:///b': NOW});
+  jest.spyOn(services.repository, 'transact').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await press('Add 2 entries');
+  await screen.findByText(/The storage is full/);
+  await press('Add 2 entries');
+  expect(await savedEntries(services)).toHaveLength(2);
 });
