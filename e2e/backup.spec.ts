@@ -6,8 +6,17 @@ import {START, button, dialog, expect, openApp, openBatch, test, text} from './s
 import {expectAccessible} from './support/axe';
 import {downloadBy, uploadBy} from './support/files';
 import {makeJpeg, storedPhotos} from './support/images';
-import {openAppWith} from './support/seed';
+import {databaseWith, openAppWith, plant} from './support/seed';
+import {aCompletion} from '../src/testing/careFixtures';
 import {aBatch, aMakeLog, aRecipe, aTask, aTasting, anEntry} from '../src/testing/fixtures';
+import {openTestDatabase} from '../src/testing/sqlite';
+
+const VERSION_1 = readFileSync('src/data/backup/fixtures/version1.zip');
+
+const filesIn = async (page: Page, folder: string) =>
+  Object.entries(await storedPhotos(page)).flatMap(([path, bytes]) =>
+    path.startsWith(`${folder}/`) ? [bytes] : [],
+  );
 
 async function exportFile(page: Page) {
   const {name, bytes} = await downloadBy(page, 'Export backup');
@@ -53,7 +62,7 @@ test('acceptance 11, backup round trip: all records and photos return in another
     makeLogs: [aMakeLog(tomme, {culture: 'MA 4001'})],
     agingEntries: [anEntry(tomme, {photoPath: 'photos/rind.jpg', memo: 'First bloom'})],
     careTasks: [task],
-    taskCompletions: [{id: 'done', taskId: task.id, doneAt: START}],
+    taskCompletions: [aCompletion(task, {id: 'done', doneAt: START})],
     tastings: [aTasting(brie)],
     tastingPhotos: [{id: 'cut', batchId: brie.id, path: 'photos/cut.jpg', kind: 'crossSection'}],
     cardPrefs: [{kind: 'aging', size: 'story', details: ['milk']}],
@@ -100,7 +109,7 @@ test('a renamed JPEG is refused, and Cancel at the prompt keeps the log', async 
   await importFile(page, await makeJpeg(page));
   await expect(page.getByRole('alert')).toContainText('it is not a ZIP file');
 
-  await importFile(page, readFileSync('src/data/backup/fixtures/version1.zip'));
+  await importFile(page, VERSION_1);
   await expect(dialog(page)).toContainText('Replace your log?');
   await button(dialog(page), 'Cancel').click();
   const data = JSON.parse(strFromU8(unzipSync(await exportFile(page))['data.json']));
@@ -127,4 +136,74 @@ test('a long export shows its progress, and Cancel ends it without a file', asyn
   await button(dialog(page), 'Cancel').click();
   await expect(button(page, 'Export backup')).toBeEnabled();
   expect(downloads).toEqual([]);
+});
+
+test.describe('a log that is lost or damaged', () => {
+  const batch = aBatch({name: 'Mine'});
+  const rows = {batches: [batch], agingEntries: [anEntry(batch, {photoPath: 'photos/rind.jpg'})]};
+  const photos = {'photos/rind.jpg': Buffer.from('rind')};
+
+  test('photos beside an emptied database are kept, saved and deleted only when asked', async ({
+    page,
+  }) => {
+    await plant(page, Buffer.alloc(0), photos);
+    await openApp(page);
+    await page.clock.runFor(5000);
+    await openApp(page);
+    await expectAccessible(page);
+    await button(page, 'Save or delete').click();
+    const {bytes} = await downloadBy(page, 'Save found photos as a ZIP');
+    expect(strFromU8(unzipSync(bytes)['found/rind.jpg'])).toBe('rind');
+    await button(page, 'Delete found photos').click();
+    await button(dialog(page), 'Delete').click();
+    await expect(text(page, 'Found photos')).toBeHidden();
+    expect(await storedPhotos(page)).toEqual({});
+  });
+
+  test('with a damaged header, the launch screen exports everything and imports it again', async ({
+    page,
+  }) => {
+    const damaged = (await databaseWith(rows)).fill('junk', 0, 100);
+    await plant(page, damaged, photos);
+    await page.goto('/');
+    const backup = await exportFile(page);
+    await expect(text(page, /The backup file holds every record/)).toBeVisible();
+    await expectAccessible(page);
+    await importFile(page, backup);
+    await button(dialog(page), 'Replace all').click();
+    await expect(text(page, 'Mine')).toBeVisible();
+    await openApp(page);
+    await expect(text(page, 'Mine')).toBeVisible();
+    expect(await filesIn(page, 'damaged')).toEqual([damaged]);
+    for (const folder of ['photos', 'found']) {
+      expect(await filesIn(page, folder)).toEqual(Object.values(photos));
+    }
+  });
+
+  test('with a zeroed page, Settings exports the rest, starts afresh and restores format 1', async ({
+    page,
+  }) => {
+    const bytes = await databaseWith(rows);
+    const {pgoffset, pgsize} = openTestDatabase(bytes)
+      .database.prepare(`SELECT * FROM dbstat WHERE name = 'agingEntries'`)
+      .get();
+    await plant(page, bytes.fill(0, pgoffset, pgoffset + pgsize), photos);
+    await openApp(page);
+    await button(page, 'Settings').click();
+    expect(recordsOf(await exportFile(page))).toMatchObject({
+      batches: [{name: 'Mine'}],
+      agingEntries: [{tempC: 12, photoPath: btoa('rind')}],
+    });
+    await expect(text(page, /only in part: aging entries/)).toBeVisible();
+    await button(page, 'Start afresh').click();
+    await button(dialog(page), 'Set aside').click();
+    await expect(text(page, 'Found photos')).toBeVisible();
+    await importFile(page, VERSION_1);
+    await expect(dialog(page)).toContainText('On this device: 0 batches');
+    await button(dialog(page), 'Replace all').click();
+    await expect(text(page, 'Backup restored')).toBeVisible();
+    await openApp(page);
+    await expect(text(page, 'Bergkäse 🧀')).toBeVisible();
+    expect(await filesIn(page, 'damaged')).toHaveLength(1);
+  });
 });

@@ -8,17 +8,25 @@ import {openTestDatabase} from '../../src/testing/sqlite';
 /** expo-sqlite keeps each file behind a header of this size, which begins with the file's name. */
 const HEADER_BYTES = 4096;
 
-/**
- * Opens the app on a database that holds `rows` (by table) and on `photos` (bytes by path). They are
- * put straight into the browser's storage, so the app needs no switch for tests.
- */
-export async function openAppWith(page: Page, rows, photos: Record<string, Buffer> = {}) {
+/** The bytes of a database that holds `rows`, by table. */
+export async function databaseWith(rows): Promise<Buffer> {
   const sql = openTestDatabase();
   await insertRows(
     createSqliteRepository(async () => sql),
     rows,
   );
-  const database = sql.database.serialize().toString('base64');
+  return sql.database.serialize();
+}
+
+/** Opens the app on a database that holds `rows` (by table) and on `photos` (bytes by path). */
+export async function openAppWith(page: Page, rows, photos: Record<string, Buffer> = {}) {
+  await plant(page, await databaseWith(rows), photos);
+  await openApp(page);
+}
+
+/** Puts a database and photos straight into the browser's storage, so the app needs no switch for tests. */
+export async function plant(page: Page, bytes: Buffer, photos: Record<string, Buffer> = {}) {
+  const database = bytes.toString('base64');
   const images = [...new Set(Object.values(photos))];
   const files = Object.entries(photos).map(([path, bytes]) => [path, images.indexOf(bytes)]);
 
@@ -49,5 +57,4 @@ export async function openAppWith(page: Page, rows, photos: Record<string, Buffe
     },
     [database, images.map(bytes => bytes.toString('base64')), files, HEADER_BYTES],
   );
-  await openApp(page);
 }

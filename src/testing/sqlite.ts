@@ -39,11 +39,19 @@ export function createTestDatabases(first, files) {
     /** The scratch databases that are open. */
     scratches: new Set(),
     open: async () => databases.log,
-    async moveOut(path) {
+    bytes() {
       const {database} = databases.log;
-      const bytes = database.memory ? database.serialize() : readFileSync(database.name);
-      await files.write(path, Uint8Array.from(bytes));
-      database.close();
+      return database.memory ? database.serialize() : readFileSync(database.name);
+    },
+    async openCopy(mend) {
+      const bytes = databases.bytes();
+      mend(bytes);
+      const sql = openTestDatabase(bytes);
+      return {...sql, close: async () => sql.database.close()};
+    },
+    async moveOut(path) {
+      await files.write(path, Uint8Array.from(databases.bytes()));
+      databases.log.database.close();
       databases.log = openTestDatabase();
     },
     async openScratch() {

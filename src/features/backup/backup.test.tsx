@@ -1,13 +1,14 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {deviceWith, fixture, logOf, photoFor} from '../../testing/backups';
-import {aBatch} from '../../testing/fixtures';
+import {aBatch, aCave, insertRows} from '../../testing/fixtures';
 import {press, renderApp} from '../../testing/renderApp';
+import {DAY} from '../../utils/zone';
 
 const WAIT = {timeout: 10_000};
 
 async function openSettings() {
-  const services = await deviceWith({batches: [aBatch({name: 'Mine'})]});
+  const services = await deviceWith({batches: [aBatch({name: 'Mine'})], caves: [aCave()]});
   await renderApp(services);
   await press('Settings');
   return services;
@@ -33,7 +34,7 @@ test('a file is judged by its content, and only Replace all changes the log', as
   await screen.findByText(/it is not a ZIP file/, {}, WAIT);
   await start('Import backup');
   await screen.findByText(
-    /2 batches, 1 recipe, 2 aging entries, 2 photos.*On this device: 1 batch,/s,
+    /2 batches, 1 recipe, 2 aging entries, 2 photos, 0 caves, 1 hour of sensor history.*On this device: 1 batch,.* 1 cave, 0 hours/s,
     {},
     WAIT,
   );
@@ -55,4 +56,43 @@ test('export hands over one file, and says no more than that it was created', as
   await start('Export backup');
   await screen.findByText('Backup file created', {}, WAIT);
   expect(services.documents.shared).toMatchObject([{name: 'cheese-log-backup-2026-06-15.zip'}]);
+});
+
+test('Settings shows when a file was last created, and not when that failed', async () => {
+  const services = await openSettings();
+  await screen.findByText('None on record');
+  jest.spyOn(services.documents, 'create').mockRejectedValueOnce(new Error('ENOSPC'));
+  await start('Export backup');
+  await screen.findByText('No backup file was created', {}, WAIT);
+  expect(screen.getByText('None on record')).toBeOnTheScreen();
+  await start('Export backup');
+  expect(await screen.findByText(/Jun.* 2026/, {}, WAIT)).toBeOnTheScreen();
+});
+
+test('Batches shows one line after 30 days of unsaved changes, until it is dismissed or answered', async () => {
+  const services = await openSettings();
+  const change = () => act(() => insertRows(services.repository, {batches: [aBatch()]}));
+  async function isShownAfter(days) {
+    services.clock.time += days * DAY;
+    await press('Back');
+    await screen.findByText('Mine');
+    await act(() => Promise.resolve());
+    const shown = screen.queryByText('No backup file for 30 days') !== null;
+    await press('Settings');
+    return shown;
+  }
+  await change();
+  expect(await isShownAfter(29)).toBe(false);
+  await change();
+  expect(await isShownAfter(1)).toBe(true);
+
+  await press('Back');
+  await press('Dismiss the backup reminder');
+  await waitFor(() => expect(screen.queryByText(/No backup file for/)).toBeNull());
+  await press('Settings');
+  expect([await isShownAfter(29), await isShownAfter(1)]).toEqual([false, true]);
+
+  await start('Export backup');
+  await screen.findByText('Backup file created', {}, WAIT);
+  expect(await isShownAfter(90)).toBe(false);
 });

@@ -1,11 +1,9 @@
 /** Long enough for the page before a reload to let go. */
 const WAIT_MS = 2000;
 
-let claimed = false;
+let claiming: Promise<void> | undefined;
 
-/** Browser storage admits one tab at a time. Holds a lock for this tab's life, or says who has it. */
-export async function claimDatabase(): Promise<void> {
-  if (claimed) return;
+async function claim(): Promise<void> {
   if (!window.isSecureContext) {
     throw new Error('Browsers keep a database only for https or localhost addresses.');
   }
@@ -17,7 +15,13 @@ export async function claimDatabase(): Promise<void> {
       })
       .catch(() => reject(new Error('Your log is open in another tab. Close that tab first.')));
   });
-  claimed = true;
   // Asks the browser not to evict the log when space runs low. It may ask the maker, so do not wait.
   navigator.storage.persist().catch(() => undefined);
 }
+
+/** Browser storage admits one tab at a time. Holds a lock for this tab's life, or says who has it. */
+export const claimDatabase = (): Promise<void> =>
+  (claiming ??= claim().catch(error => {
+    claiming = undefined;
+    throw error;
+  }));

@@ -3,7 +3,7 @@ import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 
 import {claimDatabase} from './claimDatabase';
 import {connectionTo} from './connectionTo';
-import {moveDatabase} from './rawDatabase';
+import {moveDatabase, openCopy} from './rawDatabase';
 import type {DatabaseFiles, OpenDatabase} from './types';
 import type {FileStore} from '../files/types';
 
@@ -33,6 +33,8 @@ export function createDatabaseFiles(files: FileStore): DatabaseFiles {
       await closing?.close();
       await moveDatabase(LOG, files, path);
     },
+
+    openCopy: mend => openCopy(LOG, files, mend),
 
     async openScratch() {
       const release = await scratchTurn.acquire();

@@ -1,12 +1,41 @@
+import {openDatabaseAsync} from 'expo-sqlite';
+
+import {connectionTo} from './connectionTo';
+import type {OpenDatabase} from './types';
+import {discardFiles} from '../files/discardFiles';
 import type {FileStore} from '../files/types';
+
+const COPY = 'copy.sqlite';
+const JOURNALS = ['-wal', '-shm', '-journal'];
 
 /** expo-sqlite's folder lies among the app's documents, where the file store reaches. */
 const pathOf = (name: string): string => `SQLite/${name}`;
 
 /** SQLite would delete a journal that it found beside a new database, so the journals go first. */
 export async function moveDatabase(name: string, files: FileStore, to: string): Promise<void> {
-  for (const suffix of ['-wal', '-shm', '-journal', '']) {
+  for (const suffix of [...JOURNALS, '']) {
     const from = pathOf(name + suffix);
     if ((await files.size(from)) !== null) await files.move(from, to + suffix);
   }
+}
+
+export async function openCopy(
+  name: string,
+  files: FileStore,
+  mend: (bytes: Uint8Array) => void,
+): Promise<OpenDatabase> {
+  const discard = (): Promise<void> =>
+    discardFiles(
+      files,
+      [...JOURNALS, ''].map(suffix => pathOf(COPY + suffix)),
+    );
+  await discard();
+  const bytes = await files.read(pathOf(name));
+  mend(bytes);
+  await files.write(pathOf(COPY), bytes);
+  // The latest saves may so far be only in the write-ahead log.
+  const recent = pathOf(`${name}-wal`);
+  if (await files.size(recent)) await files.write(pathOf(`${COPY}-wal`), await files.read(recent));
+  const copy = connectionTo(await openDatabaseAsync(COPY));
+  return {...copy, close: () => copy.close().finally(discard)};
 }

@@ -1,5 +1,7 @@
-import {deleteDatabaseAsync} from 'expo-sqlite';
+import {deleteDatabaseAsync, deserializeDatabaseAsync} from 'expo-sqlite';
 
+import {connectionTo} from './connectionTo';
+import type {OpenDatabase} from './types';
 import type {FileStore} from '../files/types';
 
 /** expo-sqlite keeps each database in a file of random name, behind a header that begins with its path. */
@@ -22,4 +24,14 @@ async function readDatabase(name: string): Promise<Uint8Array> {
 export async function moveDatabase(name: string, files: FileStore, to: string): Promise<void> {
   await files.write(to, await readDatabase(name));
   await deleteDatabaseAsync(name);
+}
+
+export async function openCopy(
+  name: string,
+  _files: FileStore,
+  mend: (bytes: Uint8Array) => void,
+): Promise<OpenDatabase> {
+  const bytes = await readDatabase(name);
+  mend(bytes);
+  return connectionTo(await deserializeDatabaseAsync(bytes));
 }

@@ -1,10 +1,13 @@
 import type {SqlConnection} from '../../../services/sqlite/connection';
 import type {Pace} from '../../../utils/pacing';
-import {danglingLinks} from '../../database/storedSchema';
+import {danglingLinks, formatOf} from '../../database/storedSchema';
 import type {Services} from '../../services';
 
 /** Holds each database that was set aside. Nothing ever deletes from it. */
 export const DAMAGED_FOLDER = 'damaged';
+
+/** Beyond it, a number is a scrambled header and not a later release. */
+const HIGHEST_LIKELY_FORMAT = 255;
 
 const DAMAGE = /malformed|not a database|unsupported file format|no such (table|index)/i;
 
@@ -20,6 +23,8 @@ async function isSound(log: SqlConnection, pace?: Pace): Promise<boolean> {
     `SELECT name FROM sqlite_schema WHERE type = 'table'`,
     [],
   );
+  const format = await formatOf(log);
+  if (tables.length > 0 && (format < 1 || format > HIGHEST_LIKELY_FORMAT)) return false;
   // The check of the schema's own table takes in the list of free pages.
   for (const {name} of [{name: 'sqlite_schema'}, ...tables]) {
     await pace?.(0);

@@ -138,6 +138,29 @@ test('a file that was cut short gives what is left of it', async () => {
   expect(log.sensorHours.length).toBeGreaterThan(1000);
 });
 
+test.each([
+  [0, 16, 'junk'],
+  [0, 100, 0],
+  [0, 100, 0xff],
+  [16, 24, 7],
+  [60, 64, 0],
+  [60, 64, 'junk'],
+])('a header spoiled from byte %d to %d with %s costs nothing', async (from, to, filler) => {
+  const sound = await deviceWith(ROWS);
+  const services = withDamage(sound, bytes => bytes.fill(filler, from, to));
+  await expect(rowsOf(services, 'batches')).rejects.toThrow();
+  expect(await salvaged(services)).toEqual({
+    damage: {incomplete: [], hasStandIns: false},
+    log: await logOf(sound),
+  });
+});
+
+test('a file of which nothing can be read makes no backup, rather than an empty one', async () => {
+  const services = withDamage(await deviceWith(ROWS), bytes => bytes.fill(0, 0, PAGE_BYTES));
+  await expect(exportBackup(services)).rejects.toThrow('No record can be read');
+  expect([services.documents.open.size, services.databases.scratches.size]).toEqual([0, 0]);
+});
+
 test('whatever page is zeroed or scrambled, the backup restores, and a loss is told', async () => {
   const sound = await deviceWith(ROWS);
   const whole = await logOf(sound);

@@ -1,0 +1,83 @@
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {dataOf, deviceWith, fixture} from '../../testing/backups';
+import {leavesOf, withDamage, withZeroedPages} from '../../testing/damage';
+import {aBatch, anEntry} from '../../testing/fixtures';
+import {press, renderApp} from '../../testing/renderApp';
+
+const WAIT = {timeout: 10_000};
+const batch = aBatch({name: 'Mine'});
+const sound = () =>
+  deviceWith({batches: [batch], agingEntries: [anEntry(batch, {photoPath: 'photos/a.jpg'})]});
+const withBadHeader = async () => withDamage(await sound(), bytes => bytes.fill('junk', 0, 100));
+
+/** `press` would wait for the handler, which waits for the prompt's answer. */
+async function start(name) {
+  await waitFor(() => expect(screen.getByRole('button', {name})).toBeEnabled(), WAIT);
+  await userEvent.press(screen.getByRole('button', {name}));
+}
+
+const kept = ({files}) => [...files.stored.keys()].filter(path => /^(damaged|found)/.test(path));
+
+test('from the launch screen, the maker exports what can be read and imports that', async () => {
+  const services = await withBadHeader();
+  await renderApp(services, 'Start afresh');
+  await start('Export backup');
+  await screen.findByText(/The backup file holds every record/, {}, WAIT);
+  services.documents.picks.push(services.documents.shared[0]);
+  await start('Import backup');
+  await screen.findByText(/1 batch, .*set aside on this device, not deleted/s, {}, WAIT);
+  expect(kept(services)).toEqual([]);
+  await press('Replace all');
+  expect(await screen.findByText('Mine', {}, WAIT)).toBeOnTheScreen();
+  expect(kept(services)).toEqual([expect.stringMatching(/^damaged/), 'found/a.jpg']);
+  expect(await services.files.list()).toHaveLength(1);
+});
+
+test('from the launch screen, the maker starts afresh, but only after a question', async () => {
+  const services = await withBadHeader();
+  await renderApp(services, 'Start afresh');
+  await start('Start afresh');
+  await press('Cancel');
+  expect(kept(services)).toEqual([]);
+  await start('Start afresh');
+  await press('Set aside');
+  expect(await screen.findByText('Create your first batch', {}, WAIT)).toBeOnTheScreen();
+  expect(kept(services)).toHaveLength(2);
+});
+
+test('a file that is no backup leaves the damaged log where it is', async () => {
+  const services = await withBadHeader();
+  services.documents.picks.push({name: 'a.zip', bytes: Uint8Array.of(1)});
+  await renderApp(services, 'Start afresh');
+  await start('Import backup');
+  await screen.findByText(/it is not a ZIP file/, {}, WAIT);
+  expect(kept(services)).toEqual([]);
+});
+
+test('a log from a newer app is not called damaged', async () => {
+  const services = withDamage(await sound(), bytes => bytes.fill(99, 63, 64));
+  await renderApp(services, 'Try again');
+  expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+  expect(screen.queryByText('Start afresh')).toBeNull();
+});
+
+test('in Settings, export says what could not be read, and import then works', async () => {
+  const whole = await sound();
+  const services = withZeroedPages(whole, leavesOf(whole, 'agingEntries'));
+  await renderApp(services);
+  await press('Settings');
+  expect(screen.queryByText('Start afresh')).toBeNull();
+  await start('Export backup');
+  await screen.findByText(/could not be read, or only in part: aging entries\./, {}, WAIT);
+  expect(dataOf(services.documents.shared[0].bytes).agingEntries).toMatchObject([{tempC: 12}]);
+  expect(screen.getByText('Start afresh')).toBeOnTheScreen();
+
+  services.documents.picks.push({name: 'old.zip', bytes: fixture('version1.zip')});
+  await start('Import backup');
+  await press('Replace all');
+  await screen.findByText('Found photos', {}, WAIT);
+  expect(screen.queryByText('Start afresh')).toBeNull();
+  await press('Back');
+  expect(await screen.findByText('Bergkäse 🧀')).toBeOnTheScreen();
+});
