@@ -3,12 +3,12 @@ import {dateOf, instantAt, type LocalDate, type LocalTime} from '../../utils/dat
 import {existingBatch} from '../batches/batchReads';
 import {changeBatch} from '../batches/batchWrites';
 import type {Services} from '../services';
-import {stopTimer} from '../timers/timerWrites';
+import {stopCoagulation} from '../timers/timerWrites';
 
 /** A move on the day that aging starts. With no `time`: now, or the start of an earlier day. */
 export type Placing = Omit<Move, 'since'> & {time: LocalTime | null};
 
-/** Also stops the batch's timer. */
+/** Also stops the coagulation's timer. Any other step, such as a brine, runs on. */
 export function beginAging(
   services: Services,
   id: string,
@@ -19,7 +19,7 @@ export function beginAging(
   return services.repository.transact(async db => {
     if ((await existingBatch(db, id)).status !== 'making') return;
     await changeBatch(db, id, {status: 'aging', agingStartDate}, now);
-    await stopTimer(db, id);
+    await stopCoagulation(db, id);
     if (!placing) return;
     const {time, ...move} = placing;
     const since =

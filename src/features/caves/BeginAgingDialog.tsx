@@ -25,7 +25,7 @@ import {beginAging} from '../../data/caves/beginAging';
 import {caveOf} from '../../data/caves/moveRules';
 import {NO_TARGETS} from '../../data/caves/targetRules';
 import type {LocalDate, LocalTime} from '../../utils/dates';
-import {useTimerActive} from '../timer/timerViews';
+import {useTimerStop} from '../timer/useTimerStop';
 
 interface Props {
   batchId: string;
@@ -40,7 +40,7 @@ type Values = PlaceValues & {agingStartDate: LocalDate; time: LocalTime | null};
 export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props): ReactElement {
   const services = useServices();
   const today = useAppSelector(selectToday);
-  const timing = useTimerActive(batchId);
+  const timer = useTimerStop(batchId, 'aging');
   const caves = useAppSelector(selectActiveCaves);
   const [stays] = useState(useStays(batchId));
   const editor = useEditor<Values>({
@@ -58,6 +58,7 @@ export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props):
     const {agingStartDate, caveId, time} = values;
     const placing = moves ? {caveId, time, targets: chosenTargets(values, caves)} : undefined;
     await saveFirst?.();
+    await timer.offerCut();
     await beginAging(services, batchId, agingStartDate, placing);
     onClose();
     onBegun();
@@ -74,7 +75,7 @@ export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props):
 
   return (
     <FormDialog title="Begin aging" action="Begin aging" onSubmit={begin} onClose={onClose}>
-      {timing && <Notice text="This stops the running timer and cancels its alert." />}
+      {timer.warning && <Notice text={timer.warning} />}
       <Note>If the wheel is already in the cave, give the day that it went in.</Note>
       <DateField editor={editor} name="agingStartDate" label="Aging start" />
       {caves.length > 0 && <CaveField editor={editor} caves={caves} onPick={picked} />}

@@ -21,6 +21,7 @@ import {caveLog, type Log} from '../../data/log/logRules';
 import {LatestValues} from '../aging/LatestValues';
 import {LogList} from '../aging/LogList';
 import {ChartCard} from '../chart/ChartCard';
+import {ReadingFilesRow} from '../sensor/ReadingFilesRow';
 
 /** All that stands above the list of readings. */
 function Overview({cave, log}: {cave: Cave; log: Log}): ReactElement {
@@ -45,6 +46,7 @@ function Overview({cave, log}: {cave: Cave; log: Log}): ReactElement {
         <ValueRow label="Target" value={describeTargets(cave, unit)} />
         <ValueRow label="Wheels" value={wheelNames(wheels) || 'None'} />
       </View>
+      <ReadingFilesRow owner={{caveId: cave.id}} />
     </View>
   );
 }

@@ -1,0 +1,96 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {completeTask} from '../../data/care/careWrites';
+import {updateCaveReading} from '../../data/caves/readingWrites';
+import {missesOf, roundOf} from '../../data/caves/roundRules';
+import {NOW, aBatch, aCave, aStay, aTask} from '../../testing/fixtures';
+import {press, renderApp, type} from '../../testing/renderApp';
+import {rowsOf, testServices} from '../../testing/services';
+
+const cave = aCave();
+const batch = aBatch({status: 'aging'});
+const flip = aTask(batch, {nextDue: '2026-06-13'});
+const wash = aTask(batch, {type: 'wash', nextDue: '2026-06-15'});
+const TABLES = ['caveReadings', 'agingEntries', 'taskCompletions'];
+
+const countsIn = services =>
+  Promise.all(TABLES.map(async table => (await rowsOf(services, table)).length));
+
+async function fillRound() {
+  const services = await testServices({
+    batches: [batch],
+    caves: [cave],
+    stays: [aStay(batch, cave)],
+    careTasks: [
+      flip,
+      wash,
+      aTask(batch, {type: 'wax', nextDue: '2026-06-16'}),
+      aTask(batch, {type: 'wax', nextDue: '2026-06-10', paused: true}),
+    ],
+  });
+  await renderApp(services);
+  await press('Caves', 'tab');
+  await type({Temperature: '12', Humidity: '85', Weight: '990'});
+  await press('All due done', 'checkbox');
+  return services;
+}
+
+test('a round that fails at its last write stores nothing, and can be saved again', async () => {
+  const services = await fillRound();
+  let completions = 0;
+  services.sql.onStatement = statement => {
+    if (/INSERT INTO taskCompletions/.test(statement) && ++completions === 2) {
+      throw new Error('database or disk is full');
+    }
+  };
+  await press('Save round');
+  await screen.findByText(/The storage is full/);
+  expect(await countsIn(services)).toEqual([0, 0, 0]);
+  await press('Save round');
+  await screen.findByText('Saved 1 reading, 1 weight and 2 tasks');
+  expect(await rowsOf(services, 'caveReadings')).toMatchObject([
+    {takenAt: NOW, tempC: 12, humidityPct: 85},
+  ]);
+  expect(await rowsOf(services, 'agingEntries')).toMatchObject([{weightG: 990, tempC: null}]);
+});
+
+test('Undo spares a task that was done elsewhere, and a reading that was corrected since', async () => {
+  const services = await fillRound();
+  await act(() => completeTask(services, wash.id, wash.nextDue));
+  await press('Save round');
+  await screen.findByText('Saved 1 reading, 1 weight and 1 task');
+  const [reading] = await rowsOf(services, 'caveReadings');
+  await act(() => updateCaveReading(services, reading.id, {tempC: 11}));
+  await press('Undo');
+  await waitFor(() => expect(screen.getByLabelText('Weight')).toHaveDisplayValue('990'));
+  expect(screen.getByLabelText('Temperature')).toHaveDisplayValue('');
+  expect(await countsIn(services)).toEqual([1, 0, 1]);
+  expect(await rowsOf(services, 'careTasks', {id: flip.id})).toEqual([flip]);
+});
+
+test('the round leaves out tasted wheels, retired caves, and makes with nothing due', () => {
+  const retired = aCave({retired: true});
+  const [tasted, making, drying, stray] = ['complete', 'making', 'making', 'aging'].map(status =>
+    aBatch({status}),
+  );
+  const stops = roundOf(
+    {
+      batches: [tasted, making, drying, stray, batch],
+      caves: [retired, cave],
+      stays: [aStay(tasted, cave), aStay(stray, retired), aStay(batch, cave)],
+      tasks: [aTask(making), aTask(drying, {nextDue: '2026-06-15'})],
+    },
+    '2026-06-15',
+  );
+  expect(stops.map(stop => [stop.cave, stop.wheels.map(wheel => wheel.batch)])).toEqual([
+    [cave, [batch]],
+    [null, [drying, stray]],
+  ]);
+});
+
+test('a wheel is not called off target for a reading from before its move', () => {
+  const targets = {targetTempMinC: 3, targetTempMaxC: 5};
+  const stays = [aStay(batch, null, targets), aStay(batch, cave, {since: NOW, ...targets})];
+  const missesAt = at => missesOf(stays, {tempC: {value: 12, at}, humidityPct: null}, 'C');
+  expect([NOW - 1, NOW].map(missesAt)).toEqual([[], ['7 °C too warm']]);
+});
