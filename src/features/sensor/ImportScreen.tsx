@@ -71,7 +71,8 @@ function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
     () => (readings ? {readings, to, replace} : null),
     [readings, to, replace],
   );
-  const {preview, isStale} = usePreview(request);
+  const previewed = usePreview(request);
+  const isReady = previewed?.request === request && previewed.preview.added > 0;
   const waits = chosen?.reading.questions.some(question => question.answer === undefined);
 
   const save = useAction('Not imported', async () => {
@@ -108,11 +109,10 @@ function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
             {batch && cave && readings && (
               <OwnerChoice cave={cave} toCave={toCave} onChange={setPrefersCave} />
             )}
-            {request && preview && (
+            {previewed && (
               <FilePreview
                 chosen={chosen}
-                request={request}
-                preview={preview}
+                {...previewed}
                 onReplace={checked => setAgreed(checked ? request : null)}
               />
             )}
@@ -136,7 +136,7 @@ function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
         {waits && <Note>Import waits for your answer above.</Note>}
         <Button
           mode="contained"
-          disabled={busy || leaving || (!!chosen && (isStale || !preview?.added))}
+          disabled={busy || leaving || (!!chosen && !isReady)}
           onPress={() => (chosen ? save() : choose())}>
           {chosen ? 'Import' : 'Choose file'}
         </Button>

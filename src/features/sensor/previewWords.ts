@@ -72,7 +72,7 @@ export function describeLeftOut(
 /** The columns that hold something and go unused, and why where that is not the maker's choice. */
 export function describeUnused(
   {columns}: Table,
-  {roles, kind}: Reading,
+  {roles, kind, readings}: Reading,
   toCave: boolean,
 ): string[] {
   const taken = (...wanted: Role[]): typeof columns =>
@@ -81,15 +81,15 @@ export function describeUnused(
     some.length > 0
       ? [`${some.map(column => quoted(nameOf(column, columns))).join(', ')}: ${rest}`]
       : [];
+  // A column of names that picked no rows may hold the maker's notes.
+  const picksRows = roles.includes('value') || !!readings?.faults.otherSensor;
+  const unused = picksRows ? taken('nothing') : taken('nothing', 'sensor');
   const wheelsOnly = toCave || kind === 'history' ? taken('weightG', 'memo') : [];
   return [
-    ...sentence(
-      taken('nothing').filter(isDewPoint),
-      'in degrees, so a dew point and not a humidity.',
-    ),
+    ...sentence(unused.filter(isDewPoint), 'in degrees, so a dew point and not a humidity.'),
     ...sentence(wheelsOnly, 'weights and notes go only to a wheel’s entries.'),
     ...sentence(
-      taken('nothing').filter(column => !isDewPoint(column)),
+      unused.filter(column => !isDewPoint(column)),
       'not used.',
     ),
   ];

@@ -17,13 +17,15 @@ export interface ImportRequest {
 export const ownerOf = (to: ImportRequest['to']): {batchId: string} | {caveId: string} =>
   typeof to === 'string' ? {caveId: to} : {batchId: to.id};
 
-/** What Import would do. While it `isStale`, it is still that of the request before. */
-export function usePreview(request: ImportRequest | null): {
-  preview: Preview | null;
-  isStale: boolean;
-} {
+export interface Previewed {
+  request: ImportRequest;
+  preview: Preview;
+}
+
+/** What Import would do. Until that is worked out, it still gives the request before, so nothing jumps. */
+export function usePreview(request: ImportRequest | null): Previewed | null {
   const {repository} = useServices();
-  const [done, setDone] = useState<{request: ImportRequest; preview: Preview}>();
+  const [done, setDone] = useState<Previewed | null>(null);
 
   useEffect(() => {
     if (!request) return;
@@ -38,5 +40,5 @@ export function usePreview(request: ImportRequest | null): {
     return () => controller.abort();
   }, [repository, request]);
 
-  return {preview: (request && done?.preview) ?? null, isStale: done?.request !== request};
+  return request && done;
 }

@@ -8,6 +8,8 @@ import {amountIn, storedValue} from './values';
 
 const MIDNIGHT = /[ T](0?0:00(:00)?|12:00(:00)? AM)\s*$/i;
 const CLOCK = /^\d\d?:\d\d/;
+const SENSOR_NUMBER =
+  /^(sensor|device|probe|channel|logger|serial)[\s_]?(id|no|number|name|#)\W*$/i;
 const MOST_NUMBERED_SENSORS = 12;
 
 /** The first group that has any. */
@@ -125,10 +127,12 @@ export function sensorCandidates(table: Table, free: Column[], reading?: Column)
       const isOther = /zone|week|^day$/i.test(title) || names(title, 'memo');
       return !isOther && (recurs || names(title, 'sensor'));
     }
+    if (
+      SENSOR_NUMBER.test(title) ||
+      (recurs && /^(id|sensor|device|probe|channel|location)$/i.test(title))
+    )
+      return true;
     if (!cells.every(cell => /^\d[\w-]*$/.test(cell))) return false;
-    if (/^((sensor|device|probe|channel|logger|serial)[\s_]?(id|no|number)?\W*|id)$/i.test(title)) {
-      return recurs || !/^id$/i.test(title);
-    }
     const isFew = recurs && kinds > 1 && kinds <= MOST_NUMBERED_SENSORS;
     return isFew && !!reading && !isTitledOther(column) && sortsReadings(table, column, reading);
   });

@@ -77,6 +77,7 @@ describe('sensors row by row', () => {
     ['Anturi', 'kellari', 'keittiö'],
     ['Device ID', '16777', '16802'],
     ['Anturi', '1', '2'],
+    ['SensorId', '1677.25', '1680.75'],
   ])('under %s as %s and %s, they are never blended', async (header, cave, kitchen) => {
     const file = await answered(rowsOf(header, cave, kitchen), new RegExp(`^${cave}$`));
     expect(climateOf(file)).toEqual(CAVE);
@@ -257,6 +258,11 @@ describe('a maker’s sheet', () => {
     ['2026-05-12 08:00', '2026-05-12 09:00', 'history'],
   ])('readings at %s and %s are proposed as %s', async (first, second, kind) => {
     expect((await answered(`Time,Temp C\n${first},12\n${second},12`)).kind).toBe(kind);
+  });
+
+  test('a scale that logs by the minute is proposed as sensor history', async () => {
+    const rows = Array.from({length: 60}, (_, minute) => `${1778578200 + minute * 60},12,1420`);
+    expect((await answered(lines('Time,Temp C,Weight g', ...rows))).kind).toBe('history');
   });
 
   test.each(['3. Mär 2026;11,4;gewendet', '3. Mai 2026;11,4;Käse'])(

@@ -30,6 +30,7 @@ const FORMS = {
   'title rows': `sep=,\nTemperature log; cave\nStart time,2026-05-12,Temperature,°C\n\n${csv()}`,
   'a row of units': csv('Time,Temperature,Humidity\n,°C,%'),
   'dashes in its row of units': csv('Time,Temperature (°C),Humidity\n-,-,%'),
+  'a summary above the header': `2026-05-13 12:45,14,Highest\n${csv()}`,
   'empty rows': `\n${csv().replaceAll('\n', '\n\n , ,\n')}`,
   'an empty last column': eachLine(line => `${line},`),
   capitals: csv(HEADER.toUpperCase()),

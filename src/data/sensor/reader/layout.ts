@@ -11,6 +11,8 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const TOP_ROWS = 200;
 /** So many rows with a date settle where the dates are. */
 const ENOUGH_DATED = 25;
+/** A summary above the header has dates too, such as that of the highest value. */
+const MOST_SUMMARY_ROWS = 8;
 
 /** How a file is cut into a table. */
 export interface Layout {
@@ -73,8 +75,13 @@ function cutOf(rows: Cells[], delimiter: string): Cut | null {
     row.length >= width && row.some((cell, at) => at !== column && amountIn(cell));
   const first = places.find(place => isReading(rows[place]!)) ?? places[0]!;
 
-  const above = rows.slice(0, first).flatMap((row, place) => (isWordy(row) ? place : []));
-  const named = above.findLast(place => namesColumns(rows[place]!));
+  const wordyIn = (from: number, to?: number): number[] =>
+    rows.slice(from, to).flatMap((row, place) => (isWordy(row) ? from + place : []));
+  const above = wordyIn(0, first);
+  const isNamed = (place: number): boolean => namesColumns(rows[place]!);
+  const named =
+    above.findLast(isNamed) ??
+    wordyIn(first, places[MOST_SUMMARY_ROWS] ?? places.at(-1)).find(isNamed);
   const header =
     named ??
     above.findLast(

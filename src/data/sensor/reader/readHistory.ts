@@ -96,11 +96,15 @@ export async function readHistory(method: Method, pace: Pace): Promise<HistoryRe
     rows.count = count;
   }
 
+  let shareRead = 0;
   await eachPiece(table, stageOf(pace, 0, 0.9), (piece, before, share) => {
-    const needed = rows.count + piece.length;
-    // The share that is read foretells the count of rows, which saves copying them again and again.
-    if (needed > rows.second.length) rows = withRoom(rows, Math.ceil((needed / share) * 1.05));
+    if (rows.count + piece.length > rows.second.length) {
+      // The rows so far foretell how many there will be, which saves copying them again and again.
+      const foretold = shareRead > 0 ? Math.ceil((rows.count / shareRead) * 1.05) : 0;
+      rows = withRoom(rows, foretold + piece.length);
+    }
     take(piece, before);
+    shareRead = share;
     return true;
   });
   const ordered = isOrdered ? {rows, repeated: null} : inTimeOrder(rows);

@@ -84,14 +84,16 @@ function proposeKind({table, roles, shape, times}: Method, sample: Cells[]): Imp
     return typeof prepared === 'string' ? [] : (prepared[shape.at.time] ?? '');
   });
   const seconds = cells.map(cell => readTime(cell)).filter(second => second !== NO_TIME);
-  const isSheet = roles.includes('weightG') || (roles.includes('memo') && sample.length < FEW_ROWS);
-  if (table.isExport || isSheet) return 'entries';
-  if (roles.includes('value')) return 'history';
-  const steps = seconds.slice(1).map((second, index) => Math.abs(second - seconds[index]!));
-  const step =
-    steps.filter(Boolean).sort((a, b) => a - b)[Math.floor(steps.length / 2) - 1] ?? steps[0];
+  const steps = seconds
+    .flatMap((second, index) => Math.abs(second - (seconds[index - 1] ?? second)) || [])
+    .sort((a, b) => a - b);
+  const step = steps[Math.floor(steps.length / 2)];
   const isSparse = step ? step >= SHEET_STEP : !cells.some(cell => cell.includes(':'));
-  return isSparse ? 'entries' : 'history';
+  const isByHand =
+    sample.length < FEW_ROWS && (roles.includes('weightG') || roles.includes('memo'));
+  return table.isExport || isByHand || (isSparse && !roles.includes('value'))
+    ? 'entries'
+    : 'history';
 }
 
 /** Sensors that no column tells apart still give themselves away. */

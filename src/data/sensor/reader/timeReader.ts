@@ -88,7 +88,7 @@ export function createTimeReader({order, zone, readZone}: TimeStyle): (cell?: st
     if (!past || Number.isNaN(offset)) return null;
     return {seconds: past.seconds, half: past.half, offset, kind: `${past.half}${offset}`};
   });
-  let [head, kind, hourStart] = ['', '', 0];
+  let [head, kind, hourStart] = ['\n', '', 0];
 
   function readWhole(cell: string): number {
     const text = cell.includes(':') ? cell : withColon(cell);
@@ -110,7 +110,8 @@ export function createTimeReader({order, zone, readZone}: TimeStyle): (cell?: st
 
   return (cell = '') => {
     if (!cell.startsWith(head)) return readWhole(cell);
-    const tail = tails.get(cell.slice(head.length));
+    const rest = cell.slice(head.length);
+    const tail = tails.get(rest) ?? readTail(rest);
     return tail && tail.kind === kind ? hourStart + tail.seconds : readWhole(cell);
   };
 }
