@@ -134,6 +134,9 @@ function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
       </Scroll>
       <Footer>
         {waits && <Note>Import waits for your answer above.</Note>}
+        {previewed?.preview.added === 0 && (
+          <Note>Nothing new to import. The preview says why.</Note>
+        )}
         <Button
           mode="contained"
           disabled={busy || leaving || (!!chosen && !isReady)}
