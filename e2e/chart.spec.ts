@@ -283,6 +283,8 @@ test.describe('with a finger', () => {
   test('an upright drag on the chart scrolls the log, and a sideways one reads it', async ({
     page,
   }) => {
+    // Short enough for the section to need scrolling.
+    await page.setViewportSize({width: 390, height: 700});
     await openChart(page, {agingEntries: Array.from({length: 13}, (_, days) => daysAgo(days))});
     const drag = (from, across, down) =>
       swipe(page, [[from, {x: from.x + across, y: from.y + down}]]);

@@ -1,25 +1,30 @@
 import type {Bounds, Grid, SensorColumn} from './chartQueries';
-import {columnStarts, joinSensorColumns, overlapOf} from './columnRules';
+import {columnStart, joinSensorColumns, overlapOf} from './columnRules';
 import type {SqlConnection} from '../../services/sqlite/connection';
-import type {Period} from '../../utils/dates';
+import type {Instant, Period} from '../../utils/dates';
 import {CLIMATE_FIELDS, TO_MIDDLE, type ClimateField, type Source} from '../log/logRules';
-import {WITH_SOURCE, sourceHours, sourcesParam} from '../log/sqlSources';
+import {sourceHours} from '../log/sqlSources';
 import {HOUR_COLUMNS} from '../sensor/sensorTables';
 
-// Joining an hour's parts takes three times as long as adding up rows. So it is done only where
+// Joining an hour's parts takes over twice as long as adding up rows. So it is done only where
 // imports overlap, which is mostly the one hour in which two files meet. Elsewhere a row is an hour.
 
 /** For each measure: at, lastAt, count, sum, min, max and hoursInTarget. */
 type Figures = (number | null)[];
 const FIGURES = 7;
 
-const TARGET = `(SELECT ${CLIMATE_FIELDS.map(f => `? AS ${f}Low, ? AS ${f}High`).join()})`;
+/** Pieces of one source, in the form that `sourceHours` reads, each with the targets. */
+const WITH_PIECES = `WITH source AS MATERIALIZED (
+  SELECT ? AS ownerId, (SELECT ownerId FROM sensorHours WHERE ownerId = ? LIMIT 1) AS yieldsTo,
+    ${CLIMATE_FIELDS.map(field => `? AS ${field}Low, ? AS ${field}High`).join()},
+    value ->> 0 AS first, value ->> 1 AS last
+  FROM json_each(?))`;
 
 const inTarget = (field: ClimateField, mean: string): string =>
   `count(*) FILTER (WHERE ${mean} BETWEEN ${field}Low AND ${field}High)`;
 
-const ROWS = `FROM sensorHours WHERE ownerId = owner
-  AND hourAt BETWEEN (piece.value ->> 0) - ${TO_MIDDLE} AND (piece.value ->> 1) - ${TO_MIDDLE}`;
+const ROWS = `FROM sensorHours WHERE ownerId = source.ownerId
+  AND hourAt BETWEEN source.first - ${TO_MIDDLE} AND source.last - ${TO_MIDDLE}`;
 
 function rowFigures(field: ClimateField): string {
   const {min, mean, max} = HOUR_COLUMNS[field];
@@ -29,16 +34,17 @@ function rowFigures(field: ClimateField): string {
     min(coalesce(${min}, ${mean})), max(coalesce(${max}, ${mean})), ${inTarget(field, mean)}`;
 }
 
-const BY_ROWS = `SELECT group_concat((SELECT json_array(${CLIMATE_FIELDS.map(rowFigures).join()}) ${ROWS}))
-  AS figures FROM (SELECT ? AS owner), json_each(?) AS piece, ${TARGET}`;
+const BY_ROWS = `${WITH_PIECES} SELECT
+  group_concat((SELECT json_array(${CLIMATE_FIELDS.map(rowFigures).join()}) ${ROWS})) AS figures
+  FROM source`;
 
-const hourFigures = (field: ClimateField): string => `(SELECT json_array(
+const hourFigures = (field: ClimateField): string => `(SELECT trim(json_array(
   min(at), max(at), count(*), total(mean), min(low), max(high), ${inTarget(field, 'mean')}
-  ) FROM ${sourceHours(field)})`;
+  ), '[]') FROM ${sourceHours(field)})`;
 
-const BY_HOURS = `${WITH_SOURCE} SELECT
+const BY_HOURS = `${WITH_PIECES} SELECT
   group_concat('[' || ${CLIMATE_FIELDS.map(hourFigures).join(" || ',' || ")} || ']') AS figures
-  FROM source, ${TARGET}`;
+  FROM source`;
 
 /** Where an hour of that source may have several parts, or yield to another. In order, and apart. */
 async function overlapsIn(sql: SqlConnection, source: Source): Promise<Period[]> {
@@ -62,31 +68,46 @@ async function overlapsIn(sql: SqlConnection, source: Source): Promise<Period[]>
   return overlaps;
 }
 
-/** Each period's share of each column that it touches. */
-function piecesOf(periods: Period[], grid: Grid): [from: number, to: number][] {
-  return periods.flatMap(period =>
-    columnStarts(grid, period).map((start): [number, number] => [
-      Math.max(start, period.from),
-      Math.min(start + grid.step - 1, period.to),
-    ]),
-  );
+type Piece = [from: Instant, to: Instant];
+
+/** The source's period, cut at the edges of columns and of overlaps. */
+function piecesOf(
+  source: Source,
+  grid: Grid,
+  overlaps: Period[],
+): {plain: Piece[]; shared: Piece[]} {
+  const [plain, shared]: [Piece[], Piece[]] = [[], []];
+  let from = source.from;
+  function cutUpTo(end: Instant, pieces: Piece[]): void {
+    while (from <= end) {
+      const to = Math.min(end, columnStart(grid, from) + grid.step - 1);
+      pieces.push([from, to]);
+      from = to + 1;
+    }
+  }
+  for (const overlap of overlaps) {
+    cutUpTo(overlap.from - 1, plain);
+    cutUpTo(overlap.to, shared);
+  }
+  cutUpTo(source.to, plain);
+  return {plain, shared};
 }
 
 function columnsOf(rows: Figures[], offset: number): SensorColumn[] {
-  return rows
-    .filter(row => row[offset + 2])
-    .map(
-      row =>
-        ({
-          at: row[offset],
-          lastAt: row[offset + 1],
-          count: row[offset + 2],
-          sum: row[offset + 3],
-          min: row[offset + 4],
-          max: row[offset + 5],
-          hoursInTarget: row[offset + 6],
-        }) as SensorColumn,
-    );
+  const columns: SensorColumn[] = [];
+  for (const row of rows) {
+    if (row[offset + 2] === 0) continue;
+    columns.push({
+      at: row[offset],
+      lastAt: row[offset + 1],
+      count: row[offset + 2],
+      sum: row[offset + 3],
+      min: row[offset + 4],
+      max: row[offset + 5],
+      hoursInTarget: row[offset + 6],
+    } as SensorColumn);
+  }
+  return columns;
 }
 
 export async function readSensorColumns(
@@ -99,30 +120,15 @@ export async function readSensorColumns(
     targets[field].min ?? -Number.MAX_VALUE,
     targets[field].max ?? Number.MAX_VALUE,
   ]);
-  async function read<Row>(statement: string, ...params: string[]): Promise<Row[]> {
-    const [found] = await sql.getAllAsync<{figures: string | null}>(statement, [
-      ...params,
-      ...bounds,
-    ]);
-    return JSON.parse(`[${found?.figures ?? ''}]`) as Row[];
+  async function read(statement: string, pieces: Piece[]): Promise<Figures[]> {
+    if (pieces.length === 0) return [];
+    const params = [source.ownerId, source.yieldsTo, ...bounds, JSON.stringify(pieces)];
+    const [found] = await sql.getAllAsync<{figures: string}>(statement, params);
+    return JSON.parse(`[${found!.figures}]`) as Figures[];
   }
 
-  const overlaps = await overlapsIn(sql, source);
-  const between = [...overlaps, {from: source.to + 1}]
-    .map(({from}, index) => ({
-      from: (overlaps[index - 1]?.to ?? source.from - 1) + 1,
-      to: from - 1,
-    }))
-    .filter(({from, to}) => from <= to);
-  const rows = await read<Figures>(
-    BY_ROWS,
-    source.ownerId,
-    JSON.stringify(piecesOf(between, grid)),
-  );
-  if (overlaps.length > 0) {
-    const pieces = piecesOf(overlaps, grid).map(([from, to]) => ({...source, from, to}));
-    for (const row of await read<Figures[]>(BY_HOURS, sourcesParam(pieces))) rows.push(row.flat());
-  }
+  const {plain, shared} = piecesOf(source, grid, await overlapsIn(sql, source));
+  const rows = [...(await read(BY_ROWS, plain)), ...(await read(BY_HOURS, shared))];
   return {
     tempC: joinSensorColumns([columnsOf(rows, 0)], grid),
     humidityPct: joinSensorColumns([columnsOf(rows, FIGURES)], grid),

@@ -7,6 +7,7 @@ import {dayAround} from '../../data/chart/zoomRules';
 import {sensorHoursOf, tempTarget} from '../../testing/charts';
 import {NOW, aBatch, aCave, aSensorImport, aStay, anEntry} from '../../testing/fixtures';
 import {testServices} from '../../testing/services';
+import {formatTemperature, toCelsius} from '../../utils/units';
 import {DAY, HOUR} from '../../utils/zone';
 
 const batch = aBatch({makeDate: '2026-05-01'});
@@ -187,6 +188,12 @@ describe('gaps', () => {
     const [left, , right] = pathOf('tempC-line').match(/\d+/g).map(Number);
     expect([left, right, piecesOf('tempC-dots')]).toEqual([270, 3520, 0]);
   });
+});
+
+test('a value is rounded as the list rounds it', async () => {
+  const tempC = toCelsius(55.05, 'F');
+  await draw({agingEntries: [anEntry(batch, {tempC})]}, 'All', 'F');
+  expect(sentence()).toMatch(`1 reading: ${formatTemperature(tempC, 'F')}.`);
 });
 
 test('a move is marked with its cave, and the band steps there', async () => {

@@ -102,7 +102,7 @@ export function Readout({log, point, unit, onClose}: Props): ReactElement {
               <Photo path={photoPath} label="Photo of this entry" style={styles.photo} />
             ) : null}
             <View style={styles.rest}>
-              <Small color={colors.primary}>{note || action}</Small>
+              <Small color={colors.primary}>{note || (photoPath ? '' : action)}</Small>
             </View>
             <Icon source="chevron-right" size={18} color={colors.primary} />
           </View>

@@ -2,7 +2,7 @@ import type {Bounds, ChartField} from '../../data/chart/chartQueries';
 import type {Mark} from '../../data/chart/chartSubject';
 import type {Series, Summary} from '../../data/chart/seriesRules';
 import {countOf, formatNumber} from '../../utils/numbers';
-import {degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
+import {asShown, degreeSign, fromCelsius, type TemperatureUnit} from '../../utils/units';
 
 /** How a field is named and shown. */
 export interface Measure {
@@ -34,7 +34,7 @@ export function measureOf(field: ChartField, unit: TemperatureUnit): Measure {
 }
 
 export function numberIn({shown}: Measure, stored: number): string {
-  return formatNumber(shown(stored));
+  return formatNumber(asShown(shown(stored)));
 }
 
 export function valueIn(measure: Measure, stored: number): string {
