@@ -23,6 +23,8 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     alarms: new Map(),
     displayed: new Map(),
     opened: [],
+    /** The name of each native method that was called. */
+    calls: [],
     /** The last press, which is kept until it is asked for. */
     initial: null,
     /** Android only: the notification whose tap first made the activity. It is never forgotten. */
@@ -62,8 +64,7 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     else phone.rows.delete(id);
   }
 
-  NativeModules.NotifeeApiModule = {
-    ANDROID_API_LEVEL: 34,
+  const methods = {
     addListener() {},
     removeListeners() {},
     getNotificationSettings: settings,
@@ -107,5 +108,12 @@ export function installNotifeeDouble(os: 'android' | 'ios') {
     openAlarmPermissionSettings: async () => phone.opened.push('alarms'),
     openBatteryOptimizationSettings: async () => phone.opened.push('battery'),
   };
+  NativeModules.NotifeeApiModule = {ANDROID_API_LEVEL: 34};
+  for (const [name, method] of Object.entries(methods)) {
+    NativeModules.NotifeeApiModule[name] = (...args) => {
+      phone.calls.push(name);
+      return method(...args);
+    };
+  }
   return phone;
 }
