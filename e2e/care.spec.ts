@@ -64,9 +64,67 @@ test('a task can become a custom one with its history kept, and be deleted', asy
   await fill(page, {Label: 'Brush', Interval: '7', 'Next due date': '22 June 2026'});
   await button(page, 'Save').click();
   await expect(text(page, 'Brush due in 7 days')).toBeVisible();
-  await expect(page.getByRole('group', {name: 'Completions'})).toContainText('Brush');
+  await expect(page.getByRole('group', {name: 'Completions'})).toContainText('Flip');
   await button(page, 'Edit').click();
   await button(page, 'Delete task').click();
   await button(dialog(page), 'Delete').click();
   await expect(text(page, 'No care tasks yet')).toBeVisible();
+});
+
+test('a mistaken Done is undone, and a flip done yesterday is recorded as such', async ({page}) => {
+  await openAppWith(page, {batches: [batch], careTasks: [aTask(batch, {nextDue: '2026-06-14'})]});
+  await openBatch(page, 'Tomme 1', 'Tasks');
+  await button(page, 'Done').click();
+  await button(page, 'Undo').click();
+  await expect(text(page, 'Flip 1 day overdue')).toBeVisible();
+  await expect(text(page, 'Completions')).toBeHidden();
+
+  await button(page, 'Done').click();
+  await button(page, /^Flip 15 Jun 2026/).click();
+  await fill(page, {'Done on': '16 June 2026'});
+  await button(page, 'Save').click();
+  await expect(text(page, 'The date cannot be in the future.')).toBeVisible();
+  await expectAccessible(page);
+  await fill(page, {'Done on': '14 June 2026'});
+  await button(page, 'Save').click();
+  await expect(text(page, 'Flip due tomorrow')).toBeVisible();
+
+  await button(page, /^Flip 14 Jun 2026/).click();
+  await button(page, 'Delete completion').click();
+  await expect(text(page, 'Flip 1 day overdue')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(text(page, 'Flip due tomorrow')).toBeVisible();
+});
+
+test('a form left open over midnight saves a task due today, and 1926 is refused', async ({
+  page,
+}) => {
+  await openAppWith(page, {batches: [batch]});
+  await openBatch(page, 'Tomme 1', 'Tasks');
+  await button(page, 'Add task').click();
+  await page.clock.fastForward('13:00:00');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Flip due today')).toBeVisible();
+  await button(page, 'Add task').click();
+  await fill(page, {'First due date': '1926-06-16'});
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('The batch was made on 1 Jun 2026.');
+});
+
+test('Batches shows every task that is due, and a complete batch none', async ({page}) => {
+  const eaten = aBatch({name: 'Brie 2', status: 'complete', completedDate: '2026-06-10'});
+  const careTasks = [
+    aTask(batch, {nextDue: '2026-06-15'}),
+    aTask(batch, {type: 'wash', nextDue: '2026-06-14'}),
+    aTask(batch, {type: 'wax'}),
+    aTask(eaten, {nextDue: '2026-06-11'}),
+  ];
+  await openAppWith(page, {batches: [batch, eaten], careTasks});
+  await expect(text(page, /^(Flip|Wash|Wax) /)).toHaveText([
+    'Wash 1 day overdue',
+    'Flip due today',
+  ]);
+  await openBatch(page, 'Brie 2', 'Tasks');
+  await expect(text(page, 'Every 2 days')).toBeVisible();
+  await expect(button(page, 'Done')).toBeDisabled();
 });

@@ -5,7 +5,7 @@ export type DueTask = Omit<CareTask, 'intervalDays' | 'paused'> & {batchName: st
 
 export interface CareQueries {
   /** The unpaused tasks of batches that are not complete, soonest first. */
-  soonestTasks(limit: number): Promise<DueTask[]>;
+  activeTasks(): Promise<DueTask[]>;
   /** A task's latest completion at or before that moment. */
   lastCompletion(taskId: string, until: Instant): Promise<TaskCompletion | null>;
   /** The latest completions of a batch's tasks, newest first. */

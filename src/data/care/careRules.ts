@@ -39,8 +39,16 @@ export function dueText({nextDue}: CareTask, today: LocalDate): string {
   return `due ${['today', 'tomorrow'][days] ?? `in ${days} days`}`;
 }
 
-export function scheduleText({intervalDays, nextDue}: CareTask): string {
+/** Those of a batch's tasks that are due, or else those that come next. `tasks` are soonest first. */
+export function leadingTasks(tasks: CareTask[], batch: Batch, today: LocalDate): CareTask[] {
+  const active = tasks.filter(task => isActive(task, batch));
+  const until = active[0] && active[0].nextDue > today ? active[0].nextDue : today;
+  return active.filter(task => task.nextDue <= until);
+}
+
+export function scheduleText({intervalDays, nextDue}: CareTask, batch: Batch): string {
   const every = intervalDays === 1 ? 'Every day' : `Every ${intervalDays} days`;
+  if (batch.status === 'complete') return every;
   return `${every} · Next due ${formatDate(nextDue)}`;
 }
 

@@ -1,8 +1,12 @@
 import {taskReminderId} from './careRules';
 import type {CareTask} from './careTables';
 import {logDone, type DoneReceipt} from './completionWrites';
-import type {LocalDate} from '../../utils/dates';
+import {formatDate} from '../../utils/dateFormat';
+import {dateOf, plusDays, type Instant, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
+import {existingBatch} from '../batches/batchReads';
+import type {Database} from '../database/types';
+import {RANGES} from '../schema/ranges';
 import type {Services} from '../services';
 
 export type TaskFields = Pick<CareTask, 'type' | 'label' | 'intervalDays' | 'nextDue' | 'paused'>;
@@ -13,6 +17,19 @@ function labelled(task: CareTask): CareTask {
   return task;
 }
 
+/** A date may have passed, but not before the cheese existed. */
+async function checkDue(db: Database, task: CareTask, now: Instant): Promise<void> {
+  const {makeDate} = await existingBatch(db, task.batchId);
+  const latest = plusDays(dateOf(now), 2 * RANGES.intervalDays.max);
+  if (task.nextDue < makeDate) {
+    throw new InputError(
+      `The batch was made on ${formatDate(makeDate)}. Enter that date or a later one.`,
+      'nextDue',
+    );
+  }
+  if (task.nextDue > latest) throw new InputError('Enter a date within two years.', 'nextDue');
+}
+
 export async function addTask(
   services: Services,
   batchId: string,
@@ -20,7 +37,10 @@ export async function addTask(
 ): Promise<void> {
   const id = services.newId();
   const task = labelled({...fields, id, batchId, notificationId: taskReminderId(id)});
-  await services.repository.transact(db => db.careTasks.put(task));
+  await services.repository.transact(async db => {
+    await checkDue(db, task, services.now());
+    await db.careTasks.put(task);
+  });
 }
 
 export function updateTask(
@@ -31,7 +51,9 @@ export function updateTask(
   return services.repository.transact(async db => {
     const task = await db.careTasks.one({id});
     if (!task) throw new InputError('That task no longer exists.');
-    await db.careTasks.put(labelled({...task, ...changes}));
+    const changed = labelled({...task, ...changes});
+    if (changed.nextDue !== task.nextDue) await checkDue(db, changed, services.now());
+    await db.careTasks.put(changed);
   });
 }
 
@@ -47,4 +69,22 @@ export function completeTask(
 ): Promise<DoneReceipt | null> {
   const done = {id: newId(), taskId, due, doneAt: now()};
   return repository.transact(db => logDone(db, done));
+}
+
+/** Answers a morning's reminder. A task that has been done since then is left alone. */
+export function completeTasksDueBy(
+  {repository, now, newId}: Services,
+  taskIds: string[],
+  date: LocalDate,
+): Promise<boolean> {
+  const doneAt = now();
+  return repository.transact(async db => {
+    let wrote = false;
+    for (const taskId of taskIds) {
+      const due = (await db.careTasks.one({id: taskId}))?.nextDue;
+      if (!due || due > date) continue;
+      if (await logDone(db, {id: newId(), taskId, due, doneAt})) wrote = true;
+    }
+    return wrote;
+  });
 }

@@ -34,6 +34,15 @@ export interface DoneReceipt extends Done {
 const latestOf = (db: Database, taskId: string): Promise<TaskCompletion | null> =>
   db.lastCompletion(taskId, ALL_TIME.to);
 
+const changedSince = (): InputError => new InputError('That task has been changed since.');
+
+/** Spares a due date that is no longer `from`. */
+async function moveDue(db: Database, id: string, from: LocalDate, to: LocalDate): Promise<boolean> {
+  const task = await db.careTasks.one({id, nextDue: from});
+  if (task) await db.careTasks.put({...task, nextDue: to});
+  return task !== null;
+}
+
 async function isDoneOn(db: Database, taskId: string, day: LocalDate): Promise<boolean> {
   const last = await db.lastCompletion(taskId, endOfDate(day));
   return last !== null && dateOf(last.doneAt) === day;
@@ -64,9 +73,13 @@ export async function takeBackDone(db: Database, receipt: DoneReceipt): Promise<
     if (completion) await removeCompletion(db, completion);
     return completion !== null;
   }
-  const task = await db.careTasks.one({id: taskId, nextDue});
-  if (task) await db.careTasks.put({...task, nextDue: due});
-  return task !== null;
+  return moveDue(db, taskId, nextDue, due);
+}
+
+export async function undoDone({repository}: Services, receipt: DoneReceipt): Promise<void> {
+  if (!(await repository.transact(db => takeBackDone(db, receipt)))) {
+    throw changedSince();
+  }
 }
 
 /** The task, if its due date is still the one that its latest completion set. */
@@ -75,21 +88,40 @@ async function taskLedBy(db: Database, latest: TaskCompletion): Promise<CareTask
   return task && task.nextDue === (latest.nextDue ?? dueAfter(task, latest.doneAt)) ? task : null;
 }
 
-async function removeCompletion(db: Database, completion: TaskCompletion): Promise<void> {
+/** A completion that is gone, and how its task's due date moved back, if it did. */
+export interface Deleted {
+  completion: TaskCompletion;
+  moved?: {from: LocalDate; to: LocalDate};
+}
+
+async function removeCompletion(db: Database, completion: TaskCompletion): Promise<Deleted> {
   const {id, taskId, due, doneAt} = completion;
   const wasLatest = (await latestOf(db, taskId))?.id === id;
   const task = wasLatest ? await taskLedBy(db, completion) : null;
   await db.taskCompletions.remove({id});
-  if (!task) return;
+  if (!task) return {completion};
   const earlier = await latestOf(db, taskId);
-  const nextDue = due ?? (earlier ? dueAfter(task, earlier.doneAt) : dateOf(doneAt));
-  await db.careTasks.put({...task, nextDue});
+  const to = due ?? (earlier ? dueAfter(task, earlier.doneAt) : dateOf(doneAt));
+  await moveDue(db, taskId, task.nextDue, to);
+  return {completion, moved: {from: task.nextDue, to}};
 }
 
-export function deleteCompletion({repository}: Services, id: string): Promise<void> {
+export function deleteCompletion({repository}: Services, id: string): Promise<Deleted | null> {
   return repository.transact(async db => {
     const completion = await db.taskCompletions.one({id});
-    if (completion) await removeCompletion(db, completion);
+    return completion && removeCompletion(db, completion);
+  });
+}
+
+export function restoreCompletion(
+  {repository}: Services,
+  {completion, moved}: Deleted,
+): Promise<void> {
+  const {taskId} = completion;
+  return repository.transact(async db => {
+    if ((await db.careTasks.count({id: taskId})) === 0) throw changedSince();
+    await db.taskCompletions.put(completion);
+    if (moved) await moveDue(db, taskId, moved.to, moved.from);
   });
 }
 

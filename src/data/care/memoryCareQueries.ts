@@ -3,7 +3,7 @@ import type {RowsOf} from '../schema/memoryRows';
 
 export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
   return {
-    soonestTasks: async limit =>
+    activeTasks: async () =>
       rowsOf('careTasks')
         .flatMap(({intervalDays, paused, ...task}) => {
           const batch = rowsOf('batches').find(({id}) => id === task.batchId);
@@ -11,8 +11,7 @@ export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
             ? {...task, batchName: batch.name}
             : [];
         })
-        .sort((a, b) => Date.parse(a.nextDue) - Date.parse(b.nextDue))
-        .slice(0, limit),
+        .sort((a, b) => Date.parse(a.nextDue) - Date.parse(b.nextDue)),
     lastCompletion: async (taskId, until) =>
       rowsOf('taskCompletions')
         .filter(done => done.taskId === taskId && done.doneAt <= until)

@@ -4,12 +4,12 @@ import type {SqlConnection} from '../../services/sqlite/connection';
 
 export function sqlCareQueries(sql: SqlConnection): CareQueries {
   return {
-    soonestTasks: limit =>
+    activeTasks: () =>
       sql.getAllAsync(
         `SELECT task.id, batchId, type, label, nextDue, notificationId, name AS batchName
          FROM careTasks task JOIN batches ON batches.id = batchId
-         WHERE NOT paused AND status <> 'complete' ORDER BY nextDue, task.id LIMIT ?`,
-        [limit],
+         WHERE NOT paused AND status <> 'complete' ORDER BY nextDue, task.id`,
+        [],
       ),
     async lastCompletion(taskId, until) {
       const [last] = await sql.getAllAsync<TaskCompletion>(

@@ -1,30 +1,42 @@
 import {TEST_ALERT_ID, type PendingReminder, type ReminderPlan} from './reminderPlan';
 import {planTasks} from './taskReminders';
-import {planTimer} from './timerReminders';
+import {planPrompts, planTimer} from './timerReminders';
 import {MAX_PENDING} from '../../services/reminders/types';
 import type {Instant} from '../../utils/dates';
 import {existingBatch} from '../batches/batchReads';
-import type {TableName} from '../database/tables';
 import type {Database} from '../database/types';
 
-/** The tables that the plan depends on. */
-export const REMINDER_TABLES: TableName[] = ['batches', 'timerStates', 'careTasks'];
-
-/** Every notification that the database calls for: timers first, then the soonest tasks that fit. */
+/**
+ * Every notification that the database calls for. The places go to timers' ends, then a week of
+ * mornings, then the soonest prompts, then later tasks. One that is late keeps the place that it has.
+ */
 export async function planReminders(
   db: Database,
   pending: PendingReminder[],
   clock: () => Instant,
 ): Promise<Required<ReminderPlan>> {
-  const plans: ReminderPlan[] = [];
+  const ends: ReminderPlan[] = [];
+  const prompts: ReminderPlan[] = [];
   for (const timer of await db.timerStates.find({running: true})) {
-    plans.push(planTimer(await existingBatch(db, timer.batchId), timer, pending, clock()));
+    const batch = await existingBatch(db, timer.batchId);
+    ends.push(planTimer(batch, timer, pending, clock()));
+    prompts.push(planPrompts(batch, timer, clock()));
   }
-  plans.push(planTasks(await db.soonestTasks(Math.max(0, MAX_PENDING - plans.length)), clock()));
+  const care = planTasks(await db.activeTasks(), pending, clock());
+
+  const alertsOf = (plans: ReminderPlan[]): Required<ReminderPlan>['alerts'] =>
+    plans.flatMap(plan => plan.alerts ?? []).sort((a, b) => a.fireAt - b.fireAt);
+  const lateOf = (plans: ReminderPlan[]): string[] =>
+    plans
+      .flatMap(plan => plan.keepPending ?? [])
+      .filter(id => pending.some(reminder => reminder.id === id));
+  const first = [...alertsOf(ends), ...lateOf(ends)];
+  const rest = [...care.week, ...lateOf([care, ...prompts]), ...alertsOf(prompts), ...care.later];
+  const placed = [...first, ...rest.slice(0, Math.max(0, MAX_PENDING - first.length))];
   return {
-    alerts: plans.flatMap(plan => plan.alerts ?? []),
-    countdowns: plans.flatMap(plan => plan.countdowns ?? []),
-    keepPending: [TEST_ALERT_ID, ...plans.flatMap(plan => plan.keepPending ?? [])],
-    keepShown: [TEST_ALERT_ID, ...plans.flatMap(plan => plan.keepShown ?? [])],
+    alerts: placed.filter(place => typeof place !== 'string'),
+    countdowns: ends.flatMap(plan => plan.countdowns ?? []),
+    keepPending: [TEST_ALERT_ID, ...placed.filter(place => typeof place === 'string')],
+    keepShown: [TEST_ALERT_ID, ...[...ends, ...prompts, care].flatMap(p => p.keepShown ?? [])],
   };
 }

@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 
 import {planReminders} from './planReminders';
-import type {PlannedAlert} from './reminderPlan';
+import type {PendingReminder, PlannedAlert} from './reminderPlan';
 import type {
   Obstacle,
   PermissionState,
@@ -10,6 +10,7 @@ import type {
 } from '../../services/reminders/types';
 import type {Instant} from '../../utils/dates';
 import {describeError} from '../../utils/errors';
+import {SECOND} from '../../utils/zone';
 import type {Services} from '../services';
 
 export interface Outcome {
@@ -18,10 +19,13 @@ export interface Outcome {
   cause?: string;
 }
 
-export interface ReminderReport {
+interface Access {
   permission: PermissionState;
   obstacles: Obstacle[];
-  /** By notification id. */
+}
+
+export interface ReminderReport extends Access {
+  /** By notification id, for every alert that the plan holds. */
   outcomes: Record<string, Outcome>;
 }
 
@@ -37,14 +41,42 @@ async function schedule(reminders: Reminders, alert: PlannedAlert): Promise<[str
   }
 }
 
+async function readAccess(reminders: Reminders): Promise<Access> {
+  const [permission, obstacles] = await Promise.all([
+    reminders.permissionState().catch(() => 'unasked' as const),
+    reminders.obstacles().catch(() => []),
+  ]);
+  return {permission, obstacles};
+}
+
+/** A phone keeps a time to the second. */
+const wording = ({fireAt, title, body, subject}: PendingReminder): string =>
+  JSON.stringify([
+    Math.ceil(fireAt / SECOND),
+    title,
+    body,
+    subject && Object.entries(subject).sort(),
+  ]);
+
 /**
- * Makes the notifications match the database. Each is set afresh under its stable id, since the
- * system may list an alarm that it has dropped. No failure in tidying up keeps an alert from being set.
+ * What may have changed. With "all", each alert is set afresh, since the system may list an alarm that
+ * it has dropped. Otherwise only what differs is set, and with "tasks" no countdown is redrawn.
  */
-export function rebuildReminders({repository, reminders, now}: Services): Promise<ReminderReport> {
+export type Scope = 'all' | 'timers' | 'tasks';
+
+/**
+ * Makes the notifications match the database, under stable ids. No failure in tidying up keeps an alert
+ * from being set. What is `known` about the phone's settings is not asked again.
+ */
+export function rebuildReminders(
+  {repository, reminders, now}: Services,
+  scope: Scope,
+  known?: Access,
+): Promise<ReminderReport> {
   return rebuilding.runExclusive(async () => {
     const pending = await reminders.pending().catch(() => []);
-    const shown = await reminders.shown().catch(() => []);
+    const shown: string[] = await reminders.shown().catch(() => []);
+    const {permission, obstacles} = known ?? (await readAccess(reminders));
     const plan = await repository.read(db => planReminders(db, pending, now));
 
     const wanted = new Set([...plan.keepPending, ...plan.alerts.map(({id}) => id)]);
@@ -54,16 +86,21 @@ export function rebuildReminders({repository, reminders, now}: Services): Promis
       ...shown.filter(id => !visible.has(id)).map(id => reminders.dismiss(id)),
     ]);
 
-    const outcomes = await Promise.all(plan.alerts.map(alert => schedule(reminders, alert)));
+    const trusted = scope !== 'all' && permission === 'granted' ? pending : [];
+    const standing = new Map(trusted.map(reminder => [reminder.id, wording(reminder)]));
+    const result = obstacles.includes('exactAlarms') ? 'inexact' : 'scheduled';
+    const outcomes = await Promise.all(
+      plan.alerts.map(async (alert): Promise<[string, Outcome]> =>
+        standing.get(alert.id) === wording(alert)
+          ? [alert.id, {fireAt: alert.fireAt, result}]
+          : schedule(reminders, alert),
+      ),
+    );
     await Promise.allSettled(
-      plan.countdowns.map(({id, title, body, subject}) =>
+      (scope === 'tasks' ? [] : plan.countdowns).map(({id, title, body, subject}) =>
         reminders.showCountdown(id, title, body, subject),
       ),
     );
-    return {
-      outcomes: Object.fromEntries(outcomes),
-      permission: await reminders.permissionState().catch(() => 'unasked' as const),
-      obstacles: await reminders.obstacles().catch(() => []),
-    };
+    return {permission, obstacles, outcomes: Object.fromEntries(outcomes)};
   });
 }

@@ -2,7 +2,7 @@ import {reminderKeeper} from './reminderKeeper';
 import type {ReminderEvent, Subject} from '../../services/reminders/types';
 import {describeError} from '../../utils/errors';
 import {SECOND, refreshZone} from '../../utils/zone';
-import {completeTask} from '../care/careWrites';
+import {completeTask, completeTasksDueBy} from '../care/careWrites';
 import type {Services} from '../services';
 import {snoozeTimer} from '../timers/timerWrites';
 
@@ -17,6 +17,9 @@ async function carryOut(services: Services, {action, subject}: ReminderEvent): P
   if (action === 'done' && subject.kind === 'task') {
     return (await completeTask(services, subject.taskId, subject.due)) !== null;
   }
+  if (action === 'done' && subject.kind === 'morning') {
+    return completeTasksDueBy(services, subject.taskIds, subject.date);
+  }
   return false;
 }
 
@@ -24,7 +27,7 @@ async function pressButton(services: Services, event: ReminderEvent): Promise<vo
   refreshZone(services.now());
   const keeper = reminderKeeper(services);
   // With no commit to follow, the notification still has to go.
-  if (!(await carryOut(services, event))) await keeper.rebuild();
+  if (!(await carryOut(services, event))) await keeper.rebuild('timers');
 }
 
 /** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */

@@ -1,23 +1,36 @@
-import {REMINDER_TABLES} from './planReminders';
-import {rebuildReminders, type ReminderReport} from './rebuildReminders';
+import {rebuildReminders, type ReminderReport, type Scope} from './rebuildReminders';
+import {TABLE_NAMES} from '../database/tables';
+import type {Changes} from '../database/types';
 import type {Services} from '../services';
 
 type RebuildListener = (report: Promise<ReminderReport>) => Promise<void>;
 
 export interface ReminderKeeper {
   /** Never fails: how it went is the listeners' to show. */
-  rebuild(): Promise<void>;
+  rebuild(scope: Scope): Promise<void>;
   onRebuild(listener: RebuildListener): void;
+}
+
+function scopeOf(changes: Changes): Scope | null {
+  // Only a restore touches every table.
+  if (TABLE_NAMES.every(table => changes.has(table))) return 'all';
+  if (changes.has('timerStates') || changes.has('batches')) return 'timers';
+  return changes.has('careTasks') ? 'tasks' : null;
 }
 
 function createKeeper(services: Services): ReminderKeeper {
   const listeners: RebuildListener[] = [];
-  async function rebuild(): Promise<void> {
-    const report = rebuildReminders(services);
+  let last: ReminderReport | undefined;
+  async function rebuild(scope: Scope): Promise<void> {
+    // The phone's settings change outside the app, and each return reads them. A timer looks again.
+    const known = scope === 'tasks' ? last : undefined;
+    if (!known) last = undefined;
+    const report = rebuildReminders(services, scope, known).then(made => (last = made));
     await Promise.allSettled([report, ...listeners.map(tell => tell(report))]);
   }
   services.repository.onCommit(async changes => {
-    if (REMINDER_TABLES.some(table => changes.has(table))) await rebuild();
+    const scope = scopeOf(changes);
+    if (scope) await rebuild(scope);
   });
   return {rebuild, onRebuild: listener => listeners.push(listener)};
 }

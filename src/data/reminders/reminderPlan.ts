@@ -1,10 +1,7 @@
 import type {Subject, TimerSubject} from '../../services/reminders/types';
 import type {Instant} from '../../utils/dates';
 
-export interface PendingReminder {
-  id: string;
-  subject: Subject | null;
-}
+export type {PendingReminder} from '../../services/reminders/types';
 
 interface Content {
   id: string;

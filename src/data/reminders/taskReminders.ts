@@ -1,29 +1,117 @@
-import type {PlannedAlert, ReminderPlan} from './reminderPlan';
-import {formatDate} from '../../utils/dateFormat';
-import {dateOf, instantAt, plusDays, type Instant} from '../../utils/dates';
+import type {PendingReminder, PlannedAlert, ReminderPlan} from './reminderPlan';
+import {dateOf, instantAt, plusDays, type Instant, type LocalDate} from '../../utils/dates';
+import {countOf} from '../../utils/numbers';
 import type {DueTask} from '../care/careQueries';
 import {taskName, taskReminderId} from '../care/careRules';
 import type {CareTask} from '../care/careTables';
 
 const REMINDER_TIME = '09:00';
+const WEEK = 7;
+
+/** A reminder names this many tasks. Beyond that it counts them, and has no button to log them unseen. */
+const MOST_NAMED = 6;
 
 /** A task from a backup has no stored id. */
-export const reminderIdOf = (task: Pick<CareTask, 'id' | 'notificationId'>): string =>
+const reminderIdOf = (task: Pick<CareTask, 'id' | 'notificationId'>): string =>
   task.notificationId ?? taskReminderId(task.id);
 
-/** Each reminder is at 09:00 on the due date, or else at the next 09:00. */
-export function planTasks(tasks: DueTask[], now: Instant): ReminderPlan {
-  const today = dateOf(now);
-  const earliest = instantAt(today, REMINDER_TIME) > now ? today : plusDays(today, 1);
-  const alerts = tasks.map((task): PlannedAlert => {
-    const late = task.nextDue < earliest;
-    return {
-      id: reminderIdOf(task),
-      fireAt: instantAt(late ? earliest : task.nextDue, REMINDER_TIME),
-      title: `${taskName(task)}: ${task.batchName}`,
-      body: late ? `Due since ${formatDate(task.nextDue)}.` : 'Due today.',
-      subject: {kind: 'task', batchId: task.batchId, taskId: task.id, due: task.nextDue},
-    };
+const morningId = (date: LocalDate | ''): string => `morning:${date}`;
+
+export const isCareReminder = (id: string): boolean =>
+  id.startsWith(morningId('')) || id.startsWith(taskReminderId(''));
+
+/** "Flip: Brie 2, Tomme 1 · Wash: Tomme 1", or for many "Flip: 8 batches · Wash: 3 batches". */
+function listOf(tasks: DueTask[]): string {
+  const names = [...new Set(tasks.map(taskName))].sort();
+  const parts = names.slice(0, MOST_NAMED).map(name => {
+    const batches = tasks.filter(task => taskName(task) === name).map(task => task.batchName);
+    const counted = tasks.length > MOST_NAMED && batches.length > 1;
+    return `${name}: ${counted ? `${batches.length} batches` : batches.sort().join(', ')}`;
   });
-  return {alerts, keepShown: tasks.filter(task => task.nextDue <= today).map(reminderIdOf)};
+  const more = names.length - parts.length;
+  return [...parts, ...(more > 0 ? [`and ${more} more`] : [])].join(' · ');
+}
+
+/**
+ * A morning's one notification. It holds no due date of an overdue task, so a Done leaves alone the
+ * mornings by which that task is due again.
+ */
+function announce(date: LocalDate, tasks: DueTask[]): PlannedAlert {
+  const [first, ...others] = tasks as [DueTask, ...DueTask[]];
+  const {batchId} = first;
+  const fireAt = instantAt(date, REMINDER_TIME);
+  const list = listOf(tasks);
+  const alone = others.length === 0;
+  if (alone && first.nextDue === date) {
+    const subject = {kind: 'task', batchId, taskId: first.id, due: date} as const;
+    return {id: reminderIdOf(first), fireAt, title: list, body: 'Due today.', subject};
+  }
+  return {
+    id: morningId(date),
+    fireAt,
+    title: alone ? list : `${countOf(tasks.length, 'care task')} are due`,
+    body: alone ? 'Overdue.' : list,
+    subject: {
+      kind: 'morning',
+      date,
+      batchId: others.every(task => task.batchId === batchId) ? batchId : null,
+      taskIds: tasks.length > MOST_NAMED ? [] : tasks.map(({id}) => id).sort(),
+    },
+  };
+}
+
+function isStillOpen({subject}: PendingReminder, tasks: DueTask[]): boolean {
+  if (subject?.kind === 'task') {
+    return tasks.some(({id, nextDue}) => id === subject.taskId && nextDue === subject.due);
+  }
+  if (subject?.kind !== 'morning') return false;
+  const {date, taskIds} = subject;
+  return tasks.some(
+    ({id, nextDue}) => nextDue <= date && (taskIds.length === 0 || taskIds.includes(id)),
+  );
+}
+
+export interface CarePlan extends Required<Pick<ReminderPlan, 'keepPending' | 'keepShown'>> {
+  /** Seven mornings from the first on which anything is due, each with all that is due by then. */
+  week: PlannedAlert[];
+  /** The morning that makes a full week overdue, and then each one on which a task first falls due. */
+  later: PlannedAlert[];
+}
+
+/**
+ * One notification a morning, planned as if the app were never opened again. `tasks` are the active
+ * ones, soonest first. No repeating trigger is used: on iOS it ignores its first date.
+ */
+export function planTasks(tasks: DueTask[], pending: PendingReminder[], now: Instant): CarePlan {
+  if (!tasks[0]) return {week: [], later: [], keepPending: [], keepShown: []};
+  const today = dateOf(now);
+  const next = instantAt(today, REMINDER_TIME) > now ? today : plusDays(today, 1);
+  const first = tasks[0].nextDue > next ? tasks[0].nextDue : next;
+  const dueBy = (date: LocalDate): DueTask[] => tasks.filter(task => task.nextDue <= date);
+  const dueOn = (date: LocalDate): DueTask[] => tasks.filter(task => task.nextDue === date);
+
+  const dates = Array.from({length: WEEK + 1}, (_, day) => plusDays(first, day));
+  const laterDates = new Set(tasks.map(task => task.nextDue).filter(due => due > dates[WEEK]!));
+  const mornings = [
+    ...dates.map(date => announce(date, dueBy(date))),
+    ...[...laterDates].map(date => announce(date, dueOn(date))),
+  ];
+
+  const last = plusDays(next, -1);
+  const late = pending.filter(
+    reminder =>
+      last === today &&
+      reminder.fireAt <= now &&
+      dateOf(reminder.fireAt) === today &&
+      isStillOpen(reminder, tasks),
+  );
+  return {
+    week: mornings.slice(0, WEEK),
+    later: mornings.slice(WEEK),
+    keepPending: late.map(({id}) => id),
+    keepShown: [
+      ...(dueBy(last).length > 0 ? [morningId(last)] : []),
+      ...dueBy(today).map(reminderIdOf),
+    ],
+  };
 }

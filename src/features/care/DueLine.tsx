@@ -1,23 +1,28 @@
 import type {ReactElement} from 'react';
 import {Text} from 'react-native-paper';
 
-import {useNextTask} from './careViews';
+import {useTasks} from './careViews';
 import {useAppSelector} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
 import {useColors} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
-import {dueText, isOverdue, taskName} from '../../data/care/careRules';
+import {dueText, isOverdue, leadingTasks, taskName} from '../../data/care/careRules';
 
-/** A batch's next due task, such as "Flip due today". */
-export function DueLine({batch}: {batch: Batch}): ReactElement | null {
+/** A line for each task that is due, such as "Flip due today", or else for what comes next. */
+export function DueLine({batch}: {batch: Batch}): ReactElement {
   const colors = useColors();
   const today = useAppSelector(selectToday);
-  const task = useNextTask(batch);
-  if (!task) return null;
-  const color = isOverdue(task, batch, today) ? colors.error : colors.onSurface;
+  const tasks = leadingTasks(useTasks(batch.id), batch, today);
   return (
-    <Text variant="bodyMedium" style={{color}}>
-      {taskName(task)} {dueText(task, today)}
-    </Text>
+    <>
+      {tasks.map(task => (
+        <Text
+          key={task.id}
+          variant="bodyMedium"
+          style={{color: isOverdue(task, batch, today) ? colors.error : colors.onSurface}}>
+          {taskName(task)} {dueText(task, today)}
+        </Text>
+      ))}
+    </>
   );
 }

@@ -2,16 +2,17 @@ import type {ReactElement} from 'react';
 
 import {useAppSelector} from '../../app/hooks';
 import {Notice} from '../../components/Notice';
-import type {CareTask} from '../../data/care/careTables';
-import {reminderIdOf} from '../../data/reminders/taskReminders';
+import {isCareReminder} from '../../data/reminders/taskReminders';
 import {selectReminderReport} from '../reminders/remindersSlice';
 import {useReminderFix, type ReminderFix} from '../reminders/useReminderFix';
 
-/** Explains why these tasks will bring no reminders, if they will not. */
-export function ReminderBanner({tasks}: {tasks: CareTask[]}): ReactElement | null {
+/** Explains why tasks will bring no reminders, or late ones, if that is so. */
+export function ReminderBanner(): ReactElement | null {
   const fix = useReminderFix();
   const {permission, obstacles, outcomes} = useAppSelector(selectReminderReport);
-  const results = tasks.map(task => outcomes[reminderIdOf(task)]?.result);
+  const results = Object.keys(outcomes)
+    .filter(isCareReminder)
+    .map(id => outcomes[id]?.result);
   const banner = (cause: string, action: string, remedy: ReminderFix): ReactElement => (
     <Notice
       text={`${cause}, so no reminders will appear. Tasks still work here.`}
@@ -26,5 +27,12 @@ export function ReminderBanner({tasks}: {tasks: CareTask[]}): ReactElement | nul
   if (obstacles.includes('taskChannel'))
     return banner('Task notifications are blocked', 'Open settings', 'taskChannel');
   if (results.includes('failed')) return banner('Scheduling failed', 'Try again', 'retry');
-  return null;
+  if (!results.includes('inexact')) return null;
+  return (
+    <Notice
+      text="Reminders may come an hour or more after 09:00: exact alarms are off for this app."
+      action="Allow exact alarms"
+      onAction={() => fix('exactAlarms')}
+    />
+  );
 }

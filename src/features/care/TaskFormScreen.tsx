@@ -24,6 +24,7 @@ import {reportFailure} from '../../components/messages';
 import {TASK_TYPES, taskName} from '../../data/care/careRules';
 import {addTask, deleteTask, updateTask, type TaskFields} from '../../data/care/careWrites';
 import {LENGTHS, RANGES} from '../../data/schema/ranges';
+import {dateOf} from '../../utils/dates';
 import {askForNotifications} from '../reminders/remindersSlice';
 
 const TYPE_OPTIONS = optionsOf(TASK_TYPES);
@@ -48,9 +49,11 @@ export function TaskFormScreen({route}: ScreenProps<'TaskForm'>): ReactElement {
   const custom = usePickedField(editor, 'type').value === 'custom';
 
   const save = editor.submit(async (values, changes) => {
+    // Left as it was, the first date means today, also in a form that stayed open over midnight.
+    const nextDue = changes.nextDue ?? dateOf(services.now());
     await (task
       ? updateTask(services, task.id, changes)
-      : addTask(services, batchId, {...values, paused: false}));
+      : addTask(services, batchId, {...values, nextDue, paused: false}));
     leave();
     dispatch(askForNotifications()).catch(reportFailure('Could not ask for notifications'));
   });

@@ -1,36 +1,50 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
 
+import {CompletionDialog} from './CompletionDialog';
 import {useCompletionsQuery} from './careViews';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
-import {Heading} from '../../components/Typography';
+import {Heading, Note} from '../../components/Typography';
 import {ValueRow} from '../../components/ValueRow';
-import {taskName} from '../../data/care/careRules';
-import type {CareTask} from '../../data/care/careTables';
+import {TOUCH} from '../../components/theme';
+import type {TaskCompletion} from '../../data/care/careTables';
 import {formatDateTime} from '../../utils/dateFormat';
 
 const PAGE = 20;
 
-export function TaskHistory({batchId, tasks}: {batchId: string; tasks: CareTask[]}): ReactElement {
+export function TaskHistory({batchId}: {batchId: string}): ReactElement {
   const [shown, setShown] = useState(PAGE);
+  const [editing, setEditing] = useState<TaskCompletion | null>(null);
   const query = useCompletionsQuery({batchId, limit: shown + 1});
-  const names = new Map(tasks.map(task => [task.id, taskName(task)]));
   return (
-    <Loaded query={query}>
-      {completions =>
-        completions.length > 0 && (
-          <View role="group" aria-label="Completions">
-            <Heading>Completions</Heading>
-            {completions.slice(0, shown).map(({id, taskId, doneAt}) => (
-              <ValueRow key={id} label={names.get(taskId) ?? ''} value={formatDateTime(doneAt)} />
-            ))}
-            {completions.length > shown && (
-              <Button onPress={() => setShown(shown * 2)}>Show older</Button>
-            )}
-          </View>
-        )
-      }
-    </Loaded>
+    <>
+      <Loaded query={query}>
+        {completions =>
+          completions.length > 0 && (
+            <View role="group" aria-label="Completions">
+              <Heading>Completions</Heading>
+              <Note>Tap one to change its date or delete it.</Note>
+              {completions.slice(0, shown).map(completion => (
+                <TouchableRipple
+                  key={completion.id}
+                  role="button"
+                  style={styles.row}
+                  onPress={() => setEditing(completion)}>
+                  <ValueRow label={completion.name} value={formatDateTime(completion.doneAt)} />
+                </TouchableRipple>
+              ))}
+              {completions.length > shown && (
+                <Button onPress={() => setShown(shown * 2)}>Show older</Button>
+              )}
+            </View>
+          )
+        }
+      </Loaded>
+      {editing && <CompletionDialog completion={editing} onClose={() => setEditing(null)} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({row: {minHeight: TOUCH, justifyContent: 'flex-end'}});

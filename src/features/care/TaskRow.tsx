@@ -8,12 +8,14 @@ import {selectToday} from '../../app/todaySlice';
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Typography';
 import {successFeedback} from '../../components/haptics';
+import {showStatus, showUndoable} from '../../components/messages';
 import {SPACE, useColors} from '../../components/theme';
 import {useAction} from '../../components/useAction';
 import type {Batch} from '../../data/batches/batchTables';
 import {dueText, isActive, isOverdue, scheduleText, taskName} from '../../data/care/careRules';
 import type {CareTask} from '../../data/care/careTables';
 import {completeTask, updateTask} from '../../data/care/careWrites';
+import {undoDone} from '../../data/care/completionWrites';
 
 export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactElement {
   const colors = useColors();
@@ -21,7 +23,10 @@ export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactEle
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const done = useAction('Not saved', async () => {
-    if (await completeTask(services, task.id, task.nextDue)) successFeedback();
+    const receipt = await completeTask(services, task.id, task.nextDue);
+    if (!receipt) return showStatus(`${taskName(task)} is already logged today`);
+    successFeedback();
+    showUndoable(`${taskName(task)} done`, () => undoDone(services, receipt));
   });
   const togglePause = useAction('Not saved', () =>
     updateTask(services, task.id, {paused: !task.paused}),
@@ -36,9 +41,14 @@ export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactEle
       <Text variant="titleMedium" style={{color}}>
         {taskName(task)} {isActive(task, batch) ? dueText(task, today) : `(${silence})`}
       </Text>
-      <Note>{scheduleText(task)}</Note>
+      <Note>{scheduleText(task, batch)}</Note>
       <View style={styles.buttons}>
-        <Button mode="contained-tonal" icon="check" onPress={() => done()} style={styles.done}>
+        <Button
+          mode="contained-tonal"
+          icon="check"
+          disabled={!isActive(task, batch)}
+          onPress={() => done()}
+          style={styles.done}>
           Done
         </Button>
         <Button onPress={() => togglePause()}>{task.paused ? 'Resume' : 'Pause'}</Button>

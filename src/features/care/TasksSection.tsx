@@ -33,12 +33,12 @@ export function TasksSection({batch}: {batch: Batch}): ReactElement {
           {batch.status === 'complete' ? (
             <Note>This batch is complete, so its tasks send no reminders.</Note>
           ) : (
-            <ReminderBanner tasks={tasks} />
+            <ReminderBanner />
           )}
           {[...tasks].sort(byName).map(task => (
             <TaskRow key={task.id} task={task} batch={batch} />
           ))}
-          <TaskHistory batchId={batch.id} tasks={tasks} />
+          <TaskHistory batchId={batch.id} />
         </Scroll>
       )}
       <Footer>

@@ -3,20 +3,12 @@ import {shallowEqual} from 'react-redux';
 import {selectTasks} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {liveQuery, queries} from '../../app/queries';
-import type {Batch} from '../../data/batches/batchTables';
-import {isActive} from '../../data/care/careRules';
 import type {CareTask} from '../../data/care/careTables';
 
 export function useTasks(batchId: string): CareTask[] {
   return useAppSelector(
     state => selectTasks(state).filter(task => task.batchId === batchId),
     shallowEqual,
-  );
-}
-
-export function useNextTask(batch: Batch): CareTask | undefined {
-  return useAppSelector(state =>
-    selectTasks(state).find(task => task.batchId === batch.id && isActive(task, batch)),
   );
 }
 

@@ -35,7 +35,11 @@ export const showRebuild =
 
 /** Shows its own failure, so nobody has to wait for it. */
 export const refreshReminders = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
-  reminderKeeper(services).rebuild();
+  reminderKeeper(services).rebuild('all');
+
+/** Fills the places that have come free, and leaves the rest as it is. */
+export const topUpReminders = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
+  reminderKeeper(services).rebuild('timers');
 
 /** Shows the system's question, unless it has been answered. */
 export const askForNotifications =

@@ -1,7 +1,9 @@
 import {AppRegistry} from 'react-native';
 
+import {completeTask} from '../../data/care/careWrites';
 import {actOnTimer} from '../../data/timers/timerWrites';
-import {aBatch} from '../../testing/fixtures';
+import {exportFrom, importInto} from '../../testing/backups';
+import {aBatch, aTask, insertRows} from '../../testing/fixtures';
 import {launchStore} from '../../testing/launchStore';
 import {installNotifeeDouble} from '../../testing/notifeeDouble';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
@@ -164,6 +166,77 @@ test.each([AndroidImportance.NONE, AndroidImportance.LOW])(
     expect(phone.opened).toEqual(['notifications:timer', 'alarms', 'battery']);
   },
 );
+
+test('a prompt is an alarm clock too, but sounds once and has no button', async () => {
+  const {reminders, now} = await device();
+  await reminders.schedule('p', now() + 5000, 'Turn', 'Press', {kind: 'prompt', batchId: 'b'});
+  expect(phone.alarms.get('p').alarmManager.type).toBe(AlarmType.SET_ALARM_CLOCK);
+  expect(phone.rows.get('p').notification.android).toMatchObject({
+    channelId: 'timer',
+    loopSound: false,
+  });
+  expect(phone.rows.get('p').notification.android.actions ?? []).toEqual([]);
+});
+
+test('an alert counts as ringing from just before it shows until it is cleared, unless it is muted', async () => {
+  const {services, endsAt} = await started();
+  const ringingAt = after => {
+    services.clock.time = endsAt + after;
+    return services.reminders.isRinging(alertId, endsAt, 0);
+  };
+  expect([await ringingAt(500), await ringingAt(3000)]).toEqual([true, false]);
+  phone.fireUntil(endsAt);
+  expect(await ringingAt(600_000)).toBe(true);
+  phone.channels.get('timer').importance = AndroidImportance.LOW;
+  expect(await ringingAt(500)).toBe(false);
+});
+
+describe('with 61 tasks', () => {
+  const careTasks = Array.from({length: 61}, (_, index) =>
+    aTask(batch, {nextDue: `2026-06-${15 + (index % 3)}`}),
+  );
+
+  async function launched() {
+    const services = await device();
+    await insertRows(services.repository, {careTasks});
+    await launchStore(services);
+    return services;
+  }
+
+  test('one Done sets only the morning that it changes', async () => {
+    const services = await launched();
+    phone.calls.length = 0;
+    await completeTask(services, careTasks[0].id, '2026-06-15');
+    expect(phone.calls).toEqual([
+      'getTriggerNotifications',
+      'getDisplayedNotifications',
+      'getNotificationSettings',
+      'createTriggerNotification',
+    ]);
+  });
+
+  test('a reminder that cannot name them all has no button, and sounds once', async () => {
+    await launched();
+    const {android} = phone.rows.get('morning:2026-06-16').notification;
+    expect(android).toMatchObject({channelId: 'tasks', loopSound: false});
+    expect(android.actions ?? []).toEqual([]);
+  });
+
+  test('an import sets every alarm afresh', async () => {
+    const services = await launched();
+    phone.alarms.clear();
+    await importInto(services, await exportFrom(services));
+    expect(phone.alarms.size).toBe(8);
+  });
+});
+
+test('a change leaves alone an alert whose text had to be escaped', async () => {
+  const {services} = await started();
+  phone.calls.length = 0;
+  await services.repository.transact(db => db.batches.put({...batch, milkLitres: 8}));
+  expect(phone.calls).toContain('getTriggerNotifications');
+  expect(phone.calls).not.toContain('createTriggerNotification');
+});
 
 describe('with the app closed', () => {
   async function ringing() {

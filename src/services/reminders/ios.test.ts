@@ -19,7 +19,7 @@ test('only the timer is time-sensitive, both have sound and a button, and none i
   expect([...phone.rows.values()].map(row => row.notification)).toMatchObject([
     {
       title: 'Cut <it>',
-      ios: {sound: 'default', interruptionLevel: 'timeSensitive', categoryId: 'timer'},
+      ios: {sound: 'timer_alarm.wav', interruptionLevel: 'timeSensitive', categoryId: 'timer'},
     },
     {ios: {sound: 'default', interruptionLevel: 'active', categoryId: 'task'}},
   ]);
@@ -30,7 +30,30 @@ test('only the timer is time-sensitive, both have sound and a button, and none i
   expect(phone.alarms.get('timer:b').timestamp).toBe(second + 1000);
   expect(phone.displayed.size).toBe(0);
   await reminders.cancel('task:t');
-  expect(await reminders.pending()).toEqual([{id: 'timer:b', subject: timer}]);
+  expect(await reminders.pending()).toEqual([
+    {id: 'timer:b', fireAt: second + 1000, title: 'Cut <it>', body: 'Now', subject: timer},
+  ]);
+});
+
+test.each([
+  [timer, 'timer_alarm.wav', false],
+  [{kind: 'test'}, 'timer_alarm.wav', true],
+  [{kind: 'prompt', batchId: 'b'}, 'default', true],
+])('%j plays %s, and with the app in front: %s', async (subject, sound, inFront) => {
+  await reminders.schedule('a', second, 'Title', 'Body', subject);
+  expect(phone.rows.get('a').notification.ios).toMatchObject({
+    sound,
+    foregroundPresentationOptions: {sound: inFront, list: true},
+  });
+});
+
+test('an alert counts as ringing only if it came while the app was away, and only as long as its sound', async () => {
+  await reminders.schedule('timer:b', timer.endsAt, 'Cut', 'Now', timer);
+  phone.fireUntil(Infinity);
+  const now = Date.now();
+  expect(await reminders.isRinging('timer:b', now - 5000, now)).toBe(true);
+  expect(await reminders.isRinging('timer:b', now - 5000, now - 60_000)).toBe(false);
+  expect(await reminders.isRinging('timer:b', now - 30_000, now)).toBe(false);
 });
 
 test('a tap arrives as an event, or as the launch event', async () => {
@@ -51,6 +74,7 @@ test('a tap arrives as an event, or as the launch event', async () => {
 test.each([
   ['extend', timer],
   ['done', task],
+  ['done', {kind: 'morning', date: '2026-06-20', batchId: null, taskIds: ['t', 'u']}],
 ])('the button "%s" opens the app, is saved, and then shows its subject', async (id, subject) => {
   await reminders.schedule(id, second, 'Title', 'Body', subject);
   const {notification} = phone.rows.get(id);

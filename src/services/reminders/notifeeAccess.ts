@@ -7,6 +7,7 @@ import {
   AuthorizationStatus,
   IOSNotificationSetting,
   notifee,
+  type NotificationSettings,
 } from './notifee';
 import {CHANNELS} from './notifeeContent';
 import type {Obstacle, PermissionState, ReminderAccess} from './types';
@@ -14,15 +15,22 @@ import type {Preferences} from '../preferences/types';
 
 const ASKED_KEY = 'notificationsAsked';
 
+let reading: Promise<NotificationSettings> | undefined;
+
+/** Questions that are asked at the same moment, as by all the alerts of a rebuild, share one native call. */
+function readSettings(): Promise<NotificationSettings> {
+  return (reading ??= notifee.getNotificationSettings().finally(() => (reading = undefined)));
+}
+
 export async function exactAlarmsAllowed(): Promise<boolean> {
-  const {android} = await notifee.getNotificationSettings();
+  const {android} = await readSettings();
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 /** Blocked, or turned down so far that it makes no sound. The permission shows neither. */
-async function timerMuted(): Promise<boolean> {
+export async function timerMuted(): Promise<boolean> {
   if (Platform.OS === 'ios') {
-    const {ios} = await notifee.getNotificationSettings();
+    const {ios} = await readSettings();
     return ios.sound === IOSNotificationSetting.DISABLED;
   }
   const channel = await notifee.getChannel(CHANNELS.timer.id);
@@ -46,7 +54,7 @@ const ANDROID_PAGES: Record<Obstacle | 'notifications', () => Promise<void>> = {
 
 export function createNotifeeAccess(preferences: Preferences): ReminderAccess {
   async function permissionState(): Promise<PermissionState> {
-    const {authorizationStatus} = await notifee.getNotificationSettings();
+    const {authorizationStatus} = await readSettings();
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
     if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
     // Android reports "denied" before it was ever asked.

@@ -3,13 +3,23 @@ import {Platform} from 'react-native';
 import {
   AndroidCategory,
   AndroidImportance,
+  AndroidStyle,
   AndroidVisibility,
   type AndroidChannel,
   type IOSNotificationCategory,
   type Notification,
   type NotificationAndroid,
+  type TimestampTrigger,
+  type TriggerNotification,
 } from './notifee';
-import {SNOOZE_MINUTES, subjectSchema, type Subject, type TimerSubject} from './types';
+import {
+  SNOOZE_MINUTES,
+  isCare,
+  subjectSchema,
+  type PendingReminder,
+  type Subject,
+  type TimerSubject,
+} from './types';
 
 /** Android freezes a channel's settings when it is made, and a channel without `sound` is silent. */
 export const CHANNELS = {
@@ -35,9 +45,18 @@ export const CHANNELS = {
 const BUTTONS = {
   timer: [{id: 'extend', title: `+${SNOOZE_MINUTES} min`}],
   task: [{id: 'done', title: 'Done'}],
-  prompt: [],
-  test: [],
+  tasks: [{id: 'done', title: 'All done'}],
+  none: [],
 };
+
+function categoryOf(subject: Subject): keyof typeof BUTTONS {
+  if (subject.kind === 'timer' || subject.kind === 'task') return subject.kind;
+  if (subject.kind !== 'morning' || subject.taskIds.length === 0) return 'none';
+  return subject.taskIds.length === 1 ? 'task' : 'tasks';
+}
+
+/** `plugins/withAlarmSound.js` puts it into the iPhone app's bundle. */
+export const IOS_ALARM = {file: 'timer_alarm.wav', lasts: 28_800};
 
 /**
  * On iOS a button opens the app. React Native starts only when a scene connects, so a press in the
@@ -67,6 +86,16 @@ function asText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
+function fromText(html = ''): string {
+  return Platform.OS === 'android' ? html.replace(/&lt;/g, '<').replace(/&amp;/g, '&') : html;
+}
+
+const careContent = (body: string): NotificationAndroid => ({
+  channelId: CHANNELS.task.id,
+  category: AndroidCategory.REMINDER,
+  style: {type: AndroidStyle.BIGTEXT, text: asText(body)},
+});
+
 function common(id: string, title: string, body: string, subject: Subject): Notification {
   return {id, title: asText(title), body: asText(body), data: {subject: JSON.stringify(subject)}};
 }
@@ -77,24 +106,28 @@ export function alertContent(
   body: string,
   subject: Subject,
 ): Notification {
-  const urgent = subject.kind !== 'task';
+  const care = isCare(subject);
+  const insists = subject.kind === 'timer' || subject.kind === 'test';
+  const category = categoryOf(subject);
   return {
     ...common(id, title, body, subject),
     android: {
       ...ANDROID_BASE,
-      ...(urgent ? RINGING : {channelId: CHANNELS.task.id, category: AndroidCategory.REMINDER}),
-      loopSound: urgent && subject.kind !== 'prompt',
+      ...(care ? careContent(body) : RINGING),
+      loopSound: insists,
       // Android 7 has no channels, and takes the sound from here.
       sound: 'default',
-      actions: BUTTONS[subject.kind].map(button => ({
+      actions: BUTTONS[category].map(button => ({
         title: button.title,
         pressAction: {id: button.id},
       })),
     },
     ios: {
-      sound: 'default',
-      categoryId: subject.kind,
-      interruptionLevel: urgent ? 'timeSensitive' : 'active',
+      sound: insists ? IOS_ALARM.file : 'default',
+      categoryId: category,
+      interruptionLevel: care ? 'active' : 'timeSensitive',
+      // With the app in front, its own alarm rings instead, and that passes the silent switch.
+      foregroundPresentationOptions: {sound: subject.kind !== 'timer'},
     },
   };
 }
@@ -127,4 +160,17 @@ export function countdownContent(
 export function subjectOf(notification: Notification | undefined): Subject | null {
   const json = notification?.data?.subject;
   return typeof json === 'string' ? (subjectSchema.safeParse(JSON.parse(json)).data ?? null) : null;
+}
+
+export function pendingOf({notification, trigger}: TriggerNotification): PendingReminder[] {
+  if (!notification?.id) return [];
+  return [
+    {
+      id: notification.id,
+      fireAt: Number((trigger as TimestampTrigger).timestamp),
+      title: fromText(notification.title),
+      body: fromText(notification.body),
+      subject: subjectOf(notification),
+    },
+  ];
 }

@@ -1,12 +1,23 @@
 import {Platform} from 'react-native';
 
 import {AlarmType, EventType, TriggerType, notifee, type Event, type EventDetail} from './notifee';
-import {createNotifeeAccess, exactAlarmsAllowed} from './notifeeAccess';
-import {CATEGORIES, CHANNELS, alertContent, countdownContent, subjectOf} from './notifeeContent';
-import type {ReminderEvent, ReminderListener, Reminders} from './types';
+import {createNotifeeAccess, exactAlarmsAllowed, timerMuted} from './notifeeAccess';
+import {
+  CATEGORIES,
+  CHANNELS,
+  IOS_ALARM,
+  alertContent,
+  countdownContent,
+  pendingOf,
+  subjectOf,
+} from './notifeeContent';
+import {isCare, type ReminderEvent, type ReminderListener, type Reminders} from './types';
 import {pause} from '../../utils/pause';
 import {SECOND} from '../../utils/zone';
 import type {Preferences} from '../preferences/types';
+
+/** Android shows an exact alert within this time of its zero. */
+const DELIVERY = 3 * SECOND;
 
 function eventOf({notification, pressAction}: EventDetail): ReminderEvent | null {
   const subject = subjectOf(notification);
@@ -32,28 +43,39 @@ const pressesOnly =
 
 export function createReminders(preferences: Preferences): Reminders {
   const access = createNotifeeAccess(preferences);
-  let prepared = false;
+  let prepared: Promise<unknown> | undefined;
 
-  async function mayNotify(): Promise<boolean> {
-    if (!prepared) {
-      await notifee.createChannels(Object.values(CHANNELS));
-      await notifee.setNotificationCategories(CATEGORIES);
-      prepared = true;
+  async function prepare(): Promise<void> {
+    try {
+      await (prepared ??= Promise.all([
+        notifee.createChannels(Object.values(CHANNELS)),
+        notifee.setNotificationCategories(CATEGORIES),
+      ]));
+    } catch (error) {
+      prepared = undefined;
+      throw error;
     }
-    return (await access.permissionState()) === 'granted';
   }
+
+  const permitted = async (): Promise<boolean> => (await access.permissionState()) === 'granted';
+
+  // Android also lists notifications of its own making, such as a group's summary.
+  const shown = async (): Promise<string[]> =>
+    (await notifee.getDisplayedNotifications()).flatMap(({id, notification}) =>
+      id && subjectOf(notification) ? id : [],
+    );
 
   return {
     ...access,
 
     async schedule(id, fireAt, title, body, subject) {
-      if (!(await mayNotify())) return 'denied';
+      await prepare();
       // Given an exact type without that permission, notifee reports success and sets no alarm.
-      const exact = await exactAlarmsAllowed();
-      const exactType =
-        subject.kind === 'task'
-          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-          : AlarmType.SET_ALARM_CLOCK;
+      const [allowed, exact] = await Promise.all([permitted(), exactAlarmsAllowed()]);
+      if (!allowed) return 'denied';
+      const exactType = isCare(subject)
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_ALARM_CLOCK;
       await notifee.createTriggerNotification(alertContent(id, title, body, subject), {
         type: TriggerType.TIMESTAMP,
         // iOS drops the milliseconds, which would make it early.
@@ -75,19 +97,24 @@ export function createReminders(preferences: Preferences): Reminders {
 
     dismiss: id => notifee.cancelDisplayedNotification(id),
 
-    pending: async () =>
-      (await notifee.getTriggerNotifications()).flatMap(({notification}) =>
-        notification?.id ? {id: notification.id, subject: subjectOf(notification)} : [],
-      ),
+    pending: async () => (await notifee.getTriggerNotifications()).flatMap(pendingOf),
 
-    // Android also lists notifications of its own making, such as a group's summary.
-    shown: async () =>
-      (await notifee.getDisplayedNotifications()).flatMap(({id, notification}) =>
-        id && subjectOf(notification) ? id : [],
-      ),
+    shown,
+
+    async isRinging(id, dueAt, inFrontSince) {
+      const since = Date.now() - dueAt;
+      const android = Platform.OS === 'android';
+      // An iPhone sounds it once through, and only if it came while the app was away.
+      if (!android && (inFrontSince <= dueAt || since > IOS_ALARM.lasts)) return false;
+      if (!(await permitted()) || (await timerMuted())) return false;
+      if ((await shown()).includes(id)) return true;
+      return android && since < DELIVERY && exactAlarmsAllowed();
+    },
 
     async showCountdown(id, title, body, subject) {
-      if (Platform.OS !== 'android' || !(await mayNotify())) return;
+      if (Platform.OS !== 'android') return;
+      await prepare();
+      if (!(await permitted())) return;
       await notifee.displayNotification(countdownContent(id, title, body, subject));
     },
 

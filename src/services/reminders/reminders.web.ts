@@ -1,4 +1,11 @@
-import type {PermissionState, ReminderListener, Reminders, Subject} from './types';
+import {
+  isCare,
+  type PendingReminder,
+  type PermissionState,
+  type ReminderListener,
+  type Reminders,
+  type Subject,
+} from './types';
 import {InputError} from '../../utils/errors';
 import type {Preferences} from '../preferences/types';
 
@@ -15,7 +22,7 @@ async function permissionState(): Promise<PermissionState> {
 
 /** The browser's notifications, on timers that live as long as the tab. */
 export function createReminders(_preferences: Preferences): Reminders {
-  const pending = new Map<string, {subject: Subject; timeout: number}>();
+  const pending = new Map<string, {reminder: PendingReminder; timeout: number}>();
   const shown = new Map<string, Notification>();
   let tell: ReminderListener | undefined;
 
@@ -34,7 +41,7 @@ export function createReminders(_preferences: Preferences): Reminders {
     dismiss(id);
     const notification = new Notification(title, {
       body,
-      requireInteraction: subject.kind !== 'task',
+      requireInteraction: !isCare(subject) && subject.kind !== 'prompt',
     });
     notification.onclick = () => {
       window.focus();
@@ -52,7 +59,7 @@ export function createReminders(_preferences: Preferences): Reminders {
       cancel(id);
       if (wait <= LONGEST_WAIT) {
         pending.set(id, {
-          subject,
+          reminder: {id, fireAt, title, body, subject},
           timeout: window.setTimeout(show, wait, id, title, body, subject),
         });
       }
@@ -60,8 +67,10 @@ export function createReminders(_preferences: Preferences): Reminders {
     },
     cancel: async id => cancel(id),
     dismiss: async id => dismiss(id),
-    pending: async () => [...pending].map(([id, {subject}]) => ({id, subject})),
+    pending: async () => [...pending.values()].map(({reminder}) => reminder),
     shown: async () => [...shown.keys()],
+    // A browser's notification chimes once at most.
+    isRinging: async () => false,
     showCountdown: async () => undefined,
 
     permissionState,

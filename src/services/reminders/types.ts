@@ -7,10 +7,27 @@ export const subjectSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('timer'), batchId: z.string(), endsAt: z.number()}),
   z.object({kind: z.literal('prompt'), batchId: z.string()}),
   z.object({kind: z.literal('task'), batchId: z.string(), taskId: z.string(), due: z.string()}),
+  // All that is due by `date`. `taskIds` are those that it names, and `batchId` is set if they share one.
+  z.object({
+    kind: z.literal('morning'),
+    date: z.string(),
+    batchId: z.string().nullable(),
+    taskIds: z.array(z.string()),
+  }),
   z.object({kind: z.literal('test')}),
 ]);
 export type Subject = z.infer<typeof subjectSchema>;
 export type TimerSubject = Extract<Subject, {kind: 'timer'}>;
+
+export const isCare = ({kind}: Subject): boolean => kind === 'task' || kind === 'morning';
+
+export interface PendingReminder {
+  id: string;
+  fireAt: Instant;
+  title: string;
+  body: string;
+  subject: Subject | null;
+}
 
 /** A tap on a notification, or on its "+5 min" or "Done" button. */
 export interface ReminderEvent {
@@ -54,8 +71,10 @@ export interface Reminders extends ReminderAccess {
   cancel(id: string): Promise<void>;
   /** Clears a shown notification. One that is pending stays. */
   dismiss(id: string): Promise<void>;
-  pending(): Promise<{id: string; subject: Subject | null}[]>;
+  pending(): Promise<PendingReminder[]>;
   shown(): Promise<string[]>;
+  /** Whether the system is sounding that timer's alert now, or is about to. The app then keeps quiet. */
+  isRinging(id: string, dueAt: Instant, inFrontSince: Instant): Promise<boolean>;
   /** A silent live countdown in Android's notification shade. Other platforms have none. */
   showCountdown(id: string, title: string, body: string, subject: TimerSubject): Promise<void>;
 
