@@ -13,6 +13,7 @@ import {SecondTapGuard} from './src/components/taps/SecondTapGuard';
 import {MessageProvider} from './src/components/toasts/MessageProvider';
 import {Toasts} from './src/components/toasts/Toasts';
 import type {Services} from './src/data/services';
+import {Ringing} from './src/features/reminders/Ringing';
 import {AppCrash} from './src/navigation/AppCrash';
 import {LaunchGate} from './src/navigation/LaunchGate';
 import {Navigation} from './src/navigation/Navigation';
@@ -34,11 +35,13 @@ export default function App({services = deviceServices()}: {services?: Services}
                 <MessageProvider>
                   <ThemeProvider>
                     <UnderModals>
-                      <ConfirmProvider>
-                        <LaunchGate>
-                          <Navigation />
-                        </LaunchGate>
-                      </ConfirmProvider>
+                      <Ringing>
+                        <ConfirmProvider>
+                          <LaunchGate>
+                            <Navigation />
+                          </LaunchGate>
+                        </ConfirmProvider>
+                      </Ringing>
                     </UnderModals>
                     <Toasts />
                   </ThemeProvider>

@@ -25,3 +25,20 @@ export const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
     Object.defineProperty(document, 'visibilityState', {value, configurable: true});
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
+
+/** Tells whether the page is really playing its alarm. Call it before the app opens. */
+export async function watchAlarm(page: Page) {
+  await page.addInitScript(() => {
+    window.Audio = class extends Audio {
+      constructor() {
+        super();
+        window.alarm = this;
+      }
+    };
+  });
+  return () =>
+    page.evaluate(() => {
+      const {paused, loop, played, duration} = window.alarm;
+      return !paused && loop && played.length > 0 && duration === 2.4;
+    });
+}

@@ -51,6 +51,7 @@ test('Android ends up with exactly the permissions that the app uses', () => {
     'BILLING',
     'CAMERA',
     'INTERNET', // The store, and the development server.
+    'MODIFY_AUDIO_SETTINGS', // The alarm's player chooses the loudspeaker.
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED', // Alarms are set again after a reboot.
     'SCHEDULE_EXACT_ALARM',
@@ -59,6 +60,14 @@ test('Android ends up with exactly the permissions that the app uses', () => {
     'WRITE_EXTERNAL_STORAGE', // The camera on Android 9 and older.
   ]);
   expect(fromLibraries).toContain('android.permission.FOREGROUND_SERVICE');
+});
+
+test('the alarm brings no microphone, and nothing that plays in the background', () => {
+  expect(autolinked('resolve').modules.map(({packageName}) => packageName)).toContain('expo-audio');
+  expect(JSON.stringify(ios.infoPlist)).not.toMatch(/Microphone|UIBackgroundModes/);
+  expect(manifest.application[0].service ?? []).toEqual([]);
+  const asked = manifest['uses-permission'].filter(({$}) => $['tools:node'] !== 'remove');
+  expect(JSON.stringify(asked)).not.toMatch(/RECORD_AUDIO|FOREGROUND_SERVICE/);
 });
 
 test('Android cloud backup is off, and no rule limits a phone-to-phone transfer', () => {

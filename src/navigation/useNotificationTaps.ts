@@ -1,11 +1,12 @@
 import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 
-import {useServices} from '../app/hooks';
+import {useAppDispatch, useServices} from '../app/hooks';
 import type {Routes} from '../app/routes';
 import {reportFailure} from '../components/messages';
 import {openTapsWith, stopOpeningTaps} from '../data/reminders/reminderEvents';
-import type {Subject} from '../services/reminders/types';
+import {answerZeros, armAlarm} from '../features/reminders/ringingSlice';
+import {isCare, type Subject} from '../services/reminders/types';
 
 type Navigator = NavigationContainerRef<Routes>;
 
@@ -13,8 +14,11 @@ type Navigator = NavigationContainerRef<Routes>;
 function open(navigator: Navigator, subject: Subject): void {
   if (subject.kind === 'test') return;
   const {batchId} = subject;
-  const [name, params] =
-    subject.kind === 'task' ? ['BatchDetail', {batchId, screen: 'Tasks'}] : ['Timer', {batchId}];
+  // A form on the way back to the first screen asks before it is left.
+  if (batchId === null) return navigator.dispatch(StackActions.popTo('Home', {screen: 'Batches'}));
+  const [name, params] = isCare(subject)
+    ? ['BatchDetail', {batchId, screen: 'Tasks'}]
+    : ['Timer', {batchId}];
   const top = navigator.getRootState()?.routes.at(-1);
   const alreadyThere = top?.name === name && (top.params as {batchId: string}).batchId === batchId;
   navigator.dispatch(
@@ -22,14 +26,19 @@ function open(navigator: Navigator, subject: Subject): void {
   );
 }
 
-/** Opens what a tapped notification is about, once navigation is `ready`. */
+/** Opens what a tapped notification is about, once navigation is `ready`. A timer's is answered by that. */
 export function useNotificationTaps(navigator: Navigator, ready: boolean): void {
   const services = useServices();
+  const dispatch = useAppDispatch();
   useEffect(() => {
     if (!ready) return;
-    openTapsWith(services, subject => open(navigator, subject)).catch(
-      reportFailure('The notification could not be opened'),
-    );
+    openTapsWith(services, subject => {
+      if (subject.kind === 'timer')
+        dispatch(answerZeros([subject])).catch(reportFailure('Not saved'));
+      open(navigator, subject);
+    })
+      .finally(() => dispatch(armAlarm()))
+      .catch(reportFailure('The notification could not be opened'));
     return stopOpeningTaps;
-  }, [navigator, ready, services]);
+  }, [navigator, ready, services, dispatch]);
 }
