@@ -9,12 +9,14 @@ interface Props {
   label: string;
   /** Shown at the row's end. */
   detail?: string;
+  /** The label's, as for an overdue task. */
+  color?: string;
   checked: boolean;
   onChange(checked: boolean): void;
 }
 
 /** Paper's own checkbox row nests one checkbox in another, and hides its state from browsers. */
-export function CheckRow({label, detail, checked, onChange}: Props): ReactElement {
+export function CheckRow({label, detail, color, checked, onChange}: Props): ReactElement {
   const colors = useColors();
   return (
     <TouchableRipple
@@ -28,7 +30,7 @@ export function CheckRow({label, detail, checked, onChange}: Props): ReactElemen
           size={24}
           color={checked ? colors.primary : colors.onSurfaceVariant}
         />
-        <Text variant="bodyLarge" style={styles.label}>
+        <Text variant="bodyLarge" style={[styles.label, color ? {color} : null]}>
           {label}
         </Text>
         {detail ? <Note style={styles.detail}>{detail}</Note> : null}

@@ -11,6 +11,7 @@ import {
 import {Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
+import {UrgentStrip} from './UrgentStrip';
 import {Toasts} from './toasts/Toasts';
 
 const CountLayers = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
@@ -53,8 +54,15 @@ function PortalLayer({onDismiss, children}: Props): ReactElement {
 
 /** Covers the app while mounted, and keeps a screen reader's focus inside. */
 export function ModalLayer(props: Props): ReactElement {
+  // Read here, since a portal loses the context.
+  const content = (
+    <>
+      {use(UrgentStrip)}
+      {props.children}
+    </>
+  );
   // iOS drops a modal or a share sheet that opens while another modal is still closing.
-  if (Platform.OS === 'ios') return <PortalLayer {...props} />;
+  if (Platform.OS === 'ios') return <PortalLayer {...props}>{content}</PortalLayer>;
   return (
     <Modal
       transparent
@@ -62,7 +70,7 @@ export function ModalLayer(props: Props): ReactElement {
       navigationBarTranslucent
       aria-label={props.label}
       onRequestClose={props.onDismiss}>
-      {props.children}
+      {content}
       <Toasts inDialog />
     </Modal>
   );

@@ -15,5 +15,7 @@ export function describeError(error: unknown): string {
   if (error instanceof InputError) return error.message;
   const text = String((error as {message?: unknown} | null)?.message ?? error);
   if (STORAGE_FULL.test(text)) return 'The storage is full. Free some space and try again.';
+  if (/malformed|not a database/i.test(text))
+    return 'Your log’s file is damaged. In Settings, Export backup saves what can be read.';
   return text.replace(/^(Error: )+/, '') || 'Something went wrong.';
 }

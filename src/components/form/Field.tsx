@@ -61,7 +61,8 @@ export function Field<Values>({
         accessibilityHint={error?.message ?? unit}
         aria-invalid={!!error}
         error={!!error}
-        value={value}
+        // A field that joins the form after it opened has no text yet.
+        value={value ?? ''}
         onChangeText={onChange}
         keyboardType={keypad && KEYPADS[keypad]}
         numberOfLines={input.multiline && Platform.OS === 'web' ? 3 : undefined}

@@ -2,7 +2,7 @@ import type {AgingEntry} from './entryTables';
 import {formatDate} from '../../utils/dateFormat';
 import {dateOf, daysBetween, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {countOf, formatNumber} from '../../utils/numbers';
+import {countOf} from '../../utils/numbers';
 import {toCelsius} from '../../utils/units';
 import {MINUTE} from '../../utils/zone';
 import type {Batch} from '../batches/batchTables';
@@ -59,9 +59,3 @@ export function datesMovedBack(
 /** Whether these degrees are too warm for a cave in °C, but would suit one in °F. */
 export const looksLikeFahrenheit = (degrees: number): boolean =>
   degrees > WARMEST_CAVE_C && toCelsius(degrees, 'F') <= WARMEST_CAVE_C;
-
-/** "5.3 % lost", for a wheel that was never cut. `describeLoss` takes cuts into account. */
-export function weightChange(firstG: number, weightG: number): string {
-  const lost = ((firstG - weightG) / firstG) * 100;
-  return `${formatNumber(Math.abs(lost))} % ${lost <= -0.05 ? 'gained' : 'lost'}`;
-}

@@ -15,6 +15,7 @@ import {Heading} from '../../components/Typography';
 import {SPACE, useColors} from '../../components/theme';
 import {STATUS_LABELS} from '../../data/batches/batchRules';
 import type {Batch} from '../../data/batches/batchTables';
+import {BackupNotice} from '../backup/BackupNotice';
 import {selectMayAddBatch} from '../pro/proSlice';
 
 /** A group's title, or a batch. */
@@ -47,6 +48,7 @@ export function BatchesTab(): ReactElement {
   const items = useAppSelector(selectItems);
   return (
     <>
+      <BackupNotice />
       {items.length === 0 ? (
         <EmptyState
           icon="cheese"

@@ -6,6 +6,7 @@ import {DeleteButton} from '../../components/DeleteButton';
 import type {Batch} from '../../data/batches/batchTables';
 import {deleteBatch} from '../../data/batches/batchWrites';
 import {countOf} from '../../utils/numbers';
+import {useTimerStop} from '../timer/useTimerStop';
 
 interface Props {
   batch: Batch;
@@ -15,15 +16,15 @@ interface Props {
 export function DeleteBatchButton({batch, onDeleted}: Props): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
+  const {warning} = useTimerStop(batch.id, 'delete');
 
   async function confirmAndDelete(): Promise<void> {
     const batchId = batch.id;
     const text = await services.repository.read(async db => {
       const entries = countOf(await db.agingEntries.count({batchId}), 'entry', 'entries');
       const photos = countOf((await db.photoPaths(batchId)).length, 'photo');
-      const timer = (await db.timerStates.count({batchId, running: true})) > 0;
       const loss = `Its make log, tasks, tasting, ${entries} and ${photos} are deleted for good.`;
-      return timer ? `${loss} Its running timer is stopped.` : loss;
+      return [loss, warning].filter(Boolean).join(' ');
     });
     if (await confirm({title: `Delete ${batch.name}?`, text, yes: 'Delete', destructive: true})) {
       await deleteBatch(services, batchId);

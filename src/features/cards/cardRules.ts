@@ -33,8 +33,8 @@ export interface CardFacts {
   averages: Averages;
   /** Whether the aging log has any entry or reading. */
   logged: boolean;
-  /** The first and the last weight, once there are two. */
-  weights: [first: number, last: number] | null;
+  /** "19 % lost" or "2 % gained", once there are two weighings to compare. */
+  weightLoss: string | null;
   tasting: Tasting | null;
   /** The cross-section, or else the tasting's first photo. */
   photoPath: string | null;

@@ -3,6 +3,7 @@ import {liveQuery, queries} from '../../app/queries';
 import type {Batch} from '../../data/batches/batchTables';
 import type {CardPrefs} from '../../data/cards/cardTables';
 import type {Database} from '../../data/database/types';
+import {describeLoss} from '../../data/entries/weightRules';
 import {readAverages} from '../../data/log/logReads';
 import {LOG_TABLES} from '../../data/log/logRules';
 import {readMakeLog} from '../../data/makeLogs/makeLogReads';
@@ -12,17 +13,13 @@ async function readCardFacts(db: Database, batch: Batch): Promise<CardFacts> {
   const {id, recipeId} = batch;
   const averages = (await readAverages(db, [batch]))[0]!;
   const {tasting, photos} = await readTasting(db, id);
-  const weighed = await db.weighings(id);
   return {
     log: await readMakeLog(db, id),
     averages,
     logged:
       (averages.tempC ?? averages.humidityPct) !== null ||
       (await db.agingEntries.count({batchId: id})) > 0,
-    weights:
-      weighed && weighed.first.id !== weighed.last.id
-        ? [weighed.first.weightG, weighed.last.weightG]
-        : null,
+    weightLoss: describeLoss(await db.weighings(id)),
     tasting,
     photoPath: (photos.find(({kind}) => kind === 'crossSection') ?? photos[0])?.path ?? null,
     recipeName: recipeId && ((await db.recipes.one({id: recipeId}))?.name ?? null),

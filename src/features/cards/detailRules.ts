@@ -2,7 +2,6 @@ import type {CardFacts, CardKind} from './cardRules';
 import {agingSince} from '../../data/batches/batchRules';
 import type {Batch} from '../../data/batches/batchTables';
 import type {CardPrefs} from '../../data/cards/cardTables';
-import {weightChange} from '../../data/entries/entryRules';
 import {MAX_CARD_DETAILS} from '../../data/schema/ranges';
 import {SCORES, outOf} from '../../data/tastings/scores';
 import {formatDate} from '../../utils/dateFormat';
@@ -26,7 +25,7 @@ export function detailsOf(
   unit: TemperatureUnit,
   today: LocalDate,
 ): Detail[] {
-  const {averages, weights, tasting} = facts;
+  const {averages, weightLoss, tasting} = facts;
   const make = summarizeMake(facts.log, unit);
   const aged = daysBetween(agingSince(batch), batch.completedDate ?? today);
   const rows: [key: string, label: string, value: string | null][] = [
@@ -41,7 +40,7 @@ export function detailsOf(
     ['daysAged', 'Days aged', batch.status === 'making' ? null : countOf(Math.max(0, aged), 'day')],
     ['avgTemp', 'Average temperature', formatTemperature(averages.tempC, unit)],
     ['avgHumidity', 'Average humidity', withUnit(averages.humidityPct, '%')],
-    ['weightLost', 'Weight lost', weights && weightChange(...weights).replace(/ lost$/, '')],
+    ['weightLost', 'Weight lost', weightLoss && weightLoss.replace(/ lost$/, '')],
     ...SCORES.map(({key, label, max}): [string, string, string | null] => [
       key,
       label,

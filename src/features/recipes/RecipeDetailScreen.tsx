@@ -16,6 +16,7 @@ import {cheeseTypeLabel} from '../../data/batches/batchRules';
 import type {Recipe} from '../../data/recipes/recipeTables';
 import {countOf} from '../../utils/numbers';
 import {MakeRows} from '../makeLog/MakeRows';
+import {StepRows} from '../makeLog/StepRows';
 
 /** Each batch's average takes a pass over its entries, so further ones wait for the scroll. */
 const FIRST_PAGE = 12;
@@ -25,6 +26,7 @@ function RecipeFacts({recipe, batchCount}: {recipe: Recipe; batchCount: number})
     <View style={styles.facts}>
       <ValueRow label="Cheese type" value={cheeseTypeLabel(recipe.cheeseType)} />
       <MakeRows make={recipe.defaults} />
+      <StepRows recipe={recipe} />
       <ValueRow label="Notes" value={recipe.notes} />
       <Heading style={styles.heading}>{countOf(batchCount, 'batch', 'batches')}</Heading>
       {batchCount === 0 && (

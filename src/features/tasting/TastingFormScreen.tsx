@@ -19,17 +19,11 @@ import {SCORES, type ScoreKey} from '../../data/tastings/scores';
 import type {TastingView} from '../../data/tastings/tastingReads';
 import {deleteTasting, saveTasting, type TastingFields} from '../../data/tastings/tastingWrites';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
-import {useTimerActive} from '../timer/timerViews';
+import {useTimerStop} from '../timer/useTimerStop';
 
 function perScore<T>(make: (max: number) => T): Record<ScoreKey, T> {
   return Object.fromEntries(SCORES.map(({key, max}) => [key, make(max)])) as Record<ScoreKey, T>;
 }
-
-const STOP_TIMER = {
-  title: 'Stop the timer?',
-  text: 'Saving a tasting stops this batch’s running timer and cancels its alert.',
-  yes: 'Stop and save',
-};
 
 const DELETE = {
   title: 'Delete this tasting?',
@@ -41,7 +35,7 @@ const DELETE = {
 function TastingForm({batchId, view}: {batchId: string; view: TastingView}): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
-  const timing = useTimerActive(batchId);
+  const timer = useTimerStop(batchId, 'tasting');
   const [{tasting, photos: saved}] = useState(view);
   const editor = useEditor({
     codecs: {
@@ -56,7 +50,7 @@ function TastingForm({batchId, view}: {batchId: string; view: TastingView}): Rea
 
   const save = useSaveWhenReady(photoForm, photos =>
     editor.submit(async values => {
-      if (timing && !(await confirm(STOP_TIMER))) return;
+      if (!(await timer.confirmStop())) return;
       const tagged = photos.map(({path, tag}) => ({path, kind: tag}));
       await saveTasting(services, batchId, values as TastingFields, tagged);
       leave();
