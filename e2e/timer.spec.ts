@@ -143,7 +143,7 @@ test('flocculation sets the cut, and can be undone and corrected', async ({page}
   await expect(text(page, '14 min × 3 = 42 min, plus 5 min')).toBeVisible();
   await expect(text(page, 'Alert set for 12:32')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(text(page, '14:00')).toBeVisible();
+  await expect(text(page, '14 min')).toBeVisible();
   await expect(text(page, '× 3')).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ import {useAppSelector} from '../../app/hooks';
 import {selectUnit} from '../../app/settingsSlice';
 import {ValueRow} from '../../components/ValueRow';
 import type {MakeFields} from '../../data/makeLogs/makeLogTables';
-import {formatDuration} from '../../utils/duration';
+import {formatSpan} from '../../utils/duration';
 
 /** A make log, or a recipe's defaults, as label and value rows. */
 export function MakeRows({make}: {make: MakeFields & {flocSeconds?: number | null}}): ReactElement {
@@ -18,7 +18,7 @@ export function MakeRows({make}: {make: MakeFields & {flocSeconds?: number | nul
       <ValueRow label="Coagulation time" value={summary.coagTime} />
       <ValueRow
         label="Flocculation time"
-        value={make.flocSeconds ? formatDuration(make.flocSeconds) : null}
+        value={make.flocSeconds ? formatSpan(make.flocSeconds) : null}
       />
       <ValueRow label="Flocculation multiplier" value={summary.multiplier} />
       <ValueRow label="Cutting notes" value={make.cuttingNotes} />

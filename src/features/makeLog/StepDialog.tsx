@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Choices} from '../../components/Choices';
@@ -57,10 +57,12 @@ interface Props {
   ahead?: PlannedStep[];
   onEdit(edit: PlanEdit): Promise<void>;
   onClose(): void;
+  /** Further buttons. `saveAnd` makes a handler that first saves what was typed. */
+  children?(saveAnd: (then: () => unknown) => () => void): ReactNode;
 }
 
-/** A step's name, length and prompt. Its children are further buttons. */
-export function StepDialog(props: PropsWithChildren<Props>): ReactElement {
+/** A step's name, length and prompt. */
+export function StepDialog(props: Props): ReactElement {
   const {batchId, step, ahead, onEdit, onClose, children} = props;
   const editor = useEditor<Typed & {beforeId: string | null}>({
     codecs: {
@@ -90,15 +92,17 @@ export function StepDialog(props: PropsWithChildren<Props>): ReactElement {
       fillField(editor, 'beforeId', ripens ? COAGULATION : null);
   }
 
-  const save = editor.submit(async ({beforeId, ...typed}) => {
-    const changes = timed ? planOf(step, typed) : {};
-    await onEdit(
-      ahead
-        ? {type: 'add', step: {...step, ...changes}, beforeId}
-        : {type: 'change', id: step.id, changes},
-    );
-    onClose();
-  });
+  const saveAnd = (then?: () => unknown): (() => void) =>
+    editor.submit(async ({beforeId, ...typed}) => {
+      const changes = timed ? planOf(step, typed) : {};
+      await onEdit(
+        ahead
+          ? {type: 'add', step: {...step, ...changes}, beforeId}
+          : {type: 'change', id: step.id, changes},
+      );
+      onClose();
+      await then?.();
+    });
 
   const places = [
     ...(ahead ?? []).map(other => ({value: other.id, label: `Before ${other.name}`})),
@@ -108,7 +112,7 @@ export function StepDialog(props: PropsWithChildren<Props>): ReactElement {
     <VatDialog
       batchId={batchId}
       title={ahead ? 'New step' : step.name}
-      onSubmit={save}
+      onSubmit={saveAnd()}
       onClose={onClose}>
       {ahead && (
         <Choices
@@ -140,7 +144,7 @@ export function StepDialog(props: PropsWithChildren<Props>): ReactElement {
       {places.length > 1 && (
         <SelectField editor={editor} name="beforeId" label="Place" options={places} />
       )}
-      {children}
+      {children?.(saveAnd)}
     </VatDialog>
   );
 }

@@ -81,7 +81,7 @@ export function StepList<T extends PlannedStep>({
     );
   }
 
-  function buttons(step: T): ReactElement {
+  function buttons(step: T, saveAnd: (then: () => unknown) => () => void): ReactElement {
     const {id, name, skipped} = step;
     const progress = progressOf(step);
     if (progress === 'Running') return <Note>It is running, and keeps the end that it has.</Note>;
@@ -90,16 +90,16 @@ export function StepList<T extends PlannedStep>({
         {type: 'change', id, changes: {skipped: !skipped}},
         skipped ? undefined : `${name} skipped`,
       );
-    function start(): void {
-      close();
-      batch?.onStart(step);
-    }
     return (
       <ButtonRow>
         {batch?.mayStart(step) && (
-          <Button onPress={start}>{progress ? 'Start again' : 'Start step'}</Button>
+          <Button onPress={saveAnd(() => batch.onStart(step))}>
+            {progress ? 'Start again' : 'Start step'}
+          </Button>
         )}
-        {(skipped || !progress) && <Button onPress={skip}>{skipped ? 'Put back' : 'Skip'}</Button>}
+        {(skipped || !progress) && (
+          <Button onPress={saveAnd(skip)}>{skipped ? 'Put back' : 'Skip'}</Button>
+        )}
         {!isCoagulation(step) && (
           <Button
             textColor={colors.error}
@@ -129,7 +129,7 @@ export function StepList<T extends PlannedStep>({
       )}
       {open && (
         <StepDialog {...dialog} step={open} onClose={close}>
-          {buttons(open)}
+          {saveAnd => buttons(open, saveAnd)}
         </StepDialog>
       )}
     </>

@@ -77,7 +77,7 @@ function RecipeForm({recipe, fromBatchId}: Props): ReactElement {
       <StepList
         steps={withCoagulation(steps)}
         make={{coagMinutes}}
-        onEdit={async edit => setSteps(editedPlan(withCoagulation(steps), edit))}
+        onEdit={async edit => setSteps(plan => editedPlan(withCoagulation(plan), edit))}
       />
       {id && <DeleteButton label="Delete recipe" onDelete={confirmAndDelete} />}
     </FormScreen>

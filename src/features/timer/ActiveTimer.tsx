@@ -65,7 +65,7 @@ export function ActiveTimer(props: Props): ReactElement {
   const coagulating = isCoagulating(timer);
   const next = coagulating ? null : nextStep(steps, timer.stepId);
   const finish = press({type: 'finish'}, `${timer.name} finished`);
-  const lead = !watching && phase !== 'paused';
+  const lead = phase === 'due' || (coagulating && phase === 'running' && !watching);
   return (
     <>
       <VatScroll>

@@ -65,29 +65,26 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
     <>
       <VatScroll>
         <TimerFace timer={timer} phase="cut" heading={stepHeading(day.steps, timer.stepId)} />
-        <ValueRow label="Planned" value={withUnit(timer.plannedMinutes, 'min')} />
         <Field
           editor={editor}
           name="minutes"
           label="Actual minutes"
           hint={fits ? null : MEMO_ONLY}
         />
-        {next && (
-          <ButtonRow>
-            <VatButton onPress={storeAnd()}>{storeLabel}</VatButton>
-          </ButtonRow>
-        )}
         <ButtonRow>
           <Button icon="undo" onPress={controls.press({type: 'uncut'})}>
             Undo cut
           </Button>
           <Button onPress={() => discard()}>Don’t store</Button>
         </ButtonRow>
+        <ValueRow label="Planned" value={withUnit(timer.plannedMinutes, 'min')} />
       </VatScroll>
       <Footer>
         <ButtonRow>
+          {next && <VatButton onPress={storeAnd()}>{fits ? 'Store only' : storeLabel}</VatButton>}
           {next ? (
             <VatButton
+              wide
               lead
               detail={planText(next, day.log)}
               onPress={storeAnd({type: 'start', stepId: next.id})}>

@@ -37,4 +37,7 @@ export function NoteButtons({batchId}: {batchId: string}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1}, content: {minHeight: 54}});
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, flexBasis: '30%'},
+  content: {minHeight: 54},
+});

@@ -48,7 +48,7 @@ export function PromptLine({timer}: {timer: Timer}): ReactElement | null {
   const tint = {backgroundColor: calling ? colors.warningContainer : undefined};
   return (
     <View style={[styles.box, {borderColor: colors.outlineVariant}, tint]}>
-      <Text variant="headlineSmall" maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text variant="headlineMedium" maxFontSizeMultiplier={1.3} style={styles.text}>
         {`${promptName(timer)} ${calling ? 'now' : `in ${formatDuration(seconds)}`}`}
       </Text>
       {until !== null && (

@@ -20,6 +20,11 @@ function shareDone(timer: Timer, now: number): number {
   return timer.cutAt === null && left > 0 ? elapsed / (left + elapsed) : 1;
 }
 
+function captionOf(timer: Timer, now: number): string {
+  if (timer.cutAt !== null) return 'from rennet to cut';
+  return secondsLeft(timer, now) > 0 ? 'left' : 'over';
+}
+
 /** The ground changes too, so that a paused or ended timer is plain at a glance. */
 function tonesOf(phase: Phase, colors: AppColors): [ground: string, text: string, accent: string] {
   if (phase === 'due') return [colors.errorContainer, colors.onErrorContainer, colors.error];
@@ -41,7 +46,7 @@ export function TimerFace({timer, phase, heading, watching}: Props): ReactElemen
   const colors = useColors();
   const countdown = {
     digits: useClock(now => digitsOf(timer, now)),
-    caption: useClock(now => (secondsLeft(timer, now) > 0 ? 'left' : 'over')),
+    caption: useClock(now => captionOf(timer, now)),
     role: 'timer' as const,
   };
   const elapsed = {
@@ -67,10 +72,7 @@ export function TimerFace({timer, phase, heading, watching}: Props): ReactElemen
           {phaseLabel(timer, phase)}
         </Text>
       </View>
-      <BigDigits digits={large.digits} role={large.role} color={color} />
-      <Text variant="titleMedium" maxFontSizeMultiplier={1.2} style={[styles.caption, {color}]}>
-        {phase === 'cut' ? 'from rennet to cut' : large.caption}
-      </Text>
+      <BigDigits {...large} color={color} />
       <ProgressBar share={share} color={accent} />
       {phase !== 'cut' && (
         <View style={styles.line}>
@@ -100,6 +102,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
   },
   spread: {justifyContent: 'space-between'},
-  caption: {textAlign: 'center'},
   tabular: {fontVariant: ['tabular-nums']},
 });

@@ -56,11 +56,12 @@ test('starting another step over the coagulation asks, and offers its minutes', 
   const services = await openAfter({type: 'start'});
   await press('Edit steps');
   await press(/^2\. Brine/);
+  await type({Hours: '6'});
   await press('Start step');
   await shows('Coagulation has 24:00 left for Tomme 1, and ends here.');
   await press('Start now');
   await press('Store in make log');
-  await shows('2/2 Brine');
+  await shows('6:00:00');
   expect(await rowsOf(services, 'makeLogs')).toMatchObject([{coagMinutes: 21}]);
 });
 
@@ -71,7 +72,7 @@ test('an open make log shows the minutes that the timer stored, and keeps what w
   const subject = {kind: 'timer', batchId: batch.id, endsAt: 0};
   await act(() => answerReminder(services, {action: 'open', subject}));
   await press('Cut now');
-  await press('Store in make log');
+  await press('Store only');
   await shows('2/2 Brine');
   await press('Back');
   expect(await screen.findByLabelText('Coagulation minutes')).toHaveDisplayValue('21');
