@@ -85,7 +85,7 @@ test('a Cheddar day of 11 steps from a recipe, with a restart in the middle', as
   await hears('Heal has ended', 5);
 
   await button(page, 'Start Cook').click();
-  await button(page, 'Note temperature').click();
+  await button(page, 'Note temp').click();
   await save(page, {Temperature: '38,5'});
   await button(page, 'Note pH').click();
   await save(page, {pH: '6.45'});

@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import type {VatNote} from '../../data/makeLogs/stepTables';
 
 const BUTTONS: {field: NoteField; text: string; label: string; icon: string}[] = [
-  {field: 'tempC', text: 'Temp', label: 'Note temperature', icon: 'thermometer'},
+  {field: 'tempC', text: 'Temp', label: 'Note temp', icon: 'thermometer'},
   {field: 'ph', text: 'pH', label: 'Note pH', icon: 'test-tube'},
   {field: 'remark', text: 'Remark', label: 'Note remark', icon: 'pencil-outline'},
 ];

@@ -4,9 +4,11 @@ import {Text, TouchableRipple} from 'react-native-paper';
 
 import {SPACE, useColors} from '../../components/theme';
 
+const LONG_LABEL = 18;
+
 interface Props {
   children: string;
-  /** A smaller second line. */
+  /** A smaller second line, which a screen reader gives as the hint. */
   detail?: string | null;
   /** The one thing to do next. */
   lead?: boolean;
@@ -32,11 +34,18 @@ export function VatButton({children, detail, lead, wide, disabled, onPress}: Pro
       onPress={() => onPress()}
       style={[styles.button, {backgroundColor}, wide && styles.wide, disabled && styles.disabled]}>
       <>
-        <Text variant="titleLarge" maxFontSizeMultiplier={1.3} style={[styles.text, {color}]}>
+        <Text
+          variant={children.length > LONG_LABEL ? 'titleMedium' : 'titleLarge'}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.text, {color}]}>
           {children}
         </Text>
         {detail ? (
-          <Text variant="bodyMedium" maxFontSizeMultiplier={1.3} style={[styles.text, {color}]}>
+          <Text
+            aria-hidden
+            variant="bodyMedium"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.text, {color}]}>
             {detail}
           </Text>
         ) : null}
