@@ -20,3 +20,10 @@ test('choices hold for that header in that cave, but which wheel a sheet means h
   expect(await recall(null, 'b')).toEqual({});
   expect(await recall('tomme', 'a', await tableOf('Date,Brie weight,Tomme weight'))).toEqual({});
 });
+
+test('a damaged memory counts as none', async () => {
+  const preferences = createFakePreferences();
+  await preferences.set('importChoices:a', [5]);
+  const table = await tableOf('Date,Temp,RH');
+  expect(await recallChoices(preferences, {batchId: null, caveId: 'a'}, table)).toEqual({});
+});

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type {Answers} from './reader/interview';
 import type {Table} from './reader/table';
 import type {Preferences} from '../../services/preferences/types';
@@ -10,7 +12,10 @@ export interface Place {
   caveId: string | null;
 }
 
-type Memory = [header: string, answers: Answers][];
+const answerSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+/** Each header with its answers, the latest first. */
+const memorySchema = z.array(z.tuple([z.string(), z.record(z.string(), answerSchema)]));
+type Memory = z.infer<typeof memorySchema>;
 
 const keyOf = (id: string): string => `importChoices:${id}`;
 
@@ -19,8 +24,7 @@ const headerOf = ({columns}: Table): string =>
   JSON.stringify(columns.map(({title, holds}) => title || holds));
 
 async function memoryOf(preferences: Preferences, id: string): Promise<Memory> {
-  const stored = await preferences.get<Memory>(keyOf(id)).catch(() => null);
-  return Array.isArray(stored) ? stored : [];
+  return (await preferences.get(keyOf(id), memorySchema)) ?? [];
 }
 
 /** The choices of the last file with this header: the cave's, and over them the wheel's own. */
