@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {START, button, dialog, expect, field, openBatch, test, text} from './support/app';
+import {START, button, dialog, expect, field, openBatch, tab, test, text} from './support/app';
 import {expectAccessible} from './support/axe';
 import {openAppWith} from './support/seed';
 import {sensorHoursOf, tempTarget} from '../src/testing/charts';
@@ -176,6 +176,24 @@ test('a cave’s reading is judged by the target of its time, beside the finger'
     expect(finger.x < box.x || finger.x > box.x + box.width).toBe(true);
     await button(page, 'Close the reading').click();
   }
+});
+
+test('a cave has a chart of its own, from which a reading is corrected', async ({page}) => {
+  const cave = aCave({name: 'Cellar', ...tempTarget(10, 13)});
+  const caveReadings = [30, 0].map(days => aCaveReading(cave, {takenAt: START - days * DAY}));
+  await openAppWith(page, {caves: [cave], caveReadings});
+  await tab(page, 'Caves').click();
+  await text(page, 'Cellar').click();
+  await expect(chart(page)).toHaveAccessibleName(/16 May 2026 – 15 Jun 2026.* 2 readings: 12 °C/);
+  await button(page, 'Full-screen chart').click();
+  await expect(button(page, 'Zoom in')).toBeVisible();
+  const {x, y} = await spot(page, 0.9);
+  await page.mouse.click(x, y);
+  await button(page, /^Open reading:/).click();
+  await field(page, 'Temperature').fill('15');
+  await button(page, 'Save').click();
+  await expect(chart(page)).toHaveAccessibleName(/mean 13.5 °C, maximum 15 °C/);
+  await expect(readoutBox(page)).toContainText('2 °C too warm');
 });
 
 /** A wheel of 200 days with a sensor, whose door stood open for an hour on 6 April. */

@@ -95,6 +95,15 @@ describe.each(REPOSITORIES)('a chart from the %s repository', (_kind, create) =>
     expect(await stateOf({sensorImports: [cellars], sensorHours})).toBe('blank');
   });
 
+  test('has weight where that is asked for, or is all there is', async () => {
+    const panels = async (fields, more) =>
+      (await chartOf({agingEntries: [anEntry(batch, {weightG: 900, ...fields})]}, more)).series
+        .length;
+    expect(await panels({})).toBe(2);
+    expect(await panels({}, {withWeight: true})).toBe(3);
+    expect(await panels({tempC: null, humidityPct: null})).toBe(3);
+  });
+
   test('counts what All leaves out', async () => {
     const earliest = NOW - 30 * DAY;
     const {outside} = await chartOf({

@@ -34,7 +34,7 @@ export interface ChartData {
   now: Instant;
   /** What All covers. */
   whole: Period;
-  /** Temperature and humidity, then weight if it was asked for and there is any. */
+  /** Temperature and humidity, then any weight, if it was asked for or is all there is. */
   series: Series[];
   photos: Instant[];
   /** Of all time. */
@@ -81,7 +81,7 @@ export async function loadChart(
   const frame = {grid, reach: zoomed ? whole : grid};
 
   const series = await readClimate(reader, subject, frame);
-  if (withWeight && batchId !== null) {
+  if (batchId !== null && (withWeight || !series.some(hasValues))) {
     series.push(...[await readWeight(reader, subject, frame)].filter(isPlotted));
   }
   const [photos, outside] = await reader.read(

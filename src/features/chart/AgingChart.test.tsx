@@ -182,12 +182,18 @@ describe('gaps', () => {
     expect(pointsOf('tempC-line')).toBe(41);
   });
 
-  test('a day between two readings has their line from edge to edge, and no dot', async () => {
-    const agingEntries = [daysAgo(4, {tempC: 10}), daysAgo(0, {tempC: 14})];
-    await draw({agingEntries}, dayAround(NOW - 2 * DAY));
-    const [left, , right] = pathOf('tempC-line').match(/\d+/g).map(Number);
-    expect([left, right, piecesOf('tempC-dots')]).toEqual([270, 3520, 0]);
-  });
+  test.each([
+    [4, 'line'],
+    [40, 'dashes'],
+  ])(
+    'a day between readings %d days apart has their %s from edge to edge, and no dot',
+    async (days, name) => {
+      const agingEntries = [daysAgo(days, {tempC: 10}), daysAgo(0, {tempC: 14})];
+      await draw({agingEntries}, dayAround(NOW - 2 * DAY));
+      const [left, , right] = pathOf(`tempC-${name}`).match(/-?\d+/g).map(Number);
+      expect([left, right, piecesOf('tempC-dots')]).toEqual([270, 3520, 0]);
+    },
+  );
 });
 
 test('a value is rounded as the list rounds it', async () => {

@@ -2,7 +2,7 @@ import type {ScaleLinear} from 'd3-scale';
 import {area, line} from 'd3-shape';
 
 import type {ChartLayout, Plot} from './chartLayout';
-import {middleOf, sensorRuns, type Point} from './traceRules';
+import {clipped, middleOf, sensorRuns, type Point} from './traceRules';
 import type {SensorColumn} from '../../data/chart/chartQueries';
 import type {Series} from '../../data/chart/seriesRules';
 
@@ -49,7 +49,7 @@ function pathOf(draw: (pen: CanvasRenderingContext2D) => void): string {
 
 export function panelPaths(series: Series, plot: Plot, layout: ChartLayout): PanelPaths {
   const {trace} = plot;
-  const {grid} = layout;
+  const {grid, period} = layout;
   const [x, y] = [inPathUnits(layout.x), inPathUnits(plot.y)];
   const through = line<Point>(
     point => x(point[0]),
@@ -73,11 +73,15 @@ export function panelPaths(series: Series, plot: Plot, layout: ChartLayout): Pan
     column => y(column.min),
     column => y(column.max),
   );
+  // Stretched by a zoom, the part out of sight could have thousands of dashes.
+  const dashes = trace.dashes
+    .filter(([from, to]) => to![0] > period.from && from![0] < period.to)
+    .map(dash => clipped(dash, period));
   const dense = series.entries.length * ROOM_FOR_DOTS * grid.step > grid.to - grid.from;
   return {
     target: target.join(''),
     line: lineOf(trace.lines),
-    dashes: lineOf(trace.dashes),
+    dashes: lineOf(dashes),
     dots: dotsOf(dense ? trace.lone : [...trace.lone, ...trace.joined.flat()]),
     dotsOnSensor: dotsOf(trace.onSensor),
     sensorLine: lineOf(means),

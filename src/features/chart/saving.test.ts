@@ -55,4 +55,5 @@ test('Save passes a chart that is half read, which is then read again', async ()
   await save();
   expect(turns.count).toBeLessThan(4);
   expect(await settled()).toBe(1);
+  expect(turns.count).toBe(10);
 });

@@ -70,7 +70,7 @@ export function sensorRuns(columns: SensorColumn[]): SensorColumn[][] {
 export const middleOf = ({at, lastAt}: SensorColumn): Instant => (at + lastAt) / 2;
 
 /** Ends a line at the period's edges. Only its first and last point can lie beyond them. */
-function clipped(line: Point[], period: Period): Point[] {
+export function clipped(line: Point[], period: Period): Point[] {
   const toEdge = ([at, value]: Point, inner?: Point): Point => {
     const edge = Math.max(period.from, Math.min(period.to, at));
     if (edge === at || !inner) return [at, value];
@@ -83,6 +83,7 @@ function clipped(line: Point[], period: Period): Point[] {
 /** How a panel's typed readings are drawn. */
 export interface Trace {
   lines: Point[][];
+  /** Of two points each, which may lie beyond the period. */
   dashes: Point[][];
   /** Readings on a line. They get dots if there is room. */
   joined: Point[][];
@@ -156,7 +157,7 @@ export function traceOf(series: Series, grid: Grid, cuts: Instant[]): Trace {
     columnsOnSensor > 2 && columnsOnSensor * ROOM_ON_SENSOR * grid.step > sensedTime;
   return {
     lines,
-    dashes: dashes.map(dash => clipped(dash, grid)),
+    dashes,
     joined,
     lone,
     onSensor: crowdsSensor ? offTheBand(onSensor, sensor, grid) : onSensor,
