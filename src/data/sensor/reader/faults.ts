@@ -1,5 +1,8 @@
-import {isBlank, type Cells} from './csvRows';
-import type {Measure} from './scales';
+import {isBlank, tidy, type Cells} from './csvRows';
+import {names} from './headers';
+import {MEASURES, type Measure} from './scales';
+import type {Table} from './table';
+import {InputError} from '../../../utils/errors';
 
 /** Why a whole row is left out. */
 export type RowFault =
@@ -22,13 +25,28 @@ export type Faults = Partial<Record<Fault, FaultyRows>>;
 /** Counts a fault of the row with that number. An empty row is none. */
 export type NoteFault = (fault: Fault, row: Cells, number: number) => void;
 
-export function createFaults(delimiter: string): {faults: Faults; note: NoteFault} {
+const STARTS_AS_VALUE = /^\s*-?\d/;
+
+/** The rows under another header would be read in the first one's columns and units. */
+function refuseSecondTable(row: Cells, number: number, {columns}: Table): void {
+  const isHeader =
+    !row.some(cell => STARTS_AS_VALUE.test(cell)) &&
+    row.some(cell => names(cell, 'time')) &&
+    row.some(cell => MEASURES.some(measure => names(cell, measure)));
+  if (!isHeader || columns.every(({index, title}) => title.startsWith(tidy(row[index])))) return;
+  throw new InputError(
+    `Row ${number} begins a second table, with other columns or units. Import each as a file of its own.`,
+  );
+}
+
+export function createFaults(table: Table): {faults: Faults; note: NoteFault} {
   const faults: Faults = {};
   return {
     faults,
     note(fault, row, number) {
       if (isBlank(row)) return;
-      (faults[fault] ??= {count: 0, row: number, text: row.join(delimiter)}).count++;
+      if (fault === 'badTime') refuseSecondTable(row, number, table);
+      (faults[fault] ??= {count: 0, row: number, text: row.join(table.delimiter)}).count++;
     },
   };
 }

@@ -218,3 +218,16 @@ test.each([
 ])('a file with %s is refused with the cause', async (_, content, message) => {
   await expect(readCsv(content)).rejects.toThrow(message);
 });
+
+describe('two exports pasted into one file', () => {
+  const pasted = header => `${csv()}${header}\n2026-05-14 10:00,53.6,55\n`;
+
+  test.each(['Time,Temperature (°F),Humidity (%)', 'Time,Humidity (%),Temperature (°C)'])(
+    'are refused if the second is headed %s',
+    header => expect(readCsv(pasted(header))).rejects.toThrow('Row 5 begins a second table'),
+  );
+
+  test('are read as one under the same header', async () => {
+    expect((await readCsv(pasted(HEADER))).total.tempC.count).toBe(4);
+  });
+});

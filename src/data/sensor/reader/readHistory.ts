@@ -42,7 +42,7 @@ const faultOf = (field: ClimateField, code: number): CellFault =>
 /** One pass over the file. The loop runs millions of times without a JIT, so it is kept flat. */
 export async function readHistory(method: Method, pace: Pace): Promise<HistoryReadings> {
   const {table, shape, roles} = method;
-  const {faults, note} = createFaults(table.delimiter);
+  const {faults, note} = createFaults(table);
   const readTime = createTimeReader(method.times);
   const temperatures = cellReader('tempC', method);
   const humidities = cellReader('humidityPct', method);

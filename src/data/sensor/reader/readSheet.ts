@@ -37,7 +37,7 @@ function refuseGarbled(text: string | null | undefined, number: number): void {
 /** Each row as an entry of its own. */
 export async function readSheet(method: Method, pace: Pace): Promise<SheetReadings> {
   const {table, shape, notations, latest} = method;
-  const {faults, note} = createFaults(table.delimiter);
+  const {faults, note} = createFaults(table);
   const readTime = createTimeReader(method.times);
   const rows: SheetRow[] = [];
 
