@@ -222,11 +222,12 @@ test('the timeline joins cave readings, moves and done tasks, and folds the rout
     /11:00, 4 °C, Kitchen fridge$/,
     /10:00, Moved to Kitchen fridge, Target 2–4 °C$/,
     /^Day 6 .*First bloom$/,
-    /^Day 6 .*12 °C · 85 %, Wine fridge$/,
   ]);
+  await button(page, '1 reading · Flip').click();
+  await expect(button(page, /^Day 6 .*12 °C · 85 %, Wine fridge$/)).toBeVisible();
   await expect(figure(page, 'Day 6 .*Flip done')).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Day 7 – Day 13 .*7 readings · Flip × 7, 1 off target$/).click();
+  await button(page, /^Day 7 – Day 13 .*7 readings · Flip × 7 · 1 off target$/).click();
   await button(page, /^Day 11 .*15 °C · 85 %, 2 °C too warm, Wine fridge$/).click();
   await fill(page, {Temperature: '13'});
   await button(page, 'Save').click();

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import {datesMovedBack, dayLabel, looksLikeFahrenheit} from './entryRules';
-import {addEntries, addEntry, updateEntry} from './entryWrites';
+import {addEntries, addEntry, takeBackEntries, updateEntry} from './entryWrites';
 import {NOW, aBatch, anEntry} from '../../testing/fixtures';
 import {rowsOf, testServices} from '../../testing/services';
 import {ZONES, setZone} from '../../testing/zones';
@@ -93,4 +93,15 @@ test.each(ZONES)('day numbers follow the calendar in %s', zone => {
 
 test('only degrees that suit a cave in °F raise the question', () => {
   expect([30, 30.5, 55, 86, 87].map(looksLikeFahrenheit)).toEqual([false, true, true, true, false]);
+});
+
+test('taking added entries back deletes their photos, and spares one that was edited since', async () => {
+  const services = await testServices({batches: [batch]});
+  const photos = ['photos/a.jpg', 'photos/b.jpg'].map(photoPath => ({...EMPTY, photoPath}));
+  for (const {photoPath} of photos) await services.files.write(photoPath, Uint8Array.of(1));
+  const added = await addEntries(services, batch.id, photos);
+  await updateEntry(services, added[1].id, {...photos[1], memo: 'Kept'});
+  await takeBackEntries(services, added);
+  expect(await rowsOf(services, 'agingEntries')).toMatchObject([{memo: 'Kept'}]);
+  expect(await services.files.list()).toEqual(['photos/b.jpg']);
 });

@@ -1,4 +1,5 @@
 import {checkNotEmpty, checkNotFuture, type EntryFields} from './entryRules';
+import type {AgingEntry} from './entryTables';
 import {discardFiles} from '../../services/files/discardFiles';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
@@ -9,21 +10,48 @@ export async function addEntries(
   services: Services,
   batchId: string,
   entries: readonly EntryFields[],
-): Promise<void> {
+): Promise<AgingEntry[]> {
   for (const fields of entries) {
     checkNotEmpty(fields);
     checkNotFuture(fields.takenAt, services.now());
   }
+  const rows = entries.map(fields => ({
+    ...fields,
+    cut: !!fields.cut,
+    batchId,
+    id: services.newId(),
+  }));
   await services.repository.transact(async db => {
     await existingBatch(db, batchId);
-    await db.agingEntries.putAll(
-      entries.map(fields => ({...fields, cut: !!fields.cut, batchId, id: services.newId()})),
-    );
+    await db.agingEntries.putAll(rows);
   });
+  return rows;
 }
 
-export const addEntry = (services: Services, batchId: string, fields: EntryFields): Promise<void> =>
-  addEntries(services, batchId, [fields]);
+export async function addEntry(
+  services: Services,
+  batchId: string,
+  fields: EntryFields,
+): Promise<void> {
+  await addEntries(services, batchId, [fields]);
+}
+
+/** Deletes what `addEntries` wrote, with its photos, and spares an entry that was edited since. */
+export async function takeBackEntries(
+  services: Services,
+  added: readonly AgingEntry[],
+): Promise<void> {
+  const paths = await services.repository.transact(async db => {
+    const freed: string[] = [];
+    for (const entry of added) {
+      if (!(await db.agingEntries.one(entry))) continue;
+      await db.agingEntries.remove({id: entry.id});
+      if (entry.photoPath) freed.push(entry.photoPath);
+    }
+    return freed;
+  });
+  await discardFiles(services.files, paths);
+}
 
 /** A photo that was replaced or removed is deleted once the row no longer names it. */
 export async function updateEntry(

@@ -15,11 +15,11 @@ import {Notice} from '../../components/Notice';
 import {Footer, Screen, Scroll} from '../../components/Screen';
 import {Note} from '../../components/Typography';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
-import {showStatus} from '../../components/messages';
+import {showUndoable} from '../../components/messages';
 import {SPACE} from '../../components/theme';
 import {useAction} from '../../components/useAction';
 import type {Batch} from '../../data/batches/batchTables';
-import {addEntries} from '../../data/entries/entryWrites';
+import {addEntries, takeBackEntries} from '../../data/entries/entryWrites';
 import {countOf} from '../../utils/numbers';
 import {useSeveralPhotos} from '../photos/useSeveralPhotos';
 
@@ -43,13 +43,13 @@ function Preview({batch, uris}: {batch: Batch; uris: string[]}): ReactElement {
   const offerToMoveDates = useMoveDatesOffer(batch);
 
   const save = useAction('Not saved', async () => {
-    await addEntries(
+    const added = await addEntries(
       services,
       batch.id,
       wanted.map(({path, takenAt}) => ({...PHOTO_ALONE, takenAt, photoPath: path})),
     );
     leave();
-    showStatus(`${entries(wanted.length)} added`);
+    showUndoable(`${entries(added.length)} added`, () => takeBackEntries(services, added));
     offerToMoveDates(Math.min(...wanted.map(photo => photo.takenAt)));
   });
 

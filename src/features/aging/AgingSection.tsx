@@ -21,7 +21,9 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
     <>
       <ScrollView>
         <LatestValues log={useWheelLog(batch)} />
-        <ChartCard batch={batch} />
+        <View style={styles.chart}>
+          <ChartCard batch={batch} />
+        </View>
         <PhotoStrip batch={batch} />
         <PlaceRows batch={batch} />
         <ReadingFilesRow owner={{batchId}} />
@@ -49,6 +51,8 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The chart is read last, and must not push the buttons away from under a thumb.
+  chart: {minHeight: 330},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s},
   button: {flexGrow: 1},
 });

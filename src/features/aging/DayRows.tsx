@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
 import type {Fold} from './timelineRules';
-import {dayOf, foldWords, line, spanOf, type Telling} from './timelineWords';
+import {dayOf, foldWords, spanOf, type Telling} from './timelineWords';
 import {Heading, Note} from '../../components/Typography';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
 import {formatDate} from '../../utils/dateFormat';
@@ -30,11 +30,9 @@ export function FoldRow({telling, fold, onToggle}: FoldProps): ReactElement {
   const colors = useColors();
   const {title, warning} = foldWords(telling, fold.events);
   const [days, dates] = spanOf(telling, fold.events);
-  const when = days || dates;
   return (
     <TouchableRipple
       role="button"
-      aria-label={[line(days, dates), title, warning].filter(Boolean).join(', ')}
       aria-expanded={fold.open}
       onPress={() => onToggle(fold)}
       style={
@@ -46,7 +44,16 @@ export function FoldRow({telling, fold, onToggle}: FoldProps): ReactElement {
       <View style={styles.fold}>
         <Icon source={fold.open ? 'chevron-up' : 'chevron-down'} size={20} color={colors.primary} />
         <View style={styles.texts}>
-          {!fold.withinDay && <Text variant="labelLarge">{when}</Text>}
+          {!fold.withinDay && (
+            <View style={styles.span}>
+              <Text variant="labelLarge">{days || dates}</Text>
+              {days ? (
+                <Text variant="bodySmall" style={{color: colors.onSurfaceVariant}}>
+                  {dates}
+                </Text>
+              ) : null}
+            </View>
+          )}
           <Note>
             {title}
             {warning ? <Note style={{color: colors.warning}}>{` · ${warning}`}</Note> : null}
@@ -67,6 +74,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingTop: SPACE.m,
     borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  span: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.s,
   },
   days: {borderTopWidth: StyleSheet.hairlineWidth},
   fold: {

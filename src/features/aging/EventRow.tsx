@@ -54,23 +54,28 @@ export const EventRow = memo(function EventRow({telling, event}: Props): ReactEl
     }
   }
 
+  const time = <Note>{formatTime(takenAt)}</Note>;
+  const pictured = !!entry?.photoPath;
+  // The texts come in the order of `spoken`, so that voice control can go by what it sees.
   const content = (
     <View style={styles.content}>
-      <Icon
-        source={iconOf(event)}
-        size={20}
-        color={routine ? colors.onSurfaceVariant : colors.primary}
-      />
+      {!pictured && time}
       <View style={styles.texts}>
+        {pictured && time}
         {headline ? <Text variant={routine ? 'bodyLarge' : 'titleMedium'}>{headline}</Text> : null}
+        {warning ? <Note style={{color: colors.warning}}>{warning}</Note> : null}
+        {detail ? <Note>{detail}</Note> : null}
         {memoStart ? (
           <Text variant="bodyLarge" numberOfLines={4}>
             {memoStart}
           </Text>
         ) : null}
-        {warning ? <Note style={{color: colors.warning}}>{warning}</Note> : null}
-        <Note>{line(formatTime(takenAt), detail)}</Note>
       </View>
+      <Icon
+        source={iconOf(event)}
+        size={20}
+        color={routine ? colors.onSurfaceVariant : colors.primary}
+      />
     </View>
   );
 
@@ -104,11 +109,11 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   content: {
     minHeight: TOUCH,
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'baseline',
     gap: SPACE.m,
     paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.s,
+    paddingVertical: SPACE.m,
   },
   texts: {flex: 1},
   photo: {paddingRight: SPACE.l, paddingVertical: SPACE.s},

@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingTop: SPACE.m,
+    paddingBottom: SPACE.s,
   },
   figure: {flexGrow: 1},
 });

@@ -5,33 +5,48 @@ import {usePhotoPages} from './agingViews';
 import {useAddPhotos} from './useAddPhotos';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
-import {Heading} from '../../components/Typography';
-import {SPACE, TOUCH} from '../../components/theme';
+import {Heading, Note} from '../../components/Typography';
+import {SPACE, TOUCH, useColors} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
 import {dayOrDate} from '../../data/entries/entryRules';
 import type {AgingEntry} from '../../data/entries/entryTables';
-import {Thumbnail} from '../photos/Thumbnail';
+import {THUMBNAIL, Thumbnail} from '../photos/Thumbnail';
+
+const PITCH = THUMBNAIL + SPACE.s;
+
+/** Left to measure, the list keeps stale places after a deletion, and mounts the wrong photos. */
+const placeOf = (_: unknown, index: number): {index: number; length: number; offset: number} => ({
+  index,
+  length: PITCH,
+  offset: SPACE.l + index * PITCH,
+});
 
 /** The wheel's photos, newest first. */
 export function PhotoStrip({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;
   const navigation = useAppNavigation();
-  const {data = [], loadMore} = usePhotoPages(batchId);
+  const {data, loadMore} = usePhotoPages(batchId);
   const addPhotos = useAddPhotos(batchId);
 
   function renderItem({item: {id, takenAt, photoPath}}: {item: AgingEntry}): ReactElement | null {
     const day = dayOrDate(batch, takenAt);
     const open = (): void => navigation.navigate('AgingPhotos', {batchId, entryId: id});
     return photoPath ? (
-      <Thumbnail path={photoPath} label={`View photo, ${day}`} caption={day} onPress={open} />
+      <View style={styles.cell}>
+        <Thumbnail path={photoPath} label={`View photo, ${day}`} caption={day} onPress={open} />
+      </View>
     ) : null;
   }
 
   return (
-    <View>
+    <View style={[styles.box, {borderColor: useColors().outlineVariant}]}>
       <View style={styles.title}>
-        <Heading style={styles.heading}>Photos</Heading>
-        {data.length > 1 && (
+        {data?.length === 0 ? (
+          <Note style={styles.heading}>No photos yet</Note>
+        ) : (
+          <Heading style={styles.heading}>Photos</Heading>
+        )}
+        {data && data.length > 1 && (
           <Button compact onPress={() => navigation.navigate('ComparePhotos', {batchId})}>
             Compare
           </Button>
@@ -45,6 +60,7 @@ export function PhotoStrip({batch}: {batch: Batch}): ReactElement {
         horizontal
         data={data}
         renderItem={renderItem}
+        getItemLayout={placeOf}
         initialNumToRender={5}
         windowSize={3}
         onEndReached={loadMore}
@@ -56,6 +72,7 @@ export function PhotoStrip({batch}: {batch: Batch}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  box: {borderBottomWidth: StyleSheet.hairlineWidth},
   title: {
     minHeight: TOUCH,
     flexDirection: 'row',
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.s,
   },
   heading: {flexGrow: 1},
-  strip: {paddingHorizontal: SPACE.l, gap: SPACE.s},
+  strip: {paddingLeft: SPACE.l, paddingRight: SPACE.s},
+  cell: {width: PITCH, paddingBottom: SPACE.s},
 });

@@ -20,7 +20,7 @@ interface RowProps {
 function Row({text, action, onAction}: RowProps): ReactElement {
   return (
     <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
-      <Note style={styles.text}>{text}</Note>
+      <Note style={styles.text}>{text.replace(/ (?=[%°])/g, '\u00A0')}</Note>
       <Button onPress={onAction}>{action}</Button>
     </View>
   );

@@ -6,7 +6,7 @@ import {usePickedField} from '../../components/form/usePickedField';
 import {doubtWeight} from '../../data/entries/weightRules';
 import {withUnit} from '../../utils/units';
 
-/** Every weight begins as a digit that is far too light, so the question waits for a pause. */
+/** Every weight begins as a digit that is far too light, so about those the question waits for a pause. */
 const TYPING_PAUSE = 700;
 
 function useSettled<T>(value: T): boolean {
@@ -38,7 +38,10 @@ export function WeightQuestion<Values>({
   onCut,
 }: Props<Values>): ReactElement | null {
   const {value, setValue} = usePickedField(editor, name);
-  if (!useSettled(value) || typeof value !== 'number' || lastG === null) return null;
+  const settled = useSettled(value);
+  if (typeof value !== 'number' || lastG === null) return null;
+  const mayGoOn = Number.isInteger(value) && value * 5 < lastG;
+  if (mayGoOn && !settled) return null;
   const doubt = doubtWeight(value, lastG, cut);
   if (!doubt) return null;
   const last = `The last weight was ${withUnit(lastG, 'g')}.`;

@@ -12,8 +12,8 @@ export interface Fold {
 
 export type TimelineItem = {kind: 'day'; date: LocalDate; takenAt: number} | Fold | LogEvent;
 
-/** Fewer events than this are quicker to read than to unfold. */
-const SMALLEST_FOLD = 4;
+/** Up to this many rows stay in view if the maker typed one of them as an entry. */
+const FEW_ROWS = 3;
 /** These limits keep a screen of folds to a page or two, however long the routine lasts. */
 const DAYS_PER_FOLD = 7;
 const EVENTS_PER_FOLD = 40;
@@ -22,6 +22,9 @@ export function isRoutine(event: LogEvent): boolean {
   if (event.kind === 'entry') return !event.photoPath && !event.memo && !event.cut;
   return event.kind !== 'move';
 }
+
+const worthFolding = (routine: LogEvent[]): boolean =>
+  routine.length > (routine.some(event => event.kind === 'entry') ? FEW_ROWS : 1);
 
 interface Day {
   date: LocalDate;
@@ -66,8 +69,8 @@ export function folded(events: readonly LogEvent[], opened: ReadonlySet<string>)
   function endQuietDays(): void {
     const routine = quietDays.flatMap(day => day.events);
     const content = quietDays.flatMap(inFull);
-    if (routine.length < SMALLEST_FOLD) items.push(...content);
-    else addFold(routine, false, content);
+    if (worthFolding(routine)) addFold(routine, false, content);
+    else items.push(...content);
     quietDays = [];
   }
 
@@ -80,7 +83,7 @@ export function folded(events: readonly LogEvent[], opened: ReadonlySet<string>)
       continue;
     }
     endQuietDays();
-    if (index === 0 || routine.length < SMALLEST_FOLD) {
+    if (index === 0 || !worthFolding(routine)) {
       items.push(...inFull(day));
     } else {
       items.push(headingOf(day), ...day.events.filter(event => !isRoutine(event)));

@@ -5,7 +5,7 @@ import {Text} from 'react-native-paper';
 import {Photo} from './Photo';
 import {SPACE} from '../../components/theme';
 
-const THUMBNAIL = 88;
+export const THUMBNAIL = 88;
 
 interface Props {
   path: string;
@@ -24,13 +24,18 @@ export function Thumbnail({path, label, caption, onPress}: Props): ReactElement 
       onPress={onPress}
       style={({pressed}) => [styles.button, pressed && styles.pressed]}>
       <Photo path={path} label={label} style={styles.photo} />
-      {caption ? <Text variant="labelMedium">{caption}</Text> : null}
+      {caption ? (
+        <Text variant="labelMedium" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {alignItems: 'center', gap: SPACE.xs},
+  button: {width: THUMBNAIL, alignItems: 'center', gap: SPACE.xs},
+  caption: {textAlign: 'center'},
   pressed: {opacity: 0.6},
   photo: {width: THUMBNAIL, height: THUMBNAIL, borderRadius: 8},
 });
