@@ -48,7 +48,9 @@ export const EventRow = memo(function EventRow({telling, event}: Props): ReactEl
 
   function open(): void {
     if (entry) navigation.navigate('EntryForm', {batchId: entry.batchId, entryId: id});
-    if (event.kind === 'move') navigation.navigate('Targets', {batchId: event.stay.batchId});
+    if (event.kind === 'move') {
+      navigation.navigate('Stay', {batchId: event.stay.batchId, since: takenAt});
+    }
     if (event.kind === 'reading') {
       navigation.navigate('CaveReading', {caveId: event.caveId, readingId: id});
     }
