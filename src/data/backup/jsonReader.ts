@@ -1,4 +1,4 @@
-import {DATA_FILE, checkRecordLength, damaged} from './backupRules';
+import {DATA_FILE, checkRecordLength, damaged, notABackup} from './backupRules';
 import type {InputError} from '../../utils/errors';
 
 const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
@@ -6,6 +6,9 @@ const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
 const SPACE = /[ \t\r\n]*/y;
 const SCALAR = new RegExp(String.raw`${STRING}|[\w.+-]*`, 'y');
 const UP_TO_BRACKET = new RegExp(String.raw`(?:[^"{}[\]]+|${STRING})*`, 'y');
+
+/** Each bracket costs time, and records hold far fewer than millions of `{}` do. */
+const BRACKETS = {free: 100_000, charactersEach: 8};
 
 export const notJson = (): InputError => damaged(`${DATA_FILE} is not JSON in UTF-8`);
 
@@ -33,6 +36,7 @@ export function createJsonReader(nextText: () => Promise<string | null>): JsonRe
   let start = 0;
   /** Whether the next `more` opens its brackets, as it does at the start and after a key. */
   let entering = true;
+  let bracketsLeft = BRACKETS.free;
 
   function endOf(pattern: RegExp): number {
     pattern.lastIndex = at;
@@ -46,6 +50,7 @@ export function createJsonReader(nextText: () => Promise<string | null>): JsonRe
     const piece = await nextText();
     if (piece === null) return false;
     text = text.slice(from) + piece;
+    bracketsLeft += piece.length / BRACKETS.charactersEach;
     at -= from;
     start -= from;
     return true;
@@ -78,6 +83,7 @@ export function createJsonReader(nextText: () => Promise<string | null>): JsonRe
         depth += next === '{' || next === '[' ? 1 : -1;
         at++;
         if (depth < 0) throw notJson();
+        if (--bracketsLeft < 0) throw notABackup(`${DATA_FILE} holds little but brackets`);
         if (depth === 0) return;
       }
     }

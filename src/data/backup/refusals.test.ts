@@ -99,9 +99,15 @@ test.each([
   ],
   [
     'one endless record',
-    withText(`{"schemaVersion":1,"batches":[${'['.repeat(3e6)}`),
+    withText(`{"schemaVersion":1,"batches":[{"name":"${'x'.repeat(3e6)}`),
     'a million characters in one record',
   ],
+  [
+    'a million of them under another key',
+    withText(`{"x":[${'{},'.repeat(1e6)}{}],"schemaVersion":1}`),
+    'little but brackets',
+  ],
+  ['a changed version', replaced(ZIP, 'Version":1', 'Version":9'), 'does not match its checksum'],
   ['endless keys', change(data => Object.assign(data, Array(2000).fill(0))), 'too many keys'],
   ['text after the end', withText(`${JSON.stringify(dataOf(ZIP))}{}`), 'not JSON'],
   ['a number for a time', change(data => (data.tastings[0].tastedAt = 1780160400)), 'with a zone'],

@@ -9,12 +9,11 @@ import {
   sum,
 } from './backupRules';
 import {checkRecords} from './checkRecords';
-import {createJsonReader, notJson, type JsonReader} from './jsonReader';
+import {loadData} from './loadData';
 import {fingerprintOf} from './photoChecksums';
-import {readData, readFormat} from './readData';
 import {bringToFormat, closeScratch, countRows, fillScratch, type Counts} from './scratch';
 import {readDirectory, type ZipEntry} from './zip/zipDirectory';
-import {checkCrc, openEntry, unpack} from './zip/zipReader';
+import {checkCrc, unpack} from './zip/zipReader';
 import type {IncomingFile} from '../../services/documents/types';
 import type {SqlConnection} from '../../services/sqlite/connection';
 import type {Instant} from '../../utils/dates';
@@ -59,19 +58,6 @@ function contentsOf(entries: ZipEntry[]): Map<string, ZipEntry> {
   return contents;
 }
 
-async function openJson(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<JsonReader> {
-  const nextPiece = await openEntry(file, entry, pace);
-  const decoder = new TextDecoder('utf-8', {fatal: true});
-  return createJsonReader(async () => {
-    const bytes = await nextPiece();
-    try {
-      return bytes ? decoder.decode(bytes, {stream: true}) : decoder.decode() || null;
-    } catch {
-      throw notJson();
-    }
-  });
-}
-
 async function checkPhotos(
   services: Pick<Services, 'digest'>,
   file: IncomingFile,
@@ -102,14 +88,14 @@ export async function verifyBackup(
   checkSwelling(data.size, file.size);
 
   const records = recordsShare(data.size / TYPICAL_ROW_BYTES, file.size);
-  const stage = (from: number, to: number): Pace => stageOf(pace, records * from, records * to);
-  await checkCrc(file, data, stage(0, 0.1));
-  const format = await readFormat(await openJson(file, data, stage(0.1, 0.1)));
-
   return fillScratch(services, async scratch => {
-    const head = await readData(scratch, await openJson(file, data, stage(0.1, 0.6)), format);
+    const head = await loadData(scratch, file, data, stageOf(pace, 0, records / 2));
     await bringToFormat(scratch);
-    const sources = await checkRecords(scratch, {...head, newId: services.newId}, stage(0.6, 1));
+    const sources = await checkRecords(
+      scratch,
+      {...head, newId: services.newId},
+      stageOf(pace, records / 2, records),
+    );
 
     const photos = new Map<string, ZipEntry>();
     for (const [fresh, path] of sources) {

@@ -5,6 +5,7 @@ import {createPhotoSession} from './photoSession';
 import {deleteEntry, updateEntry} from '../../data/entries/entryWrites';
 import {createStore} from '../../navigation/createStore';
 import {launch} from '../../navigation/startup';
+import {leavesOf, withDamage} from '../../testing/damage';
 import {aBatch, anEntry} from '../../testing/fixtures';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
 
@@ -192,4 +193,15 @@ test('a sweep that cannot read the rows deletes nothing, and one that hangs hold
 
   services.files.list = () => new Promise(() => {});
   expect((await launchStore(afterKill(services))).getState().batches).toEqual([batch]);
+});
+
+test('a sweep deletes nothing on the word of a damaged index', async () => {
+  const sound = await device();
+  const [{pgoffset}] = leavesOf(sound, 'entriesWithPhoto');
+  // Bytes 3 and 4 of a page count its rows.
+  const services = withDamage(sound, bytes => bytes.fill(0, pgoffset + 3, pgoffset + 5));
+  await launchStore(services);
+  expect(await services.repository.read(db => db.photoPaths())).toEqual([]);
+  await settle();
+  expect(await services.files.list()).toEqual([OLD]);
 });

@@ -1,5 +1,7 @@
 import {readDraft} from './drafts';
 import type {AppThunk} from '../../app/store';
+import {isDamaged} from '../../data/backup/repair/damage';
+import {unowned} from '../../data/photos/photoReads';
 import {discardUnowned} from '../../data/photos/photoWrites';
 import {SECOND} from '../../utils/zone';
 
@@ -17,13 +19,11 @@ export const recoverPhotos =
     const stopListening = services.files.onWrite(path => spared.add(path));
 
     async function sweep(): Promise<void> {
-      const paths = await services.files.list().catch(() => []);
-      stopListening();
-      await discardUnowned(
-        services,
-        paths.filter(path => !spared.has(path)),
-      );
+      const paths = await services.files.list().finally(stopListening);
+      const strays = (await unowned(services, paths)).filter(path => !spared.has(path));
+      // A damaged file can leave out a record's photo without any error.
+      if (strays.length > 0 && !(await isDamaged(services))) await discardUnowned(services, strays);
     }
 
-    setTimeout(sweep, SWEEP_DELAY);
+    setTimeout(() => sweep().catch(() => undefined), SWEEP_DELAY);
   };

@@ -34,11 +34,7 @@ async function contentOffset(file: IncomingFile, entry: ZipEntry): Promise<numbe
 export type NextPiece = () => Promise<Uint8Array | null>;
 
 /** Reads an entry without a look at its checksum. */
-export async function openEntry(
-  file: IncomingFile,
-  entry: ZipEntry,
-  pace: Pace,
-): Promise<NextPiece> {
+async function openEntry(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<NextPiece> {
   const {name, size, packedSize} = entry;
   const unreadable = (): InputError => damaged(`${name} cannot be unpacked`);
   const start = await contentOffset(file, entry);
@@ -54,8 +50,11 @@ export async function openEntry(
   }
   const inflater = entry.method === DEFLATED ? new Inflate(receive) : null;
 
+  // About a megabyte comes out at a time, however tightly it was packed.
+  const step = Math.min(INFLATE_BYTES, Math.ceil((READ_BYTES * packedSize) / (size || 1)));
+
   function unpackSome(): void {
-    const some = inflater ? packed.subarray(0, INFLATE_BYTES) : packed;
+    const some = inflater ? packed.subarray(0, step) : packed;
     packed = packed.subarray(some.length);
     consumed += some.length;
     try {
@@ -91,10 +90,23 @@ export async function unpack(file: IncomingFile, entry: ZipEntry, pace: Pace): P
   return content;
 }
 
-/** fflate looks at no checksum, so a changed byte would pass unnoticed. */
-export async function checkCrc(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<void> {
+/** fflate looks at no checksum, so a changed byte would pass unnoticed. This fails at the entry's end. */
+export async function openChecked(
+  file: IncomingFile,
+  entry: ZipEntry,
+  pace: Pace,
+): Promise<NextPiece> {
   const nextPiece = await openEntry(file, entry, pace);
   let crc = 0;
-  for (let piece; (piece = await nextPiece());) crc = crc32(piece, crc);
-  if (crc !== entry.crc) throw damaged(`${entry.name} does not match its checksum`);
+  return async () => {
+    const piece = await nextPiece();
+    if (piece) crc = crc32(piece, crc);
+    else if (crc !== entry.crc) throw damaged(`${entry.name} does not match its checksum`);
+    return piece;
+  };
+}
+
+export async function checkCrc(file: IncomingFile, entry: ZipEntry, pace: Pace): Promise<void> {
+  const nextPiece = await openChecked(file, entry, pace);
+  while (await nextPiece());
 }
