@@ -1,4 +1,4 @@
-import {putMove, type Move} from './stayWrites';
+import {settleWheel, type Move} from './stayWrites';
 import {dateOf, instantAt, type LocalDate, type LocalTime} from '../../utils/dates';
 import {existingBatch} from '../batches/batchReads';
 import {changeBatch} from '../batches/batchWrites';
@@ -24,6 +24,6 @@ export function beginAging(
     const {time, ...move} = placing;
     const since =
       !time && agingStartDate === dateOf(now) ? now : instantAt(agingStartDate, time ?? undefined);
-    await putMove(db, id, {...move, since}, now, {date: 'agingStartDate', time: 'time'});
+    await settleWheel(db, id, {...move, since}, now, {date: 'agingStartDate', time: 'time'});
   });
 }

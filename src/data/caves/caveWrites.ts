@@ -1,17 +1,16 @@
 import {existingCave, readCaveUse} from './caveReads';
 import {fieldOf, wheelsIn} from './caveRules';
 import type {Cave} from './caveTables';
-import {moveAfter, withStay, withoutCave} from './moveRules';
+import {withStay, withoutCave} from './moveRules';
 import {
   changeStays,
-  putMove,
+  settleWheel,
   stayFor,
   takeBackStays,
   type Move,
   type StayChange,
 } from './stayWrites';
 import {checkTargets, type Targets} from './targetRules';
-import {formatDateTime} from '../../utils/dateFormat';
 import type {Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import type {Database} from '../database/types';
@@ -30,20 +29,13 @@ async function checkName(db: Database, {id, name}: Cave): Promise<void> {
   throw new InputError(`${twin.retired ? 'A retired' : 'Another'} cave has this name.`, 'name');
 }
 
-async function admit(db: Database, caveId: string, arrival: Arrival, now: Instant): Promise<void> {
-  const {batchId, ...move} = arrival;
-  const fields = {date: fieldOf('date', batchId), time: fieldOf('time', batchId)};
-  const {after} = await putMove(db, batchId, {...move, caveId}, now, fields);
-  const left = moveAfter(after, move.since);
-  if (!left) return;
-  const moved = `This wheel was moved on ${formatDateTime(left.since)}.`;
-  throw new InputError(`${moved} Give a later time.`, fields.date);
-}
-
 async function putCave(db: Database, cave: Cave, arrivals: Arrival[], now: Instant): Promise<void> {
   checkTargets(cave);
   await db.caves.put(cave);
-  for (const arrival of arrivals) await admit(db, cave.id, arrival, now);
+  for (const {batchId, ...move} of arrivals) {
+    const fields = {date: fieldOf('date', batchId), time: fieldOf('time', batchId)};
+    await settleWheel(db, batchId, {...move, caveId: cave.id}, now, fields);
+  }
 }
 
 /** Resolves to the new cave's id. */

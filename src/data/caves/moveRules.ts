@@ -1,6 +1,6 @@
 import type {Stay} from './caveTables';
 import {stayAt} from './stayRules';
-import {NO_TARGETS, sameTargets} from './targetRules';
+import {NO_TARGETS, hasTargets, sameTargets} from './targetRules';
 import {formatDate} from '../../utils/dateFormat';
 import {ALL_TIME, dateOf, instantAt, type Instant, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
@@ -77,17 +77,20 @@ export function likelySince(batch: Batch, stays: readonly Stay[], now: Instant):
 /** Whether new targets would judge earlier days anew, so that the maker has to say which is meant. */
 export function hasJudgedDays(batch: Batch, stays: readonly Stay[], today: LocalDate): boolean {
   const current = stays.at(-1);
-  if (!current || batch.status === 'complete') return false;
+  if (!current || !stays.some(hasTargets) || batch.status === 'complete') return false;
   const begun = batch.status === 'aging' || stays.length > 1;
   return begun && batch.makeDate < today && dateOf(current.since) < today;
 }
 
-/** Refuses a time outside the wheel's life, beside the field that `fields` names for it. */
+/** What a form calls the two fields that give a stay's start. */
+export type SinceFields = Record<'date' | 'time', string>;
+
+/** Refuses a time outside the wheel's life. */
 export function checkSince(
   {makeDate, completedDate}: Batch,
   since: Instant,
   now: Instant,
-  fields = {date: 'date', time: 'time'},
+  fields: SinceFields = {date: 'date', time: 'time'},
 ): void {
   const date = dateOf(since);
   if (since > now) {

@@ -1,8 +1,9 @@
 import {existingCave} from './caveReads';
 import type {Stay} from './caveTables';
-import {checkSince, withStay, withoutStay} from './moveRules';
+import {checkSince, moveAfter, withStay, withoutStay, type SinceFields} from './moveRules';
 import {targetsAt} from './stayRules';
 import {checkTargets, sameTargets, targetsOf, type Targets} from './targetRules';
+import {formatDateTime} from '../../utils/dateFormat';
 import {ALL_TIME, dateOf, instantAt, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
@@ -47,13 +48,12 @@ function existingStay(stays: readonly Stay[], since: Instant): Stay {
   return stay;
 }
 
-/** Moves a wheel inside a transaction that is already open. `fields` is as for `checkSince`. */
-export async function putMove(
+async function putMove(
   db: Database,
   batchId: string,
   move: Move,
   now: Instant,
-  fields?: Parameters<typeof checkSince>[3],
+  fields?: SinceFields,
 ): Promise<StayChange> {
   checkSince(await existingBatch(db, batchId), move.since, now, fields);
   if (move.targets) checkTargets(move.targets);
@@ -61,6 +61,20 @@ export async function putMove(
     throw new InputError('That cave is retired.', 'caveId');
   }
   return changeStays(db, batchId, stays => withStay(stays, stayFor(batchId, stays, move)));
+}
+
+/** Inside a transaction that is already open: a move to where the wheel still is. */
+export async function settleWheel(
+  db: Database,
+  batchId: string,
+  move: Move,
+  now: Instant,
+  fields: SinceFields,
+): Promise<void> {
+  const left = moveAfter((await putMove(db, batchId, move, now, fields)).after, move.since);
+  if (!left) return;
+  const moved = `This wheel was moved on ${formatDateTime(left.since)}.`;
+  throw new InputError(`${moved} Give a later time.`, fields.date);
 }
 
 const sameStay = (a: Stay | undefined, b: Stay | undefined): boolean =>

@@ -1,5 +1,6 @@
 import {beginAging} from './beginAging';
 import {createCave, deleteCave, retireCave, undoRetirement, updateCave} from './caveWrites';
+import {hasJudgedDays} from './moveRules';
 import {correctStay, moveWheel, removeStay, setTargets, undoStayChange} from './stayWrites';
 import {NO_TARGETS} from './targetRules';
 import {
@@ -124,6 +125,15 @@ describe('a stay', () => {
 });
 
 describe('targets', () => {
+  test('ask from when only if they would judge earlier days anew', () => {
+    const asks = (wheel, fields) => hasJudgedDays(wheel, [aStay(wheel, a, fields)], '2026-06-15');
+    expect(asks(batch, from(10))).toBe(true);
+    expect(asks(batch, NO_TARGETS)).toBe(false);
+    expect(asks(batch, {...from(10), since: TODAY})).toBe(false);
+    expect(asks({...batch, status: 'making'}, from(10))).toBe(false);
+    expect(asks({...batch, status: 'complete'}, from(10))).toBe(false);
+  });
+
   test('changed from today start one stay, however often that is done', async () => {
     const services = await setUp([FIRST, IN_A]);
     await setTargets(services, batch.id, from(5), 'today');
@@ -158,11 +168,14 @@ describe('Begin aging', () => {
     expect(await staysIn(services)).toEqual([FIRST, [since, a, 4]]);
   });
 
-  test('does not begin if the move is refused', async () => {
-    const services = await setUp([FIRST], making);
-    const placing = {caveId: a.id, time: '13:00', targets: null};
+  test.each([
+    ['13:00', 'time'],
+    ['08:00', 'agingStartDate'],
+  ])('at %s, in the future or before its last move, does not begin', async (time, field) => {
+    const services = await setUp([FIRST, [NOW - HOUR, b, 10]], making);
+    const placing = {caveId: a.id, time, targets: null};
     await expect(beginAging(services, batch.id, '2026-06-15', placing)).rejects.toMatchObject({
-      field: 'time',
+      field,
     });
     expect(await rowsOf(services, 'batches')).toEqual(making.batches);
   });

@@ -85,7 +85,7 @@ export function BeginAgingDialog({batchId, saveFirst, onBegun, onClose}: Props):
             editor={editor}
             name="time"
             label="Time it went in"
-            hint={startsToday ? 'Leave empty for now' : 'Leave empty for the start of that day'}
+            hint={startsToday ? 'If empty, just now' : 'If empty, the start of that day'}
           />
           <TargetChoice editor={editor} kept={stays.at(-1) ?? NO_TARGETS} />
         </>

@@ -20,11 +20,12 @@ import type {Batch} from '../../data/batches/batchTables';
 import {wheelsReached} from '../../data/caves/caveRules';
 import type {Cave, CaveReading} from '../../data/caves/caveTables';
 import {addCaveReading, deleteCaveReading, updateCaveReading} from '../../data/caves/readingWrites';
-import type {ClimateField} from '../../data/log/logRules';
+import {caveLog, type ClimateField} from '../../data/log/logRules';
 import {RANGES} from '../../data/schema/ranges';
 import type {Instant} from '../../utils/dates';
 import {ClimateFields} from '../aging/ClimateFields';
 import {FieldPair} from '../aging/FieldPair';
+import {useLatestQuery} from '../aging/agingViews';
 
 interface Props {
   cave: Cave;
@@ -45,6 +46,7 @@ export function CaveReadingForm({cave, reading}: Props): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
   const [batches, stays] = [useAppSelector(selectBatches), useAppSelector(selectStays)];
+  const latest = useLatestQuery(caveLog(cave), {skip: !!reading}).data;
   const [start] = useState(() => reading?.takenAt ?? services.now());
   const editor = useEditor<Pick<CaveReading, ClimateField> & Moment>({
     codecs: {
@@ -82,7 +84,7 @@ export function CaveReadingForm({cave, reading}: Props): ReactElement {
     <FormScreen title={reading ? 'Edit reading' : 'Add reading'} onSave={save} disabled={leaving}>
       <Heading>{cave.name}</Heading>
       <Note>{reachWords(reached, before)}</Note>
-      <ClimateFields editor={editor} autoFocus={!reading} latest={undefined} />
+      <ClimateFields editor={editor} autoFocus={!reading} latest={latest} />
       <FieldPair>
         <DateField editor={editor} name="date" label="Date" />
         <TimeField editor={editor} name="time" label="Time" />

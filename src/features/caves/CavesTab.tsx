@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,7 +21,8 @@ export function CavesTab(): ReactElement {
   const navigation = useAppNavigation();
   const stops = useAppSelector(selectRound);
   const retired = useAppSelector(selectCaves).filter(cave => cave.retired);
-  const facts = useRoundFactsQuery();
+  // The tab stays mounted for what is typed, but out of sight it need not follow every commit.
+  const facts = useRoundFactsQuery(undefined, {skip: !useIsFocused()});
   const round = useRound(stops);
   const inUse = stops.some(({cave}) => cave);
   const newCave = (

@@ -82,10 +82,11 @@ export function RoundStop({stop: {cave, wheels}, round, facts}: Props): ReactEle
         </View>
       )}
       {wheels.length === 0 && <Note>No wheel is in it. Move one here from its Aging tab.</Note>}
-      {wheels.map(wheel => (
+      {wheels.map((wheel, index) => (
         <RoundWheelRow
           key={wheel.batch.id}
           wheel={wheel}
+          first={index === 0}
           round={round}
           facts={facts?.wheels[wheel.batch.id]}
         />

@@ -12,7 +12,7 @@ import {Note} from '../../components/Typography';
 import {Field} from '../../components/form/Field';
 import {SPACE, TOUCH, useColors} from '../../components/theme';
 import {dayCount} from '../../data/batches/batchRules';
-import {dueText, taskName} from '../../data/care/careRules';
+import {dueText, isOverdue, taskName} from '../../data/care/careRules';
 import {fieldOf} from '../../data/caves/caveRules';
 import type {WheelFacts} from '../../data/caves/roundReads';
 import {missesOf, type RoundWheel} from '../../data/caves/roundRules';
@@ -27,21 +27,22 @@ const NARROWEST_NAME = 150;
 interface Props {
   wheel: RoundWheel;
   round: RoundForm;
+  first: boolean;
   /** Undefined until they are read. */
   facts: WheelFacts | undefined;
 }
 
-function WheelLink({wheel: {batch, stays}, facts}: Omit<Props, 'round'>): ReactElement {
+function WheelLink({wheel: {batch, stays}, facts}: Pick<Props, 'wheel' | 'facts'>): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const unit = useAppSelector(selectUnit);
   const day = `Day ${dayCount(batch, useAppSelector(selectToday))}`;
   const misses = facts ? missesOf(stays, facts.latest, unit).join(', ') : '';
-  const summary = [day, withUnit(facts?.lastG ?? null, 'g')].filter(Boolean).join(' · ');
+  const weight = withUnit(facts?.lastG ?? null, 'g');
   return (
     <TouchableRipple
       role="button"
-      aria-label={[batch.name, summary, misses].filter(Boolean).join(', ')}
+      aria-label={[batch.name, day, weight, misses].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('BatchDetail', {batchId: batch.id, screen: 'Aging'})}
       style={[styles.link, {flexBasis: NARROWEST_NAME * useWindowDimensions().fontScale}]}>
       <>
@@ -54,7 +55,10 @@ function WheelLink({wheel: {batch, stays}, facts}: Omit<Props, 'round'>): ReactE
         )}
         <View style={styles.texts}>
           <Text variant="titleMedium">{batch.name}</Text>
-          <Note>{summary}</Note>
+          <View style={styles.figures}>
+            <Note>{day}</Note>
+            {weight ? <Note>{weight}</Note> : null}
+          </View>
           {misses ? <Note style={{color: colors.warning}}>{misses}</Note> : null}
         </View>
       </>
@@ -62,7 +66,7 @@ function WheelLink({wheel: {batch, stays}, facts}: Omit<Props, 'round'>): ReactE
   );
 }
 
-export function RoundWheelRow({wheel, round, facts}: Props): ReactElement {
+export function RoundWheelRow({wheel, round, facts, first}: Props): ReactElement {
   const {batch, due} = wheel;
   const colors = useColors();
   const today = useAppSelector(selectToday);
@@ -72,7 +76,7 @@ export function RoundWheelRow({wheel, round, facts}: Props): ReactElement {
     <View
       role="group"
       aria-label={batch.name}
-      style={[styles.row, {borderColor: colors.outlineVariant}]}>
+      style={!first && [styles.row, {borderColor: colors.outlineVariant}]}>
       <View style={styles.top}>
         <WheelLink wheel={wheel} facts={facts} />
         <View style={{width}}>
@@ -84,6 +88,7 @@ export function RoundWheelRow({wheel, round, facts}: Props): ReactElement {
         <CheckRow
           key={task.id}
           label={`${taskName(task)} ${dueText(task, today)}`}
+          color={isOverdue(task, batch, today) ? colors.error : undefined}
           checked={round.isTicked(task)}
           onChange={ticked => round.tick([task], ticked)}
         />
@@ -93,10 +98,18 @@ export function RoundWheelRow({wheel, round, facts}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {paddingTop: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth},
+  row: {paddingTop: SPACE.xs, borderTopWidth: StyleSheet.hairlineWidth},
   top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.s},
-  link: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH, flexDirection: 'row', gap: SPACE.m},
+  link: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    gap: SPACE.m,
+    paddingTop: SPACE.s,
+  },
   photo: {width: TOUCH, height: TOUCH, borderRadius: 8},
   blank: {alignItems: 'center', justifyContent: 'center'},
   texts: {flex: 1},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m},
 });

@@ -118,6 +118,11 @@ export function useRound(stops: readonly Stop[]): RoundForm {
   const unit = useAppSelector(selectUnit);
   const codecs = codecsOf(stops, unit);
   const editor = useEditor<RoundValues>({codecs, initial: eachField(codecs, null)});
+  // By the time of an Undo, the fields or their unit may have changed.
+  const present = useRef(editor);
+  useEffect(() => {
+    present.current = editor;
+  });
   const [ticks, setTicks] = useState<readonly Tick[]>([]);
   const due = stops.flatMap(({wheels}) => wheels.flatMap(wheel => wheel.due));
   const isTicked = (task: Tick): boolean => ticks.some(other => sameTick(other, task));
@@ -137,13 +142,14 @@ export function useRound(stops: readonly Stop[]): RoundForm {
 
   /** So that one slip does not cost the typing of the whole round. */
   function putBack(round: Round): void {
+    const {current} = present;
     for (const [name, value] of valuesFrom(round)) {
-      if (!editor.form.getValues(name)) fillField(editor, name, value);
+      if (name in current.codecs && !current.form.getValues(name)) fillField(current, name, value);
     }
     tick(round.tasks, true);
   }
 
-  const save = editor.submit(async values => {
+  async function store(values: RoundValues): Promise<void> {
     const round = roundFrom(stops, values, due.filter(isTicked));
     if (!countWords(round)) return showStatus('Type a reading or a weight, or tick a task.');
     const saved = await saveRound(services, round);
@@ -154,7 +160,7 @@ export function useRound(stops: readonly Stop[]): RoundForm {
     showUndoable(`Saved ${countWords(saved) || 'nothing new'}`, async () =>
       putBack(await undoRound(services, saved)),
     );
-  });
+  }
 
-  return {editor, due, isTicked, tick, save};
+  return {editor, due, isTicked, tick, save: () => editor.submit(store)()};
 }

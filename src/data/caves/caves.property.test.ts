@@ -1,0 +1,195 @@
+import * as fc from 'fast-check';
+
+import {wheelsReached} from './caveRules';
+import {deleteCave, retireCave} from './caveWrites';
+import {addCaveReading, deleteCaveReading, updateCaveReading} from './readingWrites';
+import {stayAt} from './stayRules';
+import {moveWheel, removeStay, setTargets, undoStayChange} from './stayWrites';
+import {NO_TARGETS} from './targetRules';
+import {createFakeFileStore} from '../../services/files/fakeFileStore';
+import {LAST_SLOT, caveModel, timeAt} from '../../testing/caveModel';
+import {NOW, aBatch, aCave, anEntry, insertRows} from '../../testing/fixtures';
+import {REPOSITORIES} from '../../testing/repositories';
+import {importRows} from '../../testing/sensorFiles';
+import {ALL_TIME} from '../../utils/dates';
+import {InputError} from '../../utils/errors';
+import {MINUTE} from '../../utils/zone';
+import {deleteBatch} from '../batches/batchWrites';
+import {readAverages, readLatest, readLog} from '../log/logReads';
+import {removeImport} from '../sensor/sensorWrites';
+
+const BATCHES = [
+  aBatch({id: 'old', makeDate: '2026-06-12', status: 'aging'}),
+  aBatch({id: 'young', makeDate: '2026-06-13', status: 'aging'}),
+  aBatch({id: 'tasted', makeDate: '2026-06-12', status: 'complete', completedDate: '2026-06-13'}),
+];
+const LIVES = {old: [1, LAST_SLOT], young: [49, LAST_SLOT], tasted: [1, 96]};
+const CAVES = ['cellar', 'fridge', 'box'];
+const TODAY_SLOT = 145;
+
+const targetsFrom = low => low && {...NO_TARGETS, targetTempMinC: low, targetTempMaxC: low + 2};
+const pick = ([...items], n) => items[n % items.length];
+const ownerOf = id => (CAVES.includes(id) ? {caveId: id} : {batchId: id});
+
+/** Each owner's hygrometer takes a row every 20 minutes, and any file is a cut from that series. */
+const fileOf = (ownerId, first, length) =>
+  Array.from({length}, (_, n) => first + n)
+    .map(n => ({
+      at: timeAt(1) + n * 20 * MINUTE,
+      tempC: ownerId.length + (n % 7),
+      humidityPct: null,
+    }))
+    .filter(({at}) => at <= NOW);
+
+const accepted = write =>
+  write.then(
+    () => true,
+    error => (error instanceof InputError ? false : Promise.reject(error)),
+  );
+
+/** Each does one thing to the app and to the model. `wheel` and `cave` exist. */
+const ACTIONS = {
+  async move({services, model}, {wheel, cave, slot, low, n}) {
+    const caveId = n % 5 === 0 ? null : cave;
+    const move = {caveId, since: timeAt(slot), targets: targetsFrom(low)};
+    expect(await accepted(moveWheel(services, wheel, move))).toBe(
+      model.move(wheel, slot, caveId, low),
+    );
+  },
+  async slip({services}, {wheel, cave, slot, low}) {
+    const move = {caveId: cave, since: timeAt(slot), targets: targetsFrom(low)};
+    await accepted(
+      moveWheel(services, wheel, move).then(change => undoStayChange(services, change)),
+    );
+  },
+  async retarget({services, model}, {wheel, low, n}) {
+    await setTargets(services, wheel, targetsFrom(low) ?? NO_TARGETS, n % 2 ? 'today' : 'stay');
+    model.retarget(wheel, n % 2 ? TODAY_SLOT : 0, low);
+  },
+  async removeStay({services, model}, {wheel, n}) {
+    const slot = pick(model.stayStarts(wheel), n);
+    if (slot === undefined) return;
+    await removeStay(services, wheel, slot === 0 ? ALL_TIME.from : timeAt(slot));
+    model.removeStay(wheel, slot);
+  },
+  async read({services, model}, {cave, slot, n}) {
+    const [at, tempC] = [timeAt(slot) - (n % 2), n % 20];
+    const {id} = await addCaveReading(services, cave, {takenAt: at, tempC, humidityPct: null});
+    model.type({id, ownerId: cave, at, tempC});
+  },
+  async correctReading({services, model}, {slot, n}) {
+    const reading = pick(model.readings(), n);
+    if (!reading) return;
+    await updateCaveReading(services, reading.id, {takenAt: timeAt(slot), tempC: n % 20});
+    Object.assign(reading, {at: timeAt(slot), tempC: n % 20});
+  },
+  async deleteReading({services, model}, {n}) {
+    const reading = pick(model.readings(), n);
+    if (!reading) return;
+    await deleteCaveReading(services, reading.id);
+    model.untype(reading.id);
+  },
+  async enter({services, model}, {wheel, slot, n}) {
+    const entry = anEntry(
+      {id: wheel},
+      {id: services.newId(), takenAt: timeAt(slot), tempC: n % 20},
+    );
+    await insertRows(services.repository, {agingEntries: [entry]});
+    model.type({id: entry.id, ownerId: wheel, at: entry.takenAt, tempC: entry.tempC});
+  },
+  async importFile({services, model}, {wheel, cave, slot, n}) {
+    const ownerId = n % 3 === 0 ? wheel : cave;
+    const file = fileOf(ownerId, slot + (n % 11), 1 + (n % 90));
+    const added = model.newRows(ownerId, file);
+    const {id} = await importRows(services, ownerOf(ownerId), file);
+    expect(id !== null).toBe(added.length > 0);
+    model.addRows(ownerId, id, added);
+  },
+  async removeImport({services, model}, {n}) {
+    const id = pick(model.imports(), n);
+    if (!id) return;
+    await removeImport(services, id);
+    model.removeImport(id);
+  },
+  async deleteWheel({services, model}, {wheel}) {
+    if (model.wheels.size === 1) return;
+    await deleteBatch(services, wheel);
+    model.deleteWheel(wheel);
+  },
+  async removeCave({services, model}, {cave}) {
+    if (model.caves.size === 1) return;
+    const shown = model.isShown(cave);
+    expect(await accepted(deleteCave(services, cave))).toBe(!shown);
+    if (shown) await retireCave(services, cave);
+    model[shown ? 'retireCave' : 'deleteCave'](cave);
+  },
+};
+const OFTEN = {move: 8, read: 5, importFile: 5, removeStay: 2, removeImport: 2};
+
+const step = fc.record({
+  action: fc.oneof(
+    ...Object.keys(ACTIONS).map(name => ({arbitrary: fc.constant(name), weight: OFTEN[name] ?? 1})),
+  ),
+  wheel: fc.nat(5),
+  cave: fc.nat(5),
+  // Few, so that they often meet: whole and half hours, and each side of the wheels' first and last days.
+  slot: fc.constantFrom(1, 20, 48, 49, 72, 96, 97, 120, 145, 160, LAST_SLOT),
+  low: fc.constantFrom(null, 4, 10),
+  n: fc.nat(1000),
+});
+
+async function compareLog(db, model, id) {
+  const {ids, hourCount, hourSum, average, latestAt} = model.logOf(id);
+  const log = await readLog(db, ownerOf(id));
+  const page = await db.logPage({log, after: null, limit: 1000});
+  expect(page.map(row => row.id).sort()).toEqual(ids);
+  const [totals] = await db.logTotals([log]);
+  expect(totals.tempC.hours).toEqual({count: hourCount, sum: expect.closeTo(hourSum, 6)});
+  expect((await readLatest(db, log)).tempC?.at ?? null).toBe(latestAt);
+
+  const batch = BATCHES.find(other => other.id === id);
+  if (!batch) return;
+  const [{tempC}] = await readAverages(db, [batch]);
+  expect(tempC).toEqual(average === null ? null : expect.closeTo(average, 6));
+  const stays = await db.stays.find({batchId: id});
+  const {place, target} = model.wheels.get(id);
+  const held = place.map((_, slot) => stayAt(stays, timeAt(slot)));
+  expect(held.map(stay => stay?.caveId ?? null)).toEqual(place);
+  expect(held.map(stay => stay?.targetTempMinC ?? null)).toEqual(target);
+  expect(stays).toHaveLength(model.stayStarts(id).length);
+  for (const {id: readingId, ownerId, at} of model.readings()) {
+    const reached = wheelsReached({caveId: ownerId, takenAt: at}, [batch], stays);
+    expect(reached.length > 0).toBe(ids.includes(readingId));
+  }
+}
+
+test.each(REPOSITORIES)(
+  'moves, readings, imports, removals and deletions agree with a plain model in the %s repository',
+  async (_kind, create) => {
+    const property = fc.asyncProperty(fc.array(step, {maxLength: 40, size: 'max'}), async steps => {
+      let ids = 0;
+      const services = {
+        repository: create(),
+        files: createFakeFileStore(),
+        now: () => NOW,
+        newId: () => `id${ids++}`,
+      };
+      const model = caveModel(LIVES, CAVES);
+      const caves = CAVES.map(id => aCave({id, name: id}));
+      await insertRows(services.repository, {batches: BATCHES, caves});
+      for (const {action, wheel, cave, ...rest} of steps) {
+        const chosen = {
+          wheel: pick(model.wheels.keys(), wheel),
+          cave: pick(model.caves.keys(), cave),
+        };
+        await ACTIONS[action]({services, model}, {...rest, ...chosen});
+      }
+      await services.repository.read(async db => {
+        for (const id of [...model.wheels.keys(), ...model.caves.keys()])
+          await compareLog(db, model, id);
+      });
+    });
+    await fc.assert(property, {numRuns: 100});
+  },
+  60_000,
+);
