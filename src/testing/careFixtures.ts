@@ -12,3 +12,7 @@ export const aCompletion = (task, fields = {}) =>
     name: taskName(task),
     ...fields,
   });
+
+/** What is pending, as `[id, item]`, without the repeats that follow if a lone task is ignored. */
+export const firstReminders = ({reminders}) =>
+  [...reminders.scheduled].filter(([, {body}]) => body !== 'Overdue.');
