@@ -60,10 +60,11 @@ test('the main job: from a new batch through the timer to a chart with a photo',
   await openApp(page);
   await expect(button(page, /^Tomme 1/)).toContainText('Day 12');
   await openBatch(page, 'Tomme 1');
-  await expect(button(page, /Seen on the/)).toHaveCount(3);
   await expect(page.locator('img').filter({visible: true}).first()).toHaveJSProperty(
     'naturalWidth',
     800,
   );
   await expect(page.getByLabel(/Temperature.*11.*12.*13/).first()).toBeVisible();
+  await button(page, 'Timeline').click();
+  await expect(button(page, /Seen on the/)).toHaveCount(3);
 });

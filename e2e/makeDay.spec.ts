@@ -153,14 +153,14 @@ test('a chèvre sets for 14 hours overnight, and leaves the coagulation’s fiel
   await button(page, 'Skip this step').click();
   await expect(text(page, '1/1 Set')).toBeVisible();
   await button(page, 'Start').click();
-  await expect(text(page, 'Alert set for 02:00 tomorrow')).toBeVisible();
+  await expect(text(page, 'Alert set for 2:00 tomorrow')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^(14:00:00|13:59:)/);
   await expectAllInView(page);
 
   await page.clock.fastForward(13 * 60 * MINUTE);
   await openApp(page);
   await button(page, 'Timer for Chèvre 1: Set').click();
-  await expect(text(page, 'Alert set for 02:00')).toBeVisible();
+  await expect(text(page, 'Alert set for 2:00')).toBeVisible();
   expect(notified).toEqual([]);
   await page.clock.fastForward(60 * MINUTE);
   await expect.poll(() => notified).toEqual(['Set has ended: Chèvre 1']);
@@ -168,7 +168,7 @@ test('a chèvre sets for 14 hours overnight, and leaves the coagulation’s fiel
   await button(page, 'Done').click();
 
   await openBatch(page, 'Chèvre 1');
-  await expect(line(page, /^Set/)).toHaveText(/Took 14 h.*From 12:00 until 16 Jun 2026, 02:0/);
+  await expect(line(page, /^Set/)).toHaveText(/Took 14 h.*From 12:00 until 16 Jun 2026, 2:0/);
   await expect(line(page, /^Coagulation/)).toContainText('Skipped');
   await expect(text(page, 'Coagulation time')).toBeHidden();
   await line(page, /^Set/).click();

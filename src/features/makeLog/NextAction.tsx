@@ -32,10 +32,9 @@ export function NextAction({batch, day, onBeginAging}: Props): ReactElement | nu
     if (phase === 'cut') return ['Store the minutes', openTimer];
     if (timer && (phase !== 'due' || isCoagulating(timer) || !next))
       return ['Open timer', openTimer];
-    if (!next) return batch.status === 'making' ? ['Begin aging', onBeginAging] : null;
-    return steps.some(hasBegun)
-      ? [`Start ${next.name}`, () => start(next)]
-      : ['Start timer', openTimer];
+    if (next && steps.some(hasBegun)) return [`Start ${next.name}`, () => start(next)];
+    if (batch.status !== 'making') return null;
+    return next ? ['Start timer', openTimer] : ['Begin aging', onBeginAging];
   }
 
   const [label, onPress] = choose() ?? [];

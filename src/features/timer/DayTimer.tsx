@@ -13,24 +13,22 @@ import {useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {warningFeedback} from '../../components/haptics';
 import {showUndoable} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {stepOf, type Day} from '../../data/makeDay/day';
 import {editSteps} from '../../data/makeDay/dayWrites';
 import {nextStep} from '../../data/makeLogs/stepRules';
 import type {Step} from '../../data/makeLogs/stepTables';
-import {isCoagulating, phaseOf, type Phase} from '../../data/timers/timerRules';
+import {isCoagulating, phaseOf} from '../../data/timers/timerRules';
 
 /** A screen reader hears each change of step or phase, and never the seconds. */
-function useAnnounced(label: string, phase: Phase): void {
+function useAnnounced(label: string): void {
   const announced = useRef(label);
   useEffect(() => {
     if (announced.current === label) return;
     announced.current = label;
     AccessibilityInfo.announceForAccessibility(label);
-    if (phase === 'due') warningFeedback();
-  }, [label, phase]);
+  }, [label]);
 }
 
 /** A Reset may empty the make log's minutes again, but the field should still offer them. */
@@ -72,7 +70,7 @@ export function DayTimer({day, chosenId, onChoose}: Props): ReactElement {
   const controls = useTimerControls(log.batchId, setWaiting);
   const start = useStartStep(day, controls, onChoose);
   const minutes = useCoagulationMinutes(day);
-  useAnnounced(timerLabel(timer, phase), phase);
+  useAnnounced(timerLabel(timer, phase));
   useEffect(() => {
     if (timer && chosenId) onChoose();
   }, [timer, chosenId, onChoose]);

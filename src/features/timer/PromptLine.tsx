@@ -15,7 +15,7 @@ import {promptTimes, type Timer} from '../../data/timers/timerRules';
 import type {Instant} from '../../utils/dates';
 import {formatDuration} from '../../utils/duration';
 import {SECOND} from '../../utils/zone';
-import {refreshReminders, selectReminderReport} from '../reminders/remindersSlice';
+import {selectReminderReport, topUpReminders} from '../reminders/remindersSlice';
 
 /** How long the screen goes on saying "Turn now". */
 const CALLING = 30 * SECOND;
@@ -41,7 +41,7 @@ export function PromptLine({timer}: {timer: Timer}): ReactElement | null {
   }, [calling]);
   // A prompt that has sounded frees a place for a later one.
   useEffect(() => {
-    if (calling && more) dispatch(refreshReminders());
+    if (calling && more) dispatch(topUpReminders());
   }, [calling, more, dispatch]);
 
   if (seconds < 0) return null;

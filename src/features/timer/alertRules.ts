@@ -13,11 +13,11 @@ export interface AlertProblem {
 export function alertProblem(report: ReminderReport, alertId: string): AlertProblem | null {
   const outcome = report.outcomes[alertId];
   if (report.permission === 'denied') {
-    const text = 'No alert will sound: notifications are off for this app.';
+    const text = 'No alert will sound outside the app: notifications are off.';
     return {text, button: 'Open settings', fix: 'notifications'};
   }
   if (outcome?.result === 'denied') {
-    const text = 'No alert will sound until you allow notifications.';
+    const text = 'No alert will sound outside the app until you allow notifications.';
     return {text, button: 'Allow notifications', fix: 'ask'};
   }
   if (outcome?.result === 'failed') {
@@ -28,7 +28,8 @@ export function alertProblem(report: ReminderReport, alertId: string): AlertProb
     };
   }
   if (report.obstacles.includes('timerChannel')) {
-    const text = 'No alert will sound: timer alerts are blocked or muted in the phone’s settings.';
+    const text =
+      'No alert will sound outside the app: timer alerts are blocked or muted in the phone’s settings.';
     return {text, button: 'Open settings', fix: 'timerChannel'};
   }
   if (outcome?.result === 'inexact' || report.obstacles.includes('exactAlarms')) {

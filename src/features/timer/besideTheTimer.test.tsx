@@ -16,7 +16,11 @@ async function openAfter(first, ...then) {
   const services = await testServices({
     batches: [batch],
     makeLogs: [aMakeLog(batch, {coagMinutes: 45})],
-    makeSteps: someSteps(batch, ['Coagulation'], ['Brine', 480]),
+    makeSteps: someSteps(
+      batch,
+      ['Coagulation'],
+      ['Brine', 480, {prompt: 'Turn', promptMinutes: 5}],
+    ),
   });
   await actOnTimer(services, batch.id, first);
   services.clock.time += 21 * MINUTE;
@@ -47,9 +51,21 @@ test('Begin aging lets a brine run on', async () => {
   expect(screen.queryByText(/stops the running timer/)).toBeNull();
   await press('Begin aging');
   await shows('Aging · Tomme');
-  expect([...services.reminders.scheduled.values()]).toMatchObject([
-    {title: 'Brine has ended: Tomme 1'},
-  ]);
+  expect(services.reminders.scheduled.get(`timer:${batch.id}`).title).toBe(
+    'Brine has ended: Tomme 1',
+  );
+});
+
+test('a step says until when its prompts are set, and sets more as they sound', async () => {
+  const services = await openAfter({type: 'start', stepId: 'brine'});
+  await press('Open timer');
+  await shows('Turn in 04:00');
+  await shows(/^Prompts set until (16|4):05.*Open the app by then/);
+  services.clock.time += 4 * MINUTE;
+  services.reminders.fireDue();
+  await shows('Turn now');
+  await shows(/^Prompts set until (16|4):10/);
+  expect(services.alarm.state).toBe('quiet');
 });
 
 test('starting another step over the coagulation asks, and offers its minutes', async () => {

@@ -12,11 +12,6 @@ export function useTimer(batchId: string): Timer | null {
   );
 }
 
-/** Whether the batch has a timer that has not been cut. */
-export function useTimerActive(batchId: string): boolean {
-  return useTimer(batchId)?.cutAt === null;
-}
-
 export const {useMakeDayQuery, useVatNotesQuery} = queries.injectEndpoints({
   endpoints: build => ({
     makeDay: build.query(liveQuery(['makeLogs', 'makeSteps', 'timerStates'], readDay)),
