@@ -101,7 +101,7 @@ export function StepDialog(props: Props): ReactElement {
           : {type: 'change', id: step.id, changes},
       );
       onClose();
-      await then?.();
+      then?.();
     });
 
   const places = [

@@ -11,7 +11,7 @@ import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
 import {VatScroll} from './VatScroll';
 import {isWatching} from './flocculationRules';
-import {endedAgo, planText, stepHeading} from './timerWords';
+import {endedAgo, lengthText, stepHeading} from './timerWords';
 import {useClock} from './useClock';
 import type {TimerControls} from './useTimerControls';
 import {useBatch} from '../../app/heldSelectors';
@@ -111,7 +111,11 @@ export function ActiveTimer(props: Props): ReactElement {
             </VatButton>
           )}
           {next ? (
-            <VatButton wide lead={lead} detail={planText(next, log)} onPress={() => onStart(next)}>
+            <VatButton
+              wide
+              lead={lead}
+              detail={lengthText(next, log)}
+              onPress={() => onStart(next)}>
               {`Start ${next.name}`}
             </VatButton>
           ) : (

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
 import {VatScroll} from './VatScroll';
-import {planText, stepHeading} from './timerWords';
+import {lengthText, stepHeading} from './timerWords';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
@@ -86,7 +86,7 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
             <VatButton
               wide
               lead
-              detail={planText(next, day.log)}
+              detail={lengthText(next, day.log)}
               onPress={storeAnd({type: 'start', stepId: next.id})}>
               {`Store and start ${next.name}`}
             </VatButton>

@@ -8,7 +8,7 @@ const LONG_LABEL = 18;
 
 interface Props {
   children: string;
-  /** A smaller second line, which a screen reader gives as the hint. */
+  /** A short second line. */
   detail?: string | null;
   /** The one thing to do next. */
   lead?: boolean;
@@ -24,33 +24,29 @@ export function VatButton({children, detail, lead, wide, disabled, onPress}: Pro
   const [backgroundColor, color] = lead
     ? [colors.primary, colors.onPrimary]
     : [colors.secondaryContainer, colors.onSecondaryContainer];
+  const text = {maxFontSizeMultiplier: 1.3, style: [styles.text, {color}]};
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={children}
-      accessibilityHint={detail ?? undefined}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, {backgroundColor}, wide && styles.wide, disabled && styles.disabled]}>
-      <>
-        <Text
-          variant={children.length > LONG_LABEL ? 'titleMedium' : 'titleLarge'}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.text, {color}]}>
+    <View style={[wide ? styles.wide : styles.plain, disabled && styles.disabled]}>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={children}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={[styles.button, {backgroundColor}, !!detail && styles.detailed]}>
+        <Text {...text} variant={children.length > LONG_LABEL ? 'titleMedium' : 'titleLarge'}>
           {children}
         </Text>
-        {detail ? (
-          <Text
-            aria-hidden
-            variant="bodyMedium"
-            maxFontSizeMultiplier={1.3}
-            style={[styles.text, {color}]}>
+      </TouchableRipple>
+      {/* Over the button rather than in it, so that voice control knows it by its label alone. */}
+      {detail ? (
+        <View style={styles.detail}>
+          <Text {...text} variant="bodyMedium">
             {detail}
           </Text>
-        ) : null}
-      </>
-    </TouchableRipple>
+        </View>
+      ) : null}
+    </View>
   );
 }
 
@@ -60,7 +56,16 @@ export function ButtonRow({children}: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.s},
-  button: {flex: 1, minHeight: 64, justifyContent: 'center', padding: SPACE.xs, borderRadius: 14},
+  plain: {flex: 1},
+  detailed: {paddingBottom: 26},
+  detail: {position: 'absolute', left: 0, right: 0, bottom: '12%', pointerEvents: 'none'},
+  button: {
+    flexGrow: 1,
+    minHeight: 64,
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderRadius: 14,
+  },
   wide: {flex: 2},
   disabled: {opacity: 0.4},
   text: {textAlign: 'center'},

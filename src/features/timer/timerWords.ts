@@ -75,12 +75,16 @@ export function timeAhead(instant: Instant, today: LocalDate): string {
   return tomorrow ? `${formatTime(instant)} tomorrow` : timeOn(instant, today);
 }
 
+export function lengthText(step: PlannedStep, make: PlannedCoagulation): string | null {
+  const minutes = plannedMinutes(step, make);
+  return minutes === null ? null : formatSpan(minutes * 60);
+}
+
 /** "1 h 30 min · Turn every 15 min", or null with nothing planned. */
 export function planText(step: PlannedStep, make: PlannedCoagulation): string | null {
-  const minutes = plannedMinutes(step, make);
   const prompt =
     step.promptMinutes && `${promptName(step)} every ${formatSpan(step.promptMinutes * 60)}`;
-  return [minutes && formatSpan(minutes * 60), prompt].filter(Boolean).join(' · ') || null;
+  return [lengthText(step, make), prompt].filter(Boolean).join(' · ') || null;
 }
 
 export function noteText({tempC, ph, remark}: VatNote, unit: TemperatureUnit): string {
