@@ -194,7 +194,7 @@ test('steps are added, reordered and skipped at the vat, and the batch becomes a
   await button(page, 'Back').click();
   await page.clock.fastForward(42 * MINUTE);
   await button(page, 'Cut now').click();
-  await button(page, 'Store only').click();
+  await button(page, 'Store').click();
   await expect(text(page, '2/3 Heal')).toBeVisible();
   await button(page, 'Back').click();
 

@@ -118,7 +118,7 @@ test('flocculation sets the cut, and can be undone and corrected', async ({page}
   await button(dialog(page), 'Save').click();
   await expect(digits(page)).toHaveText(/^(45:00|44:5)/);
   await button(page, 'Flocculated').click();
-  await expect(text(page, /^15 min.* × 5.5 = 1 h 2\d min/)).toBeVisible();
+  await expect(text(page, /^15\smin.* × 5.5 = 1\sh 2\d\smin/)).toBeVisible();
   await button(page, 'Undo flocculation').click();
   await expect(digits(page)).toHaveText(/^(45:00|44:)/);
 
@@ -263,6 +263,7 @@ test.describe('with notifications denied', () => {
     await openApp(page);
     await startVat(page, 'Tomme 1', '45');
     await expect(page.getByRole('alert')).toHaveText(/No alert will sound/);
+    await expectAllInView(page);
     await page.clock.fastForward('05:00');
     await expect(digits(page)).toHaveText(/^(40:00|39:)/);
     await setVisibility(page, 'hidden');

@@ -43,7 +43,7 @@ function Make({batch, day}: {batch: Batch; day: Day}): ReactElement {
             value={batch.agingStartDate && formatDate(batch.agingStartDate)}
           />
           <ValueRow label="Recipe" value={recipe?.name} />
-          <ValueRow label="Milk" value={withUnit(batch.milkLitres, 'L', 3)} />
+          <ValueRow label="Milk" value={withUnit(batch.milkLitres, 'L', 4)} />
           <MakeRows make={day.log} />
         </View>
         <View style={styles.buttons}>

@@ -12,7 +12,7 @@ export function summarizeMake(make: MakeFields, unit: TemperatureUnit): MakeSumm
   const press = [withUnit(make.pressWeightKg, 'kg', 3), withUnit(make.pressHours, 'h', 2)];
   return {
     culture: make.culture,
-    rennet: withUnit(make.rennetAmount, make.rennetUnit, 3),
+    rennet: withUnit(make.rennetAmount, make.rennetUnit, 4),
     coagTemp: formatTemperature(make.coagTempC, unit),
     coagTime: withUnit(make.coagMinutes, 'min'),
     multiplier: make.flocMultiplier === null ? null : `× ${formatNumber(make.flocMultiplier, 2)}`,

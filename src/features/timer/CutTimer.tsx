@@ -81,7 +81,7 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
       </VatScroll>
       <Footer>
         <ButtonRow>
-          {next && <VatButton onPress={storeAnd()}>{fits ? 'Store only' : storeLabel}</VatButton>}
+          {next && <VatButton onPress={storeAnd()}>{fits ? 'Store' : storeLabel}</VatButton>}
           {next ? (
             <VatButton
               wide

@@ -17,6 +17,8 @@ function multiplierText(multiplier: number | null, log: MakeLog): string {
   return `Multiplier ${timesText(multiplier)}${log.flocMultiplier ? '' : ', suggested'}`;
 }
 
+const withUnitsAttached = (text: string): string => text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+
 interface Props {
   timer: Timer;
   log: MakeLog;
@@ -36,7 +38,7 @@ export function Flocculation({timer, log, cheeseType, watching, controls}: Props
       {flocculated ? (
         <View style={[styles.row, styles.result, {borderColor}]}>
           <Text role="status" variant="titleMedium" style={styles.sum}>
-            {flocculationSum(timer)}
+            {withUnitsAttached(flocculationSum(timer))}
           </Text>
           <Button
             compact

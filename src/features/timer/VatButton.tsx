@@ -26,14 +26,15 @@ export function VatButton({children, detail, lead, wide, disabled, onPress}: Pro
     : [colors.secondaryContainer, colors.onSecondaryContainer];
   const text = {maxFontSizeMultiplier: 1.3, style: [styles.text, {color}]};
   return (
-    <View style={[wide ? styles.wide : styles.plain, disabled && styles.disabled]}>
+    <View
+      style={[styles.ground, {backgroundColor}, wide && styles.wide, disabled && styles.disabled]}>
       <TouchableRipple
         borderless
         role="button"
         aria-label={children}
         disabled={disabled}
         onPress={() => onPress()}
-        style={[styles.button, {backgroundColor}, !!detail && styles.detailed]}>
+        style={[styles.button, !!detail && styles.detailed]}>
         <Text {...text} variant={children.length > LONG_LABEL ? 'titleMedium' : 'titleLarge'}>
           {children}
         </Text>
@@ -56,9 +57,9 @@ export function ButtonRow({children}: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.s},
-  plain: {flex: 1},
+  ground: {flex: 1, borderRadius: 14},
   detailed: {paddingBottom: 26},
-  detail: {position: 'absolute', left: 0, right: 0, bottom: '12%', pointerEvents: 'none'},
+  detail: {position: 'absolute', left: 0, right: 0, bottom: SPACE.s, pointerEvents: 'none'},
   button: {
     flexGrow: 1,
     minHeight: 64,

@@ -88,7 +88,7 @@ test('an open make log shows the minutes that the timer stored, and keeps what w
   const subject = {kind: 'timer', batchId: batch.id, endsAt: 0};
   await act(() => answerReminder(services, {action: 'open', subject}));
   await press('Cut now');
-  await press('Store only');
+  await press('Store');
   await shows('2/2 Brine');
   await press('Back');
   expect(await screen.findByLabelText('Coagulation minutes')).toHaveDisplayValue('21');
