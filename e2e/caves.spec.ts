@@ -278,7 +278,7 @@ test('a cave’s reading says which wheels it reaches, and keeps its cave from b
     caves: [cellar, fridge],
     stays: [aStay(tomme, cellar), aStay(brie, cellar, {since: START - HOUR})],
   });
-  const reading = words => button(page, /\d\d:\d\d/).filter({hasText: words});
+  const reading = words => button(page, /\d:\d\d/).filter({hasText: words});
   await tab(page, 'Caves').click();
   await button(page, /^Cellar/).click();
   await button(page, 'Add reading').click();
