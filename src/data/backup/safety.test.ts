@@ -8,6 +8,7 @@ import {
   logOf,
   onceRestored,
 } from '../../testing/backups';
+import {firstReminders} from '../../testing/careFixtures';
 import {aBatch, aTask, anEntry, insertRows} from '../../testing/fixtures';
 import {launchStore} from '../../testing/launchStore';
 import {afterKill, rowsOf} from '../../testing/services';
@@ -70,7 +71,7 @@ async function nextLaunch(services) {
   const relaunched = afterKill(services);
   await launchStore(relaunched);
   await pause(SWEPT_MS);
-  return [await logOf(relaunched), [...services.reminders.scheduled.keys()]];
+  return [await logOf(relaunched), firstReminders(services).map(([id]) => id)];
 }
 
 const isWrite = (name, statement) => name === 'write' || /^(INSERT|DELETE|COMMIT)/.test(statement);
@@ -185,10 +186,10 @@ test('on a new phone, only the imported active task has a reminder', async () =>
   const services = await deviceWith(MINE);
   await launchStore(services);
   await actOnTimer(services, first.id, {type: 'start', minutes: 45});
-  expect([services.reminders.scheduled.size, services.reminders.displayed.size]).toEqual([2, 1]);
+  expect([firstReminders(services).length, services.reminders.displayed.size]).toEqual([2, 1]);
 
   await importInto(services, zip);
-  expect([...services.reminders.scheduled]).toMatchObject([['task:active', {title: 'Flip: Live'}]]);
+  expect(firstReminders(services)).toMatchObject([['task:active', {title: 'Flip: Live'}]]);
   expect(services.reminders.displayed.size).toBe(0);
 });
 

@@ -1,5 +1,6 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {isBackupDue} from '../../data/backup/backupAge';
 import {deviceWith, fixture, logOf, photoFor} from '../../testing/backups';
 import {aBatch, aCave, insertRows} from '../../testing/fixtures';
 import {press, renderApp} from '../../testing/renderApp';
@@ -46,6 +47,8 @@ test('a file is judged by its content, and only Replace all changes the log', as
   await press('Replace all');
   await screen.findByText('Backup restored', {}, WAIT);
   await waitFor(() => expect(services.documents.open.size).toBe(0));
+  services.clock.time += 90 * DAY;
+  expect(await isBackupDue(services)).toBe(false);
   await press('Back');
   expect(await screen.findByText('Bergkäse 🧀')).toBeOnTheScreen();
   expect(screen.queryByText('Mine')).toBeNull();
@@ -61,10 +64,15 @@ test('export hands over one file, and says no more than that it was created', as
 test('Settings shows when a file was last created, and not when that failed', async () => {
   const services = await openSettings();
   await screen.findByText('None on record');
-  jest.spyOn(services.documents, 'create').mockRejectedValueOnce(new Error('ENOSPC'));
+  const {create} = services.documents;
+  jest.spyOn(services.documents, 'create').mockImplementationOnce(async (...args) => ({
+    ...(await create(...args)),
+    share: () => Promise.reject(new Error('No share sheet')),
+  }));
   await start('Export backup');
   await screen.findByText('No backup file was created', {}, WAIT);
   expect(screen.getByText('None on record')).toBeOnTheScreen();
+  expect(services.documents.open.size).toBe(0);
   await start('Export backup');
   expect(await screen.findByText(/Jun.* 2026/, {}, WAIT)).toBeOnTheScreen();
 });

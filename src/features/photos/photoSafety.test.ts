@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import {readDraft, takeDraft} from './drafts';
+import {keepDraft, readDraft, takeDraft} from './drafts';
 import {createPhotoSession} from './photoSession';
 import {deleteEntry, updateEntry} from '../../data/entries/entryWrites';
+import {storePhoto} from '../../data/photos/photoWrites';
 import {createStore} from '../../navigation/createStore';
 import {launch} from '../../navigation/startup';
 import {leavesOf, withDamage} from '../../testing/damage';
@@ -204,4 +205,24 @@ test('a sweep deletes nothing on the word of a damaged index', async () => {
   expect(await services.repository.read(db => db.photoPaths())).toEqual([]);
   await settle();
   expect(await services.files.list()).toEqual([OLD]);
+});
+
+test('a draft whose photo was saved meanwhile is not reopened', async () => {
+  const services = await device();
+  const draft = added => ({routes: [], fields: {}, photos: [], added, slot: {tag: null}});
+  await keepDraft(services, draft([OLD]));
+  expect(await takeDraft(services)).toBeNull();
+  await keepDraft(services, draft(['photos/new.jpg']));
+  expect(await takeDraft(services)).toEqual(draft(['photos/new.jpg']));
+});
+
+test('a photo that cannot be stored leaves neither a piece of it nor the picker’s copy', async () => {
+  const services = await device();
+  services.files.temporary.set('file:///picked', Uint8Array.of(1));
+  services.files.adopt = async (_, path) => {
+    await services.files.write(path, Uint8Array.of());
+    throw new Error('No space left on device');
+  };
+  await expect(storePhoto(services, 'file:///picked')).rejects.toThrow('No space');
+  expect([await services.files.list(), services.files.temporary.size]).toEqual([[OLD], 0]);
 });

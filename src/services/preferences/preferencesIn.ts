@@ -4,8 +4,8 @@ export function preferencesIn(store: TextStore): Preferences {
   return {
     async get(key, schema) {
       try {
-        const value = JSON.parse((await store.getItem(key)) ?? 'null');
-        return schema ? schema.parse(value) : value;
+        const text = await store.getItem(key);
+        return text === null ? null : schema.parse(JSON.parse(text));
       } catch {
         // No preference is worth keeping the maker from the log.
         return null;

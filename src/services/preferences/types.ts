@@ -3,7 +3,7 @@ import type {ZodType} from 'zod';
 /** Small values that are not records: the temperature unit, view choices and form drafts. */
 export interface Preferences {
   /** Never fails. Null when nothing is stored under the key, or nothing that `schema` accepts. */
-  get<T>(key: string, schema?: ZodType<T>): Promise<T | null>;
+  get<T>(key: string, schema: ZodType<T>): Promise<T | null>;
   /** Null forgets the key. */
   set(key: string, value: unknown): Promise<void>;
 }
