@@ -328,6 +328,7 @@ test('several photos become one entry each, on their own days, and only once', a
 
   await pickFiles(page, [jpeg]);
   await button(page, 'Add 1 entry').click();
+  await expect(text(page, '1 entry added')).toBeVisible();
   await button(page, 'Undo').click();
   await expect.poll(() => storedPaths(page)).toEqual(kept);
   await expect(button(page, /^View photo/)).toHaveCount(3);

@@ -20,7 +20,7 @@ interface RowProps {
 function Row({text, action, onAction}: RowProps): ReactElement {
   return (
     <View style={[styles.row, {borderColor: useColors().outlineVariant}]}>
-      <Note style={styles.text}>{text.replace(/ (?=[%°])/g, '\u00A0')}</Note>
+      <Note style={styles.text}>{text}</Note>
       <Button onPress={onAction}>{action}</Button>
     </View>
   );
@@ -54,10 +54,12 @@ export function PlaceRows({batch: {id: batchId}}: {batch: Batch}): ReactElement 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACE.l,
     paddingRight: SPACE.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  text: {flex: 1},
+  text: {flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.s},
 });
