@@ -122,6 +122,7 @@ test('flocculation sets the cut, and can be undone and corrected', async ({page}
   await button(page, 'Undo flocculation').click();
   await expect(digits(page)).toHaveText(/^(45:00|44:)/);
 
+  await button(page, 'Pause').click();
   await button(page, 'Flocculated').click();
   await button(page, 'Correct flocculation').click();
   await fill(page, {'Flocculation time': '20:00', 'Flocculation multiplier': '3'});
@@ -221,18 +222,19 @@ test('the time since rennet and Flocculated lead, then the countdown and Cut now
   page,
 }) => {
   const style = (target, name) => target.evaluate((node, key) => getComputedStyle(node)[key], name);
+  const groundOf = name => style(button(page, name).locator('..'), 'backgroundColor');
   const sizeOf = async target => parseFloat(await style(target, 'fontSize'));
   await openApp(page);
   await startVat(page, 'Tomme 1', '45');
   await page.clock.fastForward('10:00');
   expect(await sizeOf(text(page, /^10:\d\d$/))).toBeGreaterThan(2 * (await sizeOf(digits(page))));
-  const leading = await style(button(page, 'Flocculated'), 'backgroundColor');
-  expect(await style(button(page, 'Cut now'), 'backgroundColor')).not.toBe(leading);
+  const leading = await groundOf('Flocculated');
+  expect(await groundOf('Cut now')).not.toBe(leading);
   await expectAllInView(page);
 
   await button(page, 'Flocculated').click();
   await expect.poll(() => sizeOf(digits(page))).toBeGreaterThan(100);
-  expect(await style(button(page, 'Cut now'), 'backgroundColor')).toBe(leading);
+  expect(await groundOf('Cut now')).toBe(leading);
   await expectAllInView(page);
   await page.clock.fastForward('21:00');
   await expect(text(page, /^Ended/)).toBeVisible();

@@ -33,6 +33,9 @@ export function Flocculation({timer, log, cheeseType, watching, controls}: Props
   const flocculated = timer.flocSeconds !== null;
   const multiplier = flocculated ? timer.flocMultiplier : multiplierFor(log, cheeseType);
   const suggested = multiplier !== null && log.flocMultiplier === null;
+  // The cut that this sets needs its alert, so a paused timer runs again.
+  const flocculate = (): Promise<boolean> =>
+    controls.attempt({actions: [{type: 'resume'}, {type: 'flocculate', multiplier}]});
   return (
     <>
       {flocculated ? (
@@ -55,11 +58,7 @@ export function Flocculation({timer, log, cheeseType, watching, controls}: Props
         </View>
       ) : (
         <View style={[styles.row, watching && styles.leading]}>
-          <VatButton
-            lead={watching}
-            disabled={!timer.running}
-            detail={multiplierText(multiplier, log)}
-            onPress={controls.press({type: 'flocculate', multiplier})}>
+          <VatButton lead={watching} detail={multiplierText(multiplier, log)} onPress={flocculate}>
             Flocculated
           </VatButton>
           <View style={styles.change}>

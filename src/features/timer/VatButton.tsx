@@ -14,25 +14,22 @@ interface Props {
   lead?: boolean;
   /** Takes twice a neighbour's width. */
   wide?: boolean;
-  disabled?: boolean;
   onPress(): void;
 }
 
 /** A button for wet hands, in a `ButtonRow`. Unlike Paper's, it wraps a long label. */
-export function VatButton({children, detail, lead, wide, disabled, onPress}: Props): ReactElement {
+export function VatButton({children, detail, lead, wide, onPress}: Props): ReactElement {
   const colors = useColors();
   const [backgroundColor, color] = lead
     ? [colors.primary, colors.onPrimary]
     : [colors.secondaryContainer, colors.onSecondaryContainer];
   const text = {maxFontSizeMultiplier: 1.3, style: [styles.text, {color}]};
   return (
-    <View
-      style={[styles.ground, {backgroundColor}, wide && styles.wide, disabled && styles.disabled]}>
+    <View style={[styles.ground, {backgroundColor}, wide && styles.wide]}>
       <TouchableRipple
         borderless
         role="button"
         aria-label={children}
-        disabled={disabled}
         onPress={() => onPress()}
         style={[styles.button, !!detail && styles.detailed]}>
         <Text {...text} variant={children.length > LONG_LABEL ? 'titleMedium' : 'titleLarge'}>
@@ -68,6 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   wide: {flex: 2},
-  disabled: {opacity: 0.4},
   text: {textAlign: 'center'},
 });
