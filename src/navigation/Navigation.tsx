@@ -11,6 +11,7 @@ import {BatchDetailScreen} from './BatchDetailScreen';
 import {HomeScreen} from './HomeScreen';
 import {ScreenBoundary} from './ScreenBoundary';
 import {featureScreens} from './featureScreens';
+import {linking, rememberScreens} from './linking';
 import {useNotificationTaps} from './useNotificationTaps';
 import {Stack} from '../app/Stack';
 import type {Routes} from '../app/routes';
@@ -49,6 +50,8 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigator}
       onReady={() => setReady(true)}
+      linking={linking}
+      onStateChange={rememberScreens}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator

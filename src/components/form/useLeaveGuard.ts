@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {useConfirm} from '../ConfirmProvider';
 import {useUnloadWarning} from './useUnloadWarning';
@@ -25,9 +25,16 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const confirm = useConfirm();
   const [exit, setExit] = useState<{navigate(): void} | null>(null);
 
+  // A browser's Back button stays within reach while the question is open.
+  const asking = useRef(false);
+
   useUnloadWarning(unsaved && !exit);
   usePreventRemove(unsaved && !exit, async ({data}) => {
-    if (await confirm(QUESTION)) navigation.dispatch(data.action);
+    if (asking.current) return;
+    asking.current = true;
+    const discard = await confirm(QUESTION);
+    asking.current = false;
+    if (discard) navigation.dispatch(data.action);
   });
 
   useEffect(() => exit?.navigate(), [exit]);

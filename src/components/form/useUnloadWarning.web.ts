@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 
-/** Has the browser ask before its Back button, a reload or closing the tab drops unsaved changes. */
+/** Has the browser ask before a reload or leaving the page drops unsaved changes. */
 export function useUnloadWarning(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
