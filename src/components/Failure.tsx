@@ -3,8 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {Note} from './Typography';
 import {useColors} from './theme';
-import {describeError} from '../utils/errors';
+import {describeError, rawError} from '../utils/errors';
 
 interface Props {
   title: string;
@@ -15,18 +16,23 @@ interface Props {
 
 /** Stands in for content that could not be shown, with its cause and a way on. */
 export function Failure({title, error, action, onAction}: Props): ReactElement {
+  const [words, raw] = [describeError(error), rawError(error)];
   return (
     <View role="alert" style={[styles.fill, {backgroundColor: useColors().background}]}>
       <EmptyState
         icon="alert-circle-outline"
         title={title}
-        text={`${describeError(error)}\nNothing that you saved has been changed.`}>
+        text={`${words}\nNothing that you saved has been changed.`}>
         <Button mode="contained" onPress={() => onAction()}>
           {action}
         </Button>
+        {/* With nothing else on screen, this is all that the maker can pass on to get help. */}
+        {raw !== words && (
+          <Note style={styles.details}>Technical details: {raw.slice(0, 300)}</Note>
+        )}
       </EmptyState>
     </View>
   );
 }
 
-const styles = StyleSheet.create({fill: {flexGrow: 1}});
+const styles = StyleSheet.create({fill: {flexGrow: 1}, details: {textAlign: 'center'}});

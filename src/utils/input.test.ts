@@ -34,7 +34,11 @@ test.each([
   ['0', RANGES.milkLitres, 'above 0'],
   ['1.5', RANGES.coagMinutes, 'whole number'],
   ['1,420', RANGES.weightG, 'Is that 1420 or 1,42?'],
-  ['1.125', RANGES.weightG, 'Is that 1125 or 1.1250?'],
+  [
+    '1.125',
+    RANGES.weightG,
+    'If you mean 1125, leave out the point. If those are decimals, add a 0',
+  ],
 ])('%j is refused with its cause', (typed, range, message) => {
   expect(() => parseNumber(typed, range)).toThrow(message);
 });

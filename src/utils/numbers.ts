@@ -63,8 +63,11 @@ export function parseNumber(typed: string, range: Range, unit = ''): number | nu
   const value = Number(text.replace(',', '.')) + 0;
   const asThousands = Number(text.replace(/[.,]/, ''));
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && inRange(asThousands, range)) {
-    const asDecimal = text.endsWith('0') ? text.replace(/[.,]?0+$/, '') : `${text}0`;
-    throw new InputError(`Is that ${asThousands} or ${asDecimal}? Type one of those.`);
+    throw new InputError(
+      text.endsWith('0')
+        ? `Is that ${asThousands} or ${text.replace(/[.,]?0+$/, '')}? Type one of those.`
+        : `If you mean ${asThousands}, leave out the ${text.includes(',') ? 'comma' : 'point'}. If those are decimals, add a 0 at the end.`,
+    );
   }
   if (!inRange(value, range)) throw new InputError(rangeMessage(range, unit));
   return value;
