@@ -134,3 +134,15 @@ test('a second tab says that the log is open elsewhere, and opens it once it is 
   await button(second, 'Try again').click();
   await expect(text(second, 'Tomme 1')).toBeVisible();
 });
+
+test('one batch among 40 is found by a search', async ({page}) => {
+  await openAppWith(page, {
+    batches: Array.from({length: 40}, (_, n) => aBatch({name: `Wheel ${n}`, createdAt: n})),
+  });
+  await expectAccessible(page);
+  await field(page, 'Search by name or type').pressSequentially('wheel 17');
+  await expect(button(page, /^Wheel/)).toHaveText([/^Wheel 17/]);
+  await expectAccessible(page);
+  await button(page, 'Clear the search').click();
+  await expect(text(page, 'Wheel 39')).toBeVisible();
+});

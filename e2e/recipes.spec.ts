@@ -39,9 +39,9 @@ test('acceptance 8, recipe comparison: linked batches are listed with their scor
   await tab(page, 'Recipes').click();
   await button(page, /^House Tomme/).click();
   await expect(button(page, /^Wheel 1/)).toContainText(
-    '1 Mar 2026Average temperature 12.5 °COverall8Salt3Acid2Flavor5Texture4',
+    '1 Mar 2026Overall8Salt3Acid2Flavor5Texture4Average temperature 12.5 °C',
   );
-  await expect(button(page, /^Wheel 2/)).toContainText('Average temperature —Overall6Salt5');
+  await expect(button(page, /^Wheel 2/)).toContainText(/Overall6Salt5.*Average temperature —/);
   await expect(button(page, /^Wheel 3/)).toContainText('Overall—Salt—');
   await expect(text(page, '3 batches')).toBeVisible();
   await expectAccessible(page);
@@ -97,4 +97,23 @@ test('a recipe prefills a batch once, and deleting it keeps the batch', async ({
   await openBatch(page, 'Tomme 1');
   await expect(text(page, 'MA 4001')).toBeVisible();
   await expect(text(page, 'House Tomme')).toBeHidden();
+});
+
+test('the prefilled type follows the recipe and the tick, and a typed one stays', async ({
+  page,
+}) => {
+  await openAppWith(page, {
+    recipes: ['Cheddar', 'Gouda'].map(name => aRecipe({name, cheeseType: name})),
+  });
+  await button(page, 'New batch').click();
+  const tick = page.getByRole('checkbox', {name: 'Prefill from recipe'});
+  await choose(page, 'Recipe', 'Cheddar');
+  await tick.click();
+  await choose(page, 'Recipe', 'Gouda');
+  await expect(field(page, 'Cheese type')).toHaveValue('');
+  await tick.click();
+  await expect(field(page, 'Cheese type')).toHaveValue('Gouda');
+  await fill(page, {'Cheese type': 'Edam'});
+  await choose(page, 'Recipe', 'Cheddar');
+  await expect(field(page, 'Cheese type')).toHaveValue('Edam');
 });

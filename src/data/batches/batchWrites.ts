@@ -1,11 +1,13 @@
 import {existingBatch} from './batchReads';
 import {checkDates} from './batchRules';
 import {BATCH_TABLES, type Batch} from './batchTables';
-import {FREE_BATCHES, mayAddBatch} from './freeLimitRules';
+import {describeLimit, mayAddBatch} from './freeLimitRules';
+import {retypedStays} from './retypeRules';
 import {discardFiles} from '../../services/files/discardFiles';
 import {dateOf} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {firstStay} from '../caves/stayRules';
+import {changeStays} from '../caves/stayWrites';
 import type {Database} from '../database/types';
 import {prefillMake} from '../makeLogs/makeLogWrites';
 import type {Services} from '../services';
@@ -21,11 +23,8 @@ export async function createBatch(
   const now = services.now();
   const {proOwned} = await services.billing.cachedEntitlement();
   return services.repository.transact(async db => {
-    if (!mayAddBatch(await db.batches.count(), proOwned)) {
-      throw new InputError(
-        `The free app holds ${FREE_BATCHES} batches. Delete one, or unlock Pro.`,
-      );
-    }
+    const count = await db.batches.count();
+    if (!mayAddBatch(count, proOwned)) throw new InputError(describeLimit(count));
     const batch = BATCH_TABLES.batches.check({
       ...fields,
       id: services.newId(),
@@ -50,9 +49,16 @@ export async function changeBatch(
   changes: Partial<Batch>,
   now: number,
 ): Promise<void> {
-  const batch = {...(await existingBatch(db, id)), ...changes, updatedAt: now};
+  const before = await existingBatch(db, id);
+  const batch = {...before, ...changes, updatedAt: now};
+  if (before.agingStartDate && !batch.agingStartDate && batch.status !== 'making') {
+    throw new InputError('Enter the date on which aging began.', 'agingStartDate');
+  }
   checkDates(batch, changes, dateOf(now));
   await db.batches.put(batch);
+  if (batch.cheeseType !== before.cheeseType) {
+    await changeStays(db, id, stays => retypedStays(stays, before.cheeseType, batch));
+  }
 }
 
 export function updateBatch(

@@ -1,3 +1,5 @@
+import {plain} from './searchRules';
+
 type Span = readonly [low: number, high: number];
 
 /** Starting points from makers and dairy texts, not standards: see docs/cheese-families.md. */
@@ -69,8 +71,7 @@ const FAMILIES: CheeseFamily[] = [
 export const CHEESE_TYPES = FAMILIES.flatMap(family => family.types).sort();
 
 function words(text: string): string {
-  const plain = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return ` ${plain.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
+  return ` ${plain(text).replace(/[^a-z]+/g, ' ')} `;
 }
 
 export function familyOf(cheeseType: string): CheeseFamily | undefined {

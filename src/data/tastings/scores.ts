@@ -16,3 +16,12 @@ export type ScoreKey = (typeof SCORES)[number]['key'];
 export const outOf = (score: number, max: number): string => `${formatNumber(score)} / ${max}`;
 
 export const PHOTO_KINDS = {appearance: 'Appearance', crossSection: 'Cross-section'};
+
+/** What the lowest and the highest score mean. Salt and acid are amounts, so their best is in between. */
+export const SCALE_ENDS: Record<ScoreKey, [low: string, high: string]> = {
+  salt: ['Not salty', 'Very salty'],
+  acidity: ['Not sour', 'Very sour'],
+  flavor: ['Poor', 'Excellent'],
+  texture: ['Poor', 'Excellent'],
+  overall: ['Poor', 'Excellent'],
+};

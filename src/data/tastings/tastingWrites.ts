@@ -1,15 +1,15 @@
+import {checkTastingDate, latestTastingDate} from './tastingRules';
 import type {Tasting, TastingPhoto} from './tastingTables';
 import {discardFiles} from '../../services/files/discardFiles';
-import {dateOf} from '../../utils/dates';
+import {dateOf, instantAt, type LocalDate} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
-import {agingSince} from '../batches/batchRules';
 import type {Database} from '../database/types';
 import {MAX_TASTING_PHOTOS} from '../schema/ranges';
 import type {Services} from '../services';
 import {stopTimer} from '../timers/timerWrites';
 
-export type TastingFields = Omit<Tasting, 'batchId' | 'tastedAt'>;
+export type TastingFields = Omit<Tasting, 'batchId' | 'tastedAt'> & {date?: LocalDate};
 export type TaggedPhoto = Pick<TastingPhoto, 'path' | 'kind'>;
 
 /** Resolves to the files that no row names any more. */
@@ -24,11 +24,11 @@ async function replacePhotos(
   return before.map(({path}) => path).filter(path => !photos.some(photo => photo.path === path));
 }
 
-/** The first save completes the batch and stops its timer. Later ones leave its dates alone. */
+/** The first save completes the batch and stops its timer. After that, only a `date` moves its completion. */
 export async function saveTasting(
   services: Services,
   batchId: string,
-  fields: TastingFields,
+  {date, ...fields}: TastingFields,
   photos: TaggedPhoto[],
 ): Promise<void> {
   if (photos.length > MAX_TASTING_PHOTOS) {
@@ -37,11 +37,12 @@ export async function saveTasting(
   const now = services.now();
   const dropped = await services.repository.transact(async db => {
     const batch = await existingBatch(db, batchId);
-    const tastedAt = (await db.tastings.one({batchId}))?.tastedAt ?? now;
+    if (date) checkTastingDate(batch, date, dateOf(now));
+    const completedDate = date ?? batch.completedDate ?? latestTastingDate(batch, dateOf(now));
+    const noted = (await db.tastings.one({batchId}))?.tastedAt ?? now;
+    const redated = date && date !== dateOf(noted);
+    const tastedAt = redated ? Math.min(now, instantAt(date, '12:00')) : noted;
     await db.tastings.put({...fields, batchId, tastedAt});
-    // After travelling west, today can lie before the batch's own dates.
-    const [today, begun] = [dateOf(now), agingSince(batch)];
-    const completedDate = batch.completedDate ?? (today < begun ? begun : today);
     await db.batches.put({...batch, status: 'complete', completedDate, updatedAt: now});
     await stopTimer(db, batchId);
     const rows = photos.map((photo, position) => ({

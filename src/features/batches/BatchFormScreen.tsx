@@ -6,6 +6,7 @@ import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {selectToday} from '../../app/todaySlice';
+import {BatchGone} from '../../components/BatchGone';
 import {CheeseTypeField} from '../../components/form/CheeseTypeField';
 import {DateField} from '../../components/form/DateField';
 import {Field} from '../../components/form/Field';
@@ -57,6 +58,7 @@ export function BatchFormScreen({navigation, route}: ScreenProps<'BatchForm'>): 
     leave(() => navigation.replace('BatchDetail', {batchId: id}));
   });
 
+  if (route.params.batchId && !batch) return <BatchGone />;
   return (
     <FormScreen title={batch ? 'Edit batch' : 'New batch'} onSave={save} disabled={leaving}>
       <Field editor={editor} name="name" label="Name" autoFocus={!batch} />

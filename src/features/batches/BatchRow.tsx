@@ -11,6 +11,7 @@ import {SPACE} from '../../components/theme';
 import {cheeseTypeLabel, dayCount} from '../../data/batches/batchRules';
 import type {Batch} from '../../data/batches/batchTables';
 import {DueLine} from '../care/DueLine';
+import {ResultLine} from '../tasting/ResultLine';
 import {TimerStrip} from '../timer/TimerStrip';
 
 export const BatchRow = memo(function BatchRow({batch}: {batch: Batch}): ReactElement {
@@ -27,6 +28,7 @@ export const BatchRow = memo(function BatchRow({batch}: {batch: Batch}): ReactEl
         <Text variant="titleMedium">Day {dayCount(batch, today)}</Text>
       </View>
       <Note>{cheeseTypeLabel(batch.cheeseType)}</Note>
+      {batch.completedDate ? <ResultLine batchId={batch.id} date={batch.completedDate} /> : null}
       <DueLine batch={batch} />
     </ListRow>
   );

@@ -1,9 +1,9 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {BatchRow} from './BatchRow';
+import {SearchField} from './SearchField';
 import {selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
@@ -15,18 +15,18 @@ import {Heading} from '../../components/Typography';
 import {SPACE, useColors} from '../../components/theme';
 import {STATUS_LABELS} from '../../data/batches/batchRules';
 import type {Batch} from '../../data/batches/batchTables';
+import {SEARCH_ABOVE, searchBatches} from '../../data/batches/searchRules';
 import {BackupNotice} from '../backup/BackupNotice';
 import {selectMayAddBatch} from '../pro/proSlice';
 
 /** A group's title, or a batch. */
 type Item = string | Batch;
 
-const selectItems = createSelector(selectBatches, (batches): Item[] =>
+const grouped = (batches: Batch[]): Item[] =>
   Object.entries(STATUS_LABELS).flatMap(([status, title]) => {
     const group = batches.filter(batch => batch.status === status);
     return group.length > 0 ? [title, ...group] : [];
-  }),
-);
+  });
 
 function GroupTitle({title}: {title: string}): ReactElement {
   const {surfaceVariant, onSurfaceVariant} = useColors();
@@ -45,18 +45,31 @@ const renderItem = ({item}: ListRenderItemInfo<Item>): ReactElement =>
 export function BatchesTab(): ReactElement {
   const navigation = useAppNavigation();
   const mayAdd = useAppSelector(selectMayAddBatch);
-  const items = useAppSelector(selectItems);
+  const batches = useAppSelector(selectBatches);
+  const [typed, setTyped] = useState('');
+  const items = useMemo(() => grouped(searchBatches(batches, typed)), [batches, typed]);
+  const searchable = batches.length > SEARCH_ABOVE || typed !== '';
   return (
     <>
       <BackupNotice />
-      {items.length === 0 ? (
+      {searchable && <SearchField value={typed} onChange={setTyped} />}
+      {batches.length === 0 ? (
         <EmptyState
           icon="cheese"
           title="Create your first batch"
           text="Time the curd, log the cave and keep what worked. Everything stays on this device."
         />
+      ) : items.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title="No batch matches"
+          text="Try fewer letters, or clear the search."
+        />
       ) : (
         <FlashList
+          // Each search starts at the top of its own results.
+          key={typed}
+          keyboardShouldPersistTaps="handled"
           data={items}
           keyExtractor={keyOf}
           getItemType={typeOf}

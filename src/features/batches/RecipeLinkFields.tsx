@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 
 import {selectRecipes} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
@@ -20,15 +20,15 @@ export function RecipeLinkFields<Values extends {recipeId: string | null; cheese
 }: Props<Values>): ReactElement | null {
   const recipes = useAppSelector(selectRecipes);
   const linkedId = usePickedField(editor, 'recipeId').value;
+  const prefilled = useRef('');
   if (recipes.length === 0) return null;
-  const typeOf = (id: unknown): string =>
-    recipes.find(recipe => recipe.id === id)?.cheeseType ?? '';
 
-  /** The cheese type follows the recipe, unless the maker has typed one. */
-  function followRecipe(id: string): void {
+  /** The cheese type is that recipe's, or none, unless the maker has given one. */
+  function prefillType(id: unknown): void {
     const typed = editor.form.getValues('cheeseType');
-    if (prefill?.checked && (!typed || typed === typeOf(linkedId)))
-      fillField(editor, 'cheeseType', typeOf(id));
+    if (typed && typed !== prefilled.current) return;
+    prefilled.current = recipes.find(recipe => recipe.id === id)?.cheeseType ?? '';
+    fillField(editor, 'cheeseType', prefilled.current);
   }
 
   const options = [
@@ -42,9 +42,18 @@ export function RecipeLinkFields<Values extends {recipeId: string | null; cheese
         name="recipeId"
         label="Recipe"
         options={options}
-        onPick={followRecipe}
+        onPick={id => prefill?.checked && prefillType(id)}
       />
-      {linkedId && prefill ? <CheckRow label="Prefill from recipe" {...prefill} /> : null}
+      {linkedId && prefill ? (
+        <CheckRow
+          label="Prefill from recipe"
+          checked={prefill.checked}
+          onChange={checked => {
+            prefill.onChange(checked);
+            prefillType(checked ? linkedId : null);
+          }}
+        />
+      ) : null}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {saveMakeLog} from '../../data/makeLogs/makeLogWrites';
-import {aBatch, aMakeLog, anEntry} from '../../testing/fixtures';
+import {aBatch, aMakeLog, aTasting, anEntry} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
 import {rowsOf, testServices} from '../../testing/services';
 
@@ -83,4 +83,44 @@ test('deleting a batch removes its rows and files, and no others', async () => {
   await screen.findByRole('button', {name: 'New batch'});
   expect(await rowsOf(services, 'agingEntries')).toEqual([agingEntries[1]]);
   expect(await services.files.list()).toEqual(['photos/b.jpg']);
+});
+
+test('an aging batch keeps its aging start', async () => {
+  const batch = aBatch({status: 'aging', agingStartDate: '2026-06-02'});
+  const services = await testServices({batches: [batch]});
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  await press('Edit batch');
+  await type({'Aging start': ''});
+  await press('Save');
+  expect(await screen.findByText('Enter the date on which aging began.')).toBeOnTheScreen();
+  expect(await rowsOf(services, 'batches')).toEqual([batch]);
+});
+
+test('a long list can be searched, and a complete row has its date and score', async () => {
+  const done = aBatch({
+    name: 'Easter',
+    cheeseType: 'Chèvre',
+    status: 'complete',
+    completedDate: '2026-06-11',
+  });
+  const batches = [done, ...Array.from({length: 7}, () => aBatch())];
+  const services = await testServices({batches, tastings: [aTasting(done)]});
+  await renderApp(services);
+  expect(screen.queryByLabelText('Search by name or type')).toBeNull();
+  await act(() => services.repository.transact(db => db.batches.put(aBatch())));
+  await type({'Search by name or type': ' CHEVRE east'});
+  expect(await screen.findByText(/^Completed .*11.*2026 · 8 \/ 10$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Tomme 1')).toBeNull();
+  await type({'Search by name or type': '('});
+  expect(screen.getByText('No batch matches')).toBeOnTheScreen();
+});
+
+test.each([
+  [3, 'delete 1 batch or'],
+  [4, 'delete 2 batches or'],
+])('with %d batches, Pro says how many must go', async (length, words) => {
+  await renderApp(await testServices({batches: Array.from({length}, () => aBatch())}));
+  await press('New batch');
+  expect(await screen.findByText(words, {exact: false})).toBeOnTheScreen();
 });

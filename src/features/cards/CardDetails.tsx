@@ -12,6 +12,9 @@ function shortened(value: string): string {
   return chars.length > LENGTHS.name ? `${chars.slice(0, LENGTHS.name - 1).join('')}…` : value;
 }
 
+/** Ties each number to what follows it, so that no unit is left alone on a line. */
+const unbroken = (value: string): string => value.replace(/([\d/]) /g, '$1\u00a0');
+
 interface Props {
   details: Detail[];
   columns: number;
@@ -21,8 +24,8 @@ interface Props {
 
 /** A detail with no value is left out. */
 export function CardDetails({details, columns, boost}: Props): ReactElement | null {
-  const shown = details.flatMap(({label, value}) =>
-    value ? {label, value: shortened(value)} : [],
+  const shown = details.flatMap(({label, caption, value}) =>
+    value ? {label: caption ?? label, value: unbroken(shortened(value))} : [],
   );
   if (shown.length === 0) return null;
   const perRow = shown.length === 4 ? 2 : columns;

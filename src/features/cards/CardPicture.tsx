@@ -1,13 +1,12 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
+import {useCardChart} from './useCardChart';
 import {useAppSelector} from '../../app/hooks';
 import {selectUnit} from '../../app/settingsSlice';
 import {lightTheme} from '../../components/theme';
 import type {Batch} from '../../data/batches/batchTables';
-import {hasValues} from '../../data/chart/chartData';
 import {AgingChart} from '../chart/AgingChart';
-import {useChart} from '../chart/chartViews';
 import {usePhotoUri} from '../photos/usePhotoUri';
 
 /** Each picture fills its parent, and calls `onReady` once it can be captured. */
@@ -56,22 +55,16 @@ interface ChartProps extends Ready {
 /** The aging log's chart of temperature and humidity. The wheel stands in where there are no readings. */
 export function ChartPicture({batch, onReady, ...frame}: ChartProps): ReactElement | null {
   const unit = useAppSelector(selectUnit);
-  const {data, error} = useChart(batch, 'All', frame.width, frame.scale);
-  const series = data?.series.filter(one => one.field !== 'weightG' && hasValues(one)) ?? [];
-  const drawn = series.length > 0;
+  const {chart} = useCardChart(batch, frame.width, frame.scale);
+  const drawn = !!chart;
   useEffect(() => {
     if (drawn) onReady?.();
   }, [drawn, onReady]);
-  if (!data) return error ? <WheelPicture onReady={onReady} /> : null;
-  if (!drawn) return <WheelPicture onReady={onReady} />;
+  if (chart === undefined) return null;
+  if (!chart) return <WheelPicture onReady={onReady} />;
   return (
     <View style={styles.paper}>
-      <AgingChart
-        {...frame}
-        data={{...data, series, photos: []}}
-        unit={unit}
-        colors={lightTheme.colors}
-      />
+      <AgingChart {...frame} data={chart} unit={unit} colors={lightTheme.colors} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {CardPreview} from './CardPreview';
+import {NoChartNote} from './NoChartNote';
 import {KIND_LABELS, SIZE_LABELS, availableKinds, firstKind, type CardFacts} from './cardRules';
 import {useCardFactsQuery, useCardPrefsQuery} from './cardViews';
 import {detailsOf, toggleDetail} from './detailRules';
@@ -71,6 +72,7 @@ function Composer({
       <CardPreview content={content} />
       <Scroll>
         <Choices label="Card kind" options={kinds} value={kind} onChange={setKind} />
+        {kind === 'aging' && <NoChartNote batch={batch} averages={facts.averages} />}
         <Choices
           label="Size"
           options={SIZES}

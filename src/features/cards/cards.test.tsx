@@ -2,7 +2,17 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {PixelRatio, Platform} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 
-import {NOW, aBatch, aTasting, anEntry} from '../../testing/fixtures';
+import {
+  NOW,
+  aBatch,
+  aCave,
+  aCaveReading,
+  aSensorHour,
+  aSensorImport,
+  aStay,
+  aTasting,
+  anEntry,
+} from '../../testing/fixtures';
 import {press, renderApp} from '../../testing/renderApp';
 import {testServices} from '../../testing/services';
 import {DAY} from '../../utils/zone';
@@ -62,6 +72,7 @@ test('with Pro there is no watermark, and a completed card stops at its completi
   expect(kinds()).toHaveLength(3);
   expect(screen.getByText('Completed · Day 10')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', {name: /^Days aged/})).toHaveTextContent(/8 days$/);
+  expect(screen.getByText('Aged from day 2')).toBeOnTheScreen();
 });
 
 test('averages skip blanks, and a detail with no value is a dash in the list and absent from the card', async () => {
@@ -82,4 +93,50 @@ test('averages skip blanks, and a detail with no value is a dash in the list and
     /—$/,
   );
   expect(screen.getAllByText('Cheese type')).toHaveLength(1);
+});
+
+const detail = (name: string) => screen.getByRole('checkbox', {name: new RegExp(`^${name}`)});
+
+test.each([
+  ['Weight gained', '4.2 %', [1000, 1042]],
+  ['Weight lost', '19 %', [1000, 900, 450, 405]],
+])('a card says %s %s, with the unit tied to its number', async (label, value, weights) => {
+  const batch = aBatch({status: 'aging'});
+  const agingEntries = weights.map((weightG, at) =>
+    anEntry(batch, {takenAt: NOW - (5 - at) * DAY, weightG, cut: at === 2}),
+  );
+  await openComposer({batches: [batch], agingEntries});
+  await press(`${label}: ${value}`, 'checkbox');
+  expect(screen.getAllByText(label)).toHaveLength(2);
+  expect(screen.getByText(value.replace(' ', '\u00a0'), {normalizer: text => text})).toBeTruthy();
+});
+
+test.each(['cave', 'sensor'])(
+  '%s readings alone offer the Aging kind and an average',
+  async kind => {
+    const [batch, cave] = [aBatch(), aCave()];
+    const file = aSensorImport(cave);
+    const hour = {tempMinC: 11, tempMeanC: 11, tempMaxC: 11};
+    const readings =
+      kind === 'cave'
+        ? {caveReadings: [aCaveReading(cave, {takenAt: NOW - DAY, tempC: 11})]}
+        : {sensorImports: [file], sensorHours: [aSensorHour(file, NOW - DAY, hour)]};
+    await openComposer({batches: [batch], caves: [cave], stays: [aStay(batch, cave)], ...readings});
+    expect(kinds()).toEqual(['New batch', 'Aging']);
+    expect(detail('Average temperature')).toHaveTextContent(/11 °C$/);
+  },
+);
+
+test.each([
+  [{tempC: null, humidityPct: null, weightG: 900}, /^No chart yet: add a temperature/],
+  [{takenAt: NOW - 10 * DAY}, /^No chart: all readings lie outside the aging period/],
+])('the composer says why %j gives no chart, until there is one', async (entry, why) => {
+  const batch = aBatch({status: 'aging', agingStartDate: '2026-06-10'});
+  const {repository} = await openComposer({
+    batches: [batch],
+    agingEntries: [anEntry(batch, entry)],
+  });
+  expect(await screen.findByText(why)).toBeOnTheScreen();
+  await act(() => repository.transact(db => db.agingEntries.put(anEntry(batch))));
+  await waitFor(() => expect(screen.queryByText(/^No chart/)).toBeNull());
 });

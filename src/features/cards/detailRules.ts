@@ -16,6 +16,8 @@ export interface Detail {
   key: string;
   label: string;
   value: string | null;
+  /** What the card calls it, where its label would mislead there. */
+  caption?: string;
 }
 
 /** Every detail that can be chosen, in the order that a card shows them. */
@@ -28,19 +30,27 @@ export function detailsOf(
   const {averages, weightLoss, tasting} = facts;
   const make = summarizeMake(facts.log, unit);
   const aged = daysBetween(agingSince(batch), batch.completedDate ?? today);
-  const rows: [key: string, label: string, value: string | null][] = [
+  const agedFrom = daysBetween(batch.makeDate, agingSince(batch));
+  const weightLabel = weightLoss?.endsWith('gained') ? 'Weight gained' : 'Weight lost';
+  const rows: [key: string, label: string, value: string | null, caption?: string][] = [
     ['cheeseType', 'Cheese type', batch.cheeseType.trim() || null],
     ['makeDate', 'Make date', formatDate(batch.makeDate)],
-    ['milk', 'Milk', withUnit(batch.milkLitres, 'L', 2)],
+    ['milk', 'Milk', withUnit(batch.milkLitres, 'L', 4)],
     ['culture', 'Culture', make.culture],
     ['rennet', 'Rennet', make.rennet],
     ['coagTemp', 'Coagulation temperature', make.coagTemp],
     ['coagTime', 'Coagulation time', make.coagTime],
     ['press', 'Press', make.press],
-    ['daysAged', 'Days aged', batch.status === 'making' ? null : countOf(Math.max(0, aged), 'day')],
+    [
+      'daysAged',
+      'Days aged',
+      batch.status === 'making' ? null : countOf(Math.max(0, aged), 'day'),
+      // Beneath "Day 60", a bare "58 days" would look like a mistake.
+      agedFrom > 0 ? `Aged from day ${agedFrom}` : undefined,
+    ],
     ['avgTemp', 'Average temperature', formatTemperature(averages.tempC, unit)],
     ['avgHumidity', 'Average humidity', withUnit(averages.humidityPct, '%')],
-    ['weightLost', 'Weight lost', weightLoss && weightLoss.replace(/ lost$/, '')],
+    ['weightLost', weightLabel, weightLoss && weightLoss.replace(/ (lost|gained)$/, '')],
     ...SCORES.map(({key, label, max}): [string, string, string | null] => [
       key,
       label,
@@ -48,7 +58,7 @@ export function detailsOf(
     ]),
     ['recipe', 'Recipe', facts.recipeName],
   ];
-  return rows.map(([key, label, value]) => ({key, label, value}));
+  return rows.map(([key, label, value, caption]) => ({key, label, value, caption}));
 }
 
 const FIRST_DETAILS: Record<CardKind, string[]> = {

@@ -3,24 +3,25 @@ import {Text} from 'react-native-paper';
 
 import {ProControls} from './ProControls';
 import {selectProOwned} from './proSlice';
+import {selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Screen, Scroll} from '../../components/Screen';
 import {Heading} from '../../components/Typography';
-import {FREE_BATCHES} from '../../data/batches/freeLimitRules';
+import {describeLimit} from '../../data/batches/freeLimitRules';
 
 /** Where "New batch" leads at the free limit. */
 export function ProScreen({navigation}: ScreenProps<'Pro'>): ReactElement {
   const owned = useAppSelector(selectProOwned);
+  const batchCount = useAppSelector(selectBatches).length;
   return (
     <Screen title="Pro">
       <Scroll>
         <Heading>Unlimited batches, and cards without a watermark</Heading>
         {!owned && (
           <Text variant="bodyLarge">
-            The free app holds {FREE_BATCHES} batches. Pro is one purchase, with no subscription.
-            Deleting a batch also frees a slot.
+            {describeLimit(batchCount)} Pro is one purchase, with no subscription.
           </Text>
         )}
         <ProControls />

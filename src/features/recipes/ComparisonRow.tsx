@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
+import type {MakeValue} from './comparisonRules';
 import type {ComparedBatch} from './recipeViews';
 import {useAppSelector} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
@@ -12,7 +13,7 @@ import {SPACE, useColors} from '../../components/theme';
 import {SCORES} from '../../data/tastings/scores';
 import {formatDate} from '../../utils/dateFormat';
 import {NO_VALUE} from '../../utils/numbers';
-import {formatTemperature} from '../../utils/units';
+import {formatTemperature, withUnit} from '../../utils/units';
 
 /** The overall score leads. */
 const COLUMNS = [...SCORES.slice(-1), ...SCORES.slice(0, -1)];
@@ -34,33 +35,46 @@ function Cell({
   );
 }
 
+type Props = ComparedBatch & {differences: MakeValue[]};
+
 /** One batch of the comparison. Its cells line up with those of the rows around it. */
-export function ComparisonRow({batch, tasting, averageTempC}: ComparedBatch): ReactElement {
+export function ComparisonRow({batch, tasting, averages, differences}: Props): ReactElement {
   const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
+  const facts: MakeValue[] = [
+    ['Average temperature', formatTemperature(averages.tempC, unit)],
+    ['Average humidity', withUnit(averages.humidityPct, '%')],
+    ...differences,
+  ];
   return (
     <ListRow onPress={() => navigation.push('BatchDetail', {batchId: batch.id})}>
       <Text variant="titleMedium">{batch.name}</Text>
-      <View style={styles.facts}>
-        <Note>{formatDate(batch.makeDate)}</Note>
-        <Note>Average temperature {formatTemperature(averageTempC, unit) ?? NO_VALUE}</Note>
-      </View>
+      <Note>{formatDate(batch.makeDate)}</Note>
       <View style={styles.cells}>
         {COLUMNS.map(({key, short}) => (
           <Cell key={key} label={short} value={tasting?.[key]} />
         ))}
       </View>
+      {facts.map(([label, value]) => (
+        <View key={label} style={styles.fact}>
+          <Note>{label} </Note>
+          <Text variant="bodyMedium" numberOfLines={3} style={styles.value}>
+            {value ?? NO_VALUE}
+          </Text>
+        </View>
+      ))}
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  value: {flexShrink: 1},
+  fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.m,
   },
-  cells: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, marginTop: SPACE.s},
+  cells: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, marginVertical: SPACE.s},
   cell: {flexGrow: 1},
 });

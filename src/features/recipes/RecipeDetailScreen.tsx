@@ -1,12 +1,15 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ComparisonRow} from './ComparisonRow';
-import {useComparisonQuery, type ComparedBatch} from './recipeViews';
+import {makeDifferences} from './comparisonRules';
+import {useAllMakeLogsQuery, useComparisonQuery, type ComparedBatch} from './recipeViews';
 import {useRecipe, selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
+import {selectUnit} from '../../app/settingsSlice';
+import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {BarAction, Screen} from '../../components/Screen';
 import {Heading, Note} from '../../components/Typography';
@@ -29,6 +32,7 @@ function RecipeFacts({recipe, batchCount}: {recipe: Recipe; batchCount: number})
       <StepRows recipe={recipe} />
       <ValueRow label="Notes" value={recipe.notes} />
       <Heading style={styles.heading}>{countOf(batchCount, 'batch', 'batches')}</Heading>
+      {batchCount > 1 && <Note>Each shows the make values in which they differ.</Note>}
       {batchCount === 0 && (
         <Note>Choose this recipe for a new batch, and its results appear here.</Note>
       )}
@@ -37,17 +41,27 @@ function RecipeFacts({recipe, batchCount}: {recipe: Recipe; batchCount: number})
 }
 
 const keyOf = ({batch}: ComparedBatch): string => batch.id;
-const renderItem = ({item}: ListRenderItemInfo<ComparedBatch>): ReactElement => (
-  <ComparisonRow {...item} />
-);
 
 export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetail'>): ReactElement {
   const {recipeId} = route.params;
   const recipe = useRecipe(recipeId);
-  const batches = useAppSelector(selectBatches).filter(batch => batch.recipeId === recipeId);
+  const all = useAppSelector(selectBatches);
+  const batches = useMemo(() => all.filter(batch => batch.recipeId === recipeId), [all, recipeId]);
+  const unit = useAppSelector(selectUnit);
+  const logs = useAllMakeLogsQuery().data;
+  const differences = useMemo(
+    () => logs && makeDifferences(batches, logs, unit),
+    [batches, logs, unit],
+  );
   const [shown, setShown] = useState(FIRST_PAGE);
   const query = useComparisonQuery(batches.slice(0, shown));
-  if (!recipe) return <Screen title="Recipe" />;
+  if (!recipe) {
+    return (
+      <Screen title="Recipe">
+        <EmptyState icon="cheese-off" title="This recipe no longer exists" />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={recipe.name}
@@ -63,7 +77,9 @@ export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetai
           <FlashList
             data={rows}
             keyExtractor={keyOf}
-            renderItem={renderItem}
+            renderItem={({item}) => (
+              <ComparisonRow {...item} differences={differences?.get(item.batch.id) ?? []} />
+            )}
             ListHeaderComponent={<RecipeFacts recipe={recipe} batchCount={batches.length} />}
             onEndReached={() => setShown(Math.max(shown, 2 * rows.length))}
             onEndReachedThreshold={0.25}

@@ -1,14 +1,15 @@
 import {liveQuery, queries} from '../../app/queries';
 import type {Batch} from '../../data/batches/batchTables';
 import type {Database} from '../../data/database/types';
-import {readAverages} from '../../data/log/logReads';
+import {readAverages, type Averages} from '../../data/log/logReads';
 import {LOG_TABLES} from '../../data/log/logRules';
+import type {MakeLog} from '../../data/makeLogs/makeLogTables';
 import type {Tasting} from '../../data/tastings/tastingTables';
 
 export interface ComparedBatch {
   batch: Batch;
   tasting: Tasting | undefined;
-  averageTempC: number | null;
+  averages: Averages;
 }
 
 /** Three queries, however many batches there are. */
@@ -18,12 +19,13 @@ async function readComparison(db: Database, batches: Batch[]): Promise<ComparedB
   return batches.map((batch, index) => ({
     batch,
     tasting: tastings.get(batch.id),
-    averageTempC: averages[index]!.tempC,
+    averages: averages[index]!,
   }));
 }
 
-export const {useComparisonQuery} = queries.injectEndpoints({
+export const {useComparisonQuery, useAllMakeLogsQuery} = queries.injectEndpoints({
   endpoints: build => ({
     comparison: build.query(liveQuery(['tastings', ...LOG_TABLES], readComparison)),
+    allMakeLogs: build.query(liveQuery<MakeLog[], void>(['makeLogs'], db => db.makeLogs.find())),
   }),
 });

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 
 import {MonthBars} from './MonthBars';
 import {averageScore, batchesPerMonth, batchesPerType} from './statsRules';
-import {useAllTastingsQuery} from './statsViews';
 import {selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {selectToday} from '../../app/todaySlice';
@@ -14,6 +13,7 @@ import {Section} from '../../components/Section';
 import {ValueRow} from '../../components/ValueRow';
 import {SCORES, outOf} from '../../data/tastings/scores';
 import {NO_VALUE} from '../../utils/numbers';
+import {useAllTastingsQuery} from '../tasting/tastingViews';
 
 export function StatsTab(): ReactElement {
   const batches = useAppSelector(selectBatches);

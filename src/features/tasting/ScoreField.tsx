@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Choices} from '../../components/Choices';
+import {Note} from '../../components/Typography';
 import type {FieldProps} from '../../components/form/Field';
 import {FieldFrame} from '../../components/form/FieldFrame';
 import {SPACE} from '../../components/theme';
@@ -14,7 +15,8 @@ export function ScoreField<Values>({
   name,
   label,
   max,
-}: FieldProps<Values> & {max: number}): ReactElement {
+  ends: [low, high],
+}: FieldProps<Values> & {max: number; ends: [string, string]}): ReactElement {
   const {
     field: {value, onChange},
   } = useController({control: editor.form.control, name: name as string});
@@ -28,8 +30,23 @@ export function ScoreField<Values>({
         {label}
       </Text>
       <Choices label={label} options={options} value={value} onChange={onChange} perRow={5} />
+      <View style={styles.ends}>
+        <Note>1 = {low}</Note>
+        <Note>
+          {max} = {high}
+        </Note>
+      </View>
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({label: {marginBottom: SPACE.xs}});
+const styles = StyleSheet.create({
+  label: {marginBottom: SPACE.xs},
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.m,
+    marginTop: SPACE.xs,
+  },
+});

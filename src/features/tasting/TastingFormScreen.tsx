@@ -3,20 +3,26 @@ import {useState, type ReactElement} from 'react';
 import {ScoreField} from './ScoreField';
 import {TastingPhotoFields} from './TastingPhotoFields';
 import {useTastingQuery} from './tastingViews';
-import {useServices} from '../../app/hooks';
+import {useBatch} from '../../app/heldSelectors';
+import {useAppSelector, useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
+import {selectToday} from '../../app/todaySlice';
+import {BatchGone} from '../../components/BatchGone';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Loaded} from '../../components/Loaded';
 import {Note} from '../../components/Typography';
+import {DateField} from '../../components/form/DateField';
 import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
-import {numberCodec, optionalTextCodec} from '../../components/form/codecs';
+import {dateCodec, numberCodec, optionalTextCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
+import type {Batch} from '../../data/batches/batchTables';
 import {LENGTHS} from '../../data/schema/ranges';
-import {SCORES, type ScoreKey} from '../../data/tastings/scores';
+import {SCALE_ENDS, SCORES, type ScoreKey} from '../../data/tastings/scores';
 import type {TastingView} from '../../data/tastings/tastingReads';
+import {checkTastingDate, latestTastingDate} from '../../data/tastings/tastingRules';
 import {deleteTasting, saveTasting, type TastingFields} from '../../data/tastings/tastingWrites';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
 import {useTimerStop} from '../timer/useTimerStop';
@@ -32,7 +38,9 @@ const DELETE = {
   destructive: true,
 };
 
-function TastingForm({batchId, view}: {batchId: string; view: TastingView}): ReactElement {
+function TastingForm({batch, view}: {batch: Batch; view: TastingView}): ReactElement {
+  const batchId = batch.id;
+  const today = useAppSelector(selectToday);
   const services = useServices();
   const confirm = useConfirm();
   const timer = useTimerStop(batchId, 'tasting');
@@ -40,19 +48,26 @@ function TastingForm({batchId, view}: {batchId: string; view: TastingView}): Rea
   const editor = useEditor({
     codecs: {
       ...perScore(max => numberCodec({min: 1, max, whole: true})),
+      date: dateCodec(today),
       notes: optionalTextCodec(LENGTHS.notes),
     },
-    initial: tasting ?? {...perScore(() => null), notes: null},
+    initial: {
+      ...(tasting ?? {...perScore(() => null), notes: null}),
+      date: batch.completedDate ?? latestTastingDate(batch, today),
+    },
     required: perScore(max => `Choose a score from 1 to ${max}.`),
   });
   const photoForm = usePhotoForm({editor, saved: saved.map(({path, kind}) => ({path, tag: kind}))});
   const {leave, leaving} = useLeaveGuard(editor.edited || photoForm.edited);
 
   const save = useSaveWhenReady(photoForm, photos =>
-    editor.submit(async values => {
+    editor.submit(async (values, changes) => {
+      const {date} = tasting ? changes : values;
+      // Before the timer's question, so that its answer is not given in vain.
+      if (date) checkTastingDate(batch, date, today);
       if (!(await timer.confirmStop())) return;
       const tagged = photos.map(({path, tag}) => ({path, kind: tag}));
-      await saveTasting(services, batchId, values as TastingFields, tagged);
+      await saveTasting(services, batchId, {...values, date} as TastingFields, tagged);
       leave();
     })(),
   );
@@ -69,8 +84,16 @@ function TastingForm({batchId, view}: {batchId: string; view: TastingView}): Rea
         <Note>Saving completes the batch: its day count stops, and so do its reminders.</Note>
       )}
       {SCORES.map(({key, label, max}) => (
-        <ScoreField key={key} editor={editor} name={key} label={label} max={max} />
+        <ScoreField
+          key={key}
+          editor={editor}
+          name={key}
+          label={label}
+          max={max}
+          ends={SCALE_ENDS[key]}
+        />
       ))}
+      <DateField editor={editor} name="date" label="Tasting date" />
       <Field editor={editor} name="notes" label="Notes" multiline />
       <TastingPhotoFields form={photoForm} />
       {tasting && <DeleteButton label="Delete tasting" onDelete={confirmAndDelete} />}
@@ -81,5 +104,7 @@ function TastingForm({batchId, view}: {batchId: string; view: TastingView}): Rea
 export function TastingFormScreen({route}: ScreenProps<'TastingForm'>): ReactElement {
   const {batchId} = route.params;
   const query = useTastingQuery(batchId);
-  return <Loaded query={query}>{view => <TastingForm batchId={batchId} view={view} />}</Loaded>;
+  const batch = useBatch(batchId);
+  if (!batch) return <BatchGone />;
+  return <Loaded query={query}>{view => <TastingForm batch={batch} view={view} />}</Loaded>;
 }
