@@ -42,7 +42,7 @@ test.each([
   expect(await wordsFor(() => checkRow('batches', {...batch, ...change}))).toBe(words);
 });
 
-const fail = (error: unknown) => () => Promise.reject(error);
+const fail = (thrown: unknown) => () => Promise.reject(thrown);
 
 test.each([
   ['a foreign file', () => openTestDatabase(Buffer.alloc(4096, 7)).execAsync('VACUUM'), 'damaged'],
