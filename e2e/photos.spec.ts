@@ -1,4 +1,15 @@
-import {button, dialog, expect, field, fill, openBatch, START, test, text} from './support/app';
+import {
+  button,
+  dialog,
+  expect,
+  field,
+  fill,
+  openApp,
+  openBatch,
+  START,
+  test,
+  text,
+} from './support/app';
 import {expectAccessible} from './support/axe';
 import {
   choosePhoto,
@@ -44,7 +55,7 @@ test('a rotated 12-megapixel JPEG is stored upright, capped and without its posi
   await button(page, 'Save').click({timeout: 60_000});
   await expect(button(page, 'View photo, Day 14')).toBeVisible({timeout: 60_000});
 
-  await page.reload();
+  await openApp(page);
   await openBatch(page, batch.name);
   await expect(button(page, 'View photo, Day 14').locator('img')).toHaveJSProperty(
     'naturalHeight',
@@ -105,8 +116,8 @@ test('a form that is ended behind the picker reopens with its text and photo', a
     'naturalWidth',
     800,
   );
-  await page.reload();
-  await expect(button(page, 'New batch')).toBeVisible();
+  await openApp(page);
+  await expect(field(page, 'Memo')).toHaveCount(0);
 });
 
 test('photos stay with their own entries through scrolling, replacing and deleting', async ({

@@ -101,7 +101,7 @@ test('when Android ends the app behind the camera, the form returns with the sho
   const [entry] = await savedEntries(next);
   expect(entry).toMatchObject({takenAt: NOW, tempC: 11.5, memo: 'Grey patch', cut: true});
   expect(contentOf(next, entry.photoPath)).toBe(PICKED.uri);
-  expect(await next.preferences.get('photoDraft')).toBeNull();
+  expect(next.preferences.stored.has('photoDraft')).toBe(false);
 });
 
 test('in °F, an edit leaves the untouched temperature and time exact', async () => {

@@ -8,13 +8,11 @@ import {useAppNavigation} from '../../app/routes';
 import type {Editor} from '../../components/form/useEditor';
 import type {PhotoSource} from '../../services/photoPicker/types';
 
-interface Options<Tag, Extra> {
+interface Options<Tag> {
   /** The record's photos. Read once, when the form opens. */
   saved: FormPhoto<Tag>[];
   /** Its texts go into the draft. */
   editor: Pick<Editor<unknown>, 'form'>;
-  /** What else the draft should hold, as JSON, and how to put it back. */
-  extra?: {value: Extra; restore(value: Extra): void};
 }
 
 export interface PhotoForm<Tag> extends PhotoState<Tag> {
@@ -31,12 +29,8 @@ export interface PhotoForm<Tag> extends PhotoState<Tag> {
  * The photos of a form that is a screen of the stack. Files that it added and that no record names
  * are deleted when it closes. Deleting a record's replaced file is left to that record's write.
  */
-export function usePhotoForm<Tag, Extra = undefined>({
-  saved,
-  editor: {form},
-  extra,
-}: Options<Tag, Extra>): PhotoForm<Tag> {
-  type Fields = {texts: Record<string, string>; extra: Extra};
+export function usePhotoForm<Tag>({saved, editor: {form}}: Options<Tag>): PhotoForm<Tag> {
+  type Fields = {texts: Record<string, string>};
   const services = useServices();
   const navigation = useAppNavigation();
   const {draft} = (useRoute().params ?? {}) as {draft?: Draft<Tag, Fields>};
@@ -46,8 +40,9 @@ export function usePhotoForm<Tag, Extra = undefined>({
 
   const restore = useEffectEvent(async () => {
     if (!draft) return;
+    // A browser's Forward would otherwise reopen the form with a draft that was already used.
+    navigation.setParams({draft: undefined} as never);
     form.reset(draft.fields.texts, {keepDefaultValues: true});
-    extra?.restore(draft.fields.extra);
     await session.resume(draft);
   });
 
@@ -61,7 +56,7 @@ export function usePhotoForm<Tag, Extra = undefined>({
   function add(source: PhotoSource, tag: Tag, replaces?: string): Promise<void> {
     const [, ...screens] = navigation.getState().routes;
     const routes = screens.map(({name, params}) => ({name, params: {...params, draft: undefined}}));
-    const fields = {texts: form.getValues(), extra: extra?.value};
+    const fields = {texts: form.getValues()};
     return session.add(source, {tag, replaces}, {routes, fields});
   }
 

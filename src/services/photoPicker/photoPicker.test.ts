@@ -61,6 +61,13 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(await photoPicker.pick('camera')).toEqual({status: 'denied'});
   });
 
+  test('a choice of several is cancelled, or gives each picture', async () => {
+    expect(await photoPicker.pickSeveral(50)).toEqual({status: 'cancelled'});
+    picker.picture = shot;
+    const {uris} = await photoPicker.pickSeveral(50);
+    expect(await Promise.all(uris.map(stored))).toMatchObject([{width: 2048}]);
+  });
+
   test('with nothing to recover, there is no picture', async () => {
     expect(await photoPicker.recover()).toBeNull();
   });
