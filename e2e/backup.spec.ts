@@ -108,9 +108,12 @@ test('a renamed JPEG is refused, and Cancel at the prompt keeps the log', async 
   await button(page, 'Settings').click();
   await importFile(page, await makeJpeg(page));
   await expect(page.getByRole('alert')).toContainText('it is not a ZIP file');
+  await page.clock.runFor(60_000);
+  await expect(page.getByRole('alert')).toContainText('it is not a ZIP file');
 
   await importFile(page, VERSION_1);
   await expect(dialog(page)).toContainText('Replace your log?');
+  await expect(text(page, /it is not a ZIP file/)).toBeHidden();
   await button(dialog(page), 'Cancel').click();
   const data = JSON.parse(strFromU8(unzipSync(await exportFile(page))['data.json']));
   expect(data).toMatchObject({batches: [{name: 'Mine'}], missingPhotos: ['photos/gone.jpg']});

@@ -6,7 +6,14 @@ import {Notice} from '../../components/Notice';
 import {ProgressDialog} from '../../components/ProgressDialog';
 import {useColors} from '../../components/theme';
 
-export function BackupButtons({busy, progress, gaps, damaged, ...on}: Backup): ReactElement {
+export function BackupButtons({
+  busy,
+  progress,
+  gaps,
+  refusal,
+  damaged,
+  ...on
+}: Backup): ReactElement {
   const {error} = useColors();
   return (
     <>
@@ -17,6 +24,7 @@ export function BackupButtons({busy, progress, gaps, damaged, ...on}: Backup): R
       <Button mode="outlined" disabled={busy} onPress={on.onImport}>
         Import backup
       </Button>
+      {refusal && <Notice text={refusal} />}
       {damaged && (
         <Button textColor={error} disabled={busy} onPress={on.onStartAfresh}>
           Start afresh

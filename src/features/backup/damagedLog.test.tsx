@@ -55,6 +55,20 @@ test('a file that is no backup leaves the damaged log where it is', async () => 
   expect(kept(services)).toEqual([]);
 });
 
+test('an import that fails once the damaged log is set aside says so, and loses no file', async () => {
+  const services = await withBadHeader();
+  const {write} = services.files;
+  services.files.write = (path, bytes) =>
+    path.startsWith('photos') ? Promise.reject(new Error('ENOSPC')) : write(path, bytes);
+  services.documents.picks.push({name: 'old.zip', bytes: fixture('version1.zip')});
+  await renderApp(services, 'Start afresh');
+  await start('Import backup');
+  await press('Replace all');
+  await screen.findByText('Create your first batch', {}, WAIT);
+  expect(screen.getByText(/The storage is full/)).toBeOnTheScreen();
+  expect(kept(services)).toHaveLength(2);
+});
+
 test('a log from a newer app is not called damaged', async () => {
   const services = withDamage(await sound(), bytes => bytes.fill(99, 63, 64));
   await renderApp(services, 'Try again');

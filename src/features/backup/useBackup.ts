@@ -1,10 +1,11 @@
 import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
 import {SET_ASIDE, contentsOfLog, describeGaps, describeReplacement} from './backupWords';
 import {handOver} from './handOver';
 import {useServices} from '../../app/hooks';
 import {useConfirm} from '../../components/ConfirmProvider';
-import {showStatus} from '../../components/messages';
+import {reportFailure, showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {useLongWork, type LongWork} from '../../components/useLongWork';
 import {noteBackupCreated} from '../../data/backup/backupAge';
@@ -13,12 +14,18 @@ import {isDamaged, setLogAside} from '../../data/backup/repair/damage';
 import {restoreBackup} from '../../data/backup/restoreBackup';
 import {verifyBackup, type VerifiedBackup} from '../../data/backup/verifyBackup';
 import type {IncomingFile} from '../../services/documents/types';
+import {describeError} from '../../utils/errors';
+import {Cancelled} from '../../utils/pacing';
+
+const NOT_RESTORED = 'Not restored, and nothing was changed';
 
 export interface Backup {
   busy: boolean;
   progress: LongWork['progress'];
   /** What the last export could not save. */
   gaps: string | null;
+  /** Why the last import failed. It may take a while to read and act on, so it is no toast. */
+  refusal: string | null;
   /** Whether an export has found the log damaged. */
   damaged: boolean;
   onExport(): Promise<void>;
@@ -32,11 +39,13 @@ export function useBackup(onReplaced: () => void): Backup {
   const confirm = useConfirm();
   const {progress, run} = useLongWork();
   const [gaps, setGaps] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const [damaged, setDamaged] = useState(false);
   const [busy, setBusy] = useState(false);
 
   /** Between two dialogs, and while a large file is copied in, nothing else covers the buttons. */
   const alone = (work: () => Promise<void>) => async (): Promise<void> => {
+    setRefusal(null);
     setBusy(true);
     await work().finally(() => setBusy(false));
   };
@@ -62,16 +71,14 @@ export function useBackup(onReplaced: () => void): Backup {
     const text = describeReplacement(backup, here);
     const question = {title: 'Replace your log?', text, yes: 'Replace all', destructive: true};
     if (!(await confirm(question))) return;
-    const work = (): Promise<void> =>
-      run('Restoring the backup', watch => restoreBackup(services, backup, watch));
-    if (here) {
-      await work();
-    } else {
-      await setLogAside(services);
-      await work().catch(error => {
-        replaced();
-        throw error;
-      });
+    if (!here) await setLogAside(services);
+    try {
+      await run('Restoring the backup', watch => restoreBackup(services, backup, watch));
+    } catch (error) {
+      if (here) throw error;
+      // The empty log has taken over, and may take this screen away.
+      replaced();
+      return reportFailure('Not restored. Import the backup again')(error);
     }
     replaced();
     showStatus('Backup restored');
@@ -86,6 +93,13 @@ export function useBackup(onReplaced: () => void): Backup {
     const file = await services.documents.pick();
     // A copy that will not close is cleared at the next launch, and is no failure of the restore.
     if (file) await restoreFrom(file).finally(() => file.close().catch(() => undefined));
+  }
+
+  function showRefusal(error: unknown): void {
+    if (error instanceof Cancelled) return;
+    const text = `${NOT_RESTORED}. ${describeError(error)}`;
+    setRefusal(text);
+    AccessibilityInfo.announceForAccessibility(text);
   }
 
   async function startAfresh(): Promise<void> {
@@ -104,9 +118,13 @@ export function useBackup(onReplaced: () => void): Backup {
     busy,
     progress,
     gaps,
+    refusal,
     damaged,
     onExport: useAction('No backup file was created', alone(exportFile)),
-    onImport: useAction('Not restored. Nothing was deleted', alone(importFile)),
+    onImport: useAction(
+      NOT_RESTORED,
+      alone(() => importFile().catch(showRefusal)),
+    ),
     onStartAfresh: useAction('Not set aside', alone(startAfresh)),
   };
 }

@@ -1,5 +1,6 @@
 import {StackActions} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {Platform} from 'react-native';
 
 import {takeDraft} from './drafts';
 import {useServices} from '../../app/hooks';
@@ -13,6 +14,8 @@ export function useDraftRecovery(): void {
   useEffect(() => {
     takeDraft(services)
       .then(draft => {
+        // A browser has already reopened those screens, without the draft.
+        if (draft && Platform.OS === 'web') navigation.dispatch(StackActions.popTo('Home'));
         draft?.routes.forEach(({name, params}, index) => {
           const isForm = index === draft.routes.length - 1;
           navigation.dispatch(StackActions.push(name, isForm ? {...params, draft} : params));
