@@ -50,6 +50,7 @@ test.each([
   ['a bug', () => (undefined as never as {a: 1}).a, 'The app could not do that.'],
   ['bad JSON', () => JSON.parse('{'), 'The app could not do that.'],
   ['a full browser', fail(new Error('Error code 10: disk I/O error')), 'The storage is full'],
+  ['a full photo store', fail(new DOMException('', 'QuotaExceededError')), 'The storage is full'],
   ['a worker', fail(new Error('Error: Error finalizing statement')), 'The app could not do that.'],
   [
     'a native module',

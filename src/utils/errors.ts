@@ -71,6 +71,7 @@ export function describeError(error: unknown): string {
   // A view keeps its failure in the words that this gave it.
   if (typeof error === 'string') return error;
   const raw = rawError(error);
-  const known = CAUSES.find(([pattern]) => pattern.test(raw));
+  // A browser's refusal may have a name and no message.
+  const known = CAUSES.find(([pattern]) => pattern.test(`${error} ${raw}`));
   return known?.[1] ?? (PLAIN_WORDS.test(raw) ? raw : UNKNOWN_CAUSE);
 }
