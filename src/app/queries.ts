@@ -26,6 +26,11 @@ export const backgroundQueries = createApi({
   endpoints: () => ({}),
 });
 
+export type Answer<Result> = {data?: Result; error?: unknown};
+
+/** For a hook's `selectFromResult`, so that reading again draws nothing unless the answer has changed. */
+export const answerOf = <Result>({data, error}: Answer<Result>): Answer<Result> => ({data, error});
+
 interface LiveQuery<Result, Arg> {
   providesTags: TableName[];
   queryFn(arg: Arg, api: {extra: unknown}): Promise<{data: Result} | {error: string}>;

@@ -85,6 +85,18 @@ describe.each(REPOSITORIES)('a chart from the %s repository', (_kind, create) =>
     expect(outside).toBeNull();
   });
 
+  test('judges an hour as the readout does, by its tenths in the chosen unit', async () => {
+    // Against 11 to 14 °C, which is 51.8 to 57.2 °F.
+    const means = [14.02, 14.04, 14.05, 10.96, 10.94];
+    const rows = {
+      sensorImports: [cellars],
+      sensorHours: sensorHoursOf(cellars, means.length, ago => ({tempMeanC: means[ago]})),
+    };
+    const inTarget = async unit =>
+      (await chartOf(rows, {owner: {caveId: cellar.id}, unit})).series[0].judged.inTarget;
+    expect([await inTarget('C'), await inTarget('F')]).toEqual([3, 1]);
+  });
+
   test('asks for a first reading only with no entry, cave reading or sensor hour', async () => {
     const stateOf = async rows => (await chartOf(rows, {range: '1W'})).state;
     const takenAt = NOW - 20 * DAY;

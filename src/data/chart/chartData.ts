@@ -4,6 +4,7 @@ import {periodOf, type BatchDates, type ChartRange, type OutsideEntries} from '.
 import {readClimate, readWeight} from './seriesReads';
 import {hasValues, isPlotted, type Series} from './seriesRules';
 import {ALL_TIME, type Instant, type Period} from '../../utils/dates';
+import type {TemperatureUnit} from '../../utils/units';
 import type {Database, Repository} from '../database/types';
 import {sourcesOf, type Log, type Owner} from '../log/logRules';
 
@@ -24,6 +25,8 @@ export interface ChartRequest {
   /** The chart's width in points, divided by its `scale`. */
   width: number;
   withWeight?: boolean;
+  /** Hours are judged as they are shown, so by their tenths in this unit. */
+  unit?: TemperatureUnit;
 }
 
 export interface ChartData {
@@ -68,7 +71,7 @@ async function readOutside(
  */
 export async function loadChart(
   reader: Pick<Repository, 'read'>,
-  {owner, range, now, width, withWeight}: ChartRequest,
+  {owner, range, now, width, withWeight, unit = 'C'}: ChartRequest,
 ): Promise<ChartData> {
   const subject = await reader.read(db => readSubject(db, owner));
   const {log, dates, marks, sources} = subject;
@@ -80,17 +83,15 @@ export async function loadChart(
   const grid = {from, to, step: Math.ceil((to - from + 1) / columns)};
   const frame = {grid, reach: zoomed ? whole : grid};
 
-  const series = await readClimate(reader, subject, frame);
-  if (batchId !== null && (withWeight || !series.some(hasValues))) {
-    series.push(...[await readWeight(reader, subject, frame)].filter(isPlotted));
+  const [series, asked, photos, outside] = await Promise.all([
+    readClimate(reader, subject, frame, unit),
+    batchId !== null && withWeight ? readWeight(reader, subject, frame) : null,
+    batchId === null ? [] : reader.read(db => db.photoColumns(batchId, grid)),
+    range === 'All' ? reader.read(db => readOutside(db, subject, whole)) : null,
+  ]);
+  if (asked || (batchId !== null && !series.some(hasValues))) {
+    series.push(...[asked ?? (await readWeight(reader, subject, frame))].filter(isPlotted));
   }
-  const [photos, outside] = await reader.read(
-    async db =>
-      [
-        batchId === null ? [] : await db.photoColumns(batchId, grid),
-        range === 'All' ? await readOutside(db, subject, whole) : null,
-      ] as const,
-  );
   const used = sources.some(({typed, hours}) => typed ?? hours);
   const state = series.some(hasValues) ? 'drawn' : used ? 'blank' : 'unused';
   return {log, grid, dates, now, whole, series, photos, marks, state, outside};

@@ -3,7 +3,7 @@ import type {BatchDates} from './rangeRules';
 import {ALL_TIME, dateOf, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
-import type {Stay} from '../caves/caveTables';
+import type {Cave, Stay} from '../caves/caveTables';
 import type {Database} from '../database/types';
 import {caveLog, sourcesOf, wheelLog, type Log, type Owner, type Source} from '../log/logRules';
 
@@ -26,12 +26,11 @@ async function sourcesWithExtents(db: Database, log: Log): Promise<Subject['sour
 }
 
 /** A stay that only changes the targets is no move. */
-async function movesOf(db: Database, stays: Stay[]): Promise<Mark[]> {
+function movesOf(stays: Stay[], caves: Cave[]): Mark[] {
   const moves = stays.filter(
     ({since, caveId}, index) =>
       since > ALL_TIME.from && caveId !== (stays[index - 1]?.caveId ?? null),
   );
-  const caves = moves.length > 0 ? await db.caves.find() : [];
   return moves.map(({since, caveId}) => ({
     at: since,
     kind: 'move',
@@ -40,11 +39,15 @@ async function movesOf(db: Database, stays: Stay[]): Promise<Mark[]> {
 }
 
 async function readWheel(db: Database, batchId: string): Promise<Subject> {
-  const batch = await existingBatch(db, batchId);
-  const stays = await db.stays.find({batchId});
+  const [batch, stays, caves, cutTimes] = await Promise.all([
+    existingBatch(db, batchId),
+    db.stays.find({batchId}),
+    db.caves.find(),
+    db.cutTimes(batchId),
+  ]);
   const log = wheelLog(batch, stays);
-  const cuts = (await db.cutTimes(batchId)).map((at): Mark => ({at, kind: 'cut'}));
-  const marks = [...(await movesOf(db, stays)), ...cuts].sort((a, b) => a.at - b.at);
+  const cuts = cutTimes.map((at): Mark => ({at, kind: 'cut'}));
+  const marks = [...movesOf(stays, caves), ...cuts].sort((a, b) => a.at - b.at);
   return {log, sources: await sourcesWithExtents(db, log), dates: batch, marks};
 }
 

@@ -9,10 +9,12 @@ import {
   splitAt,
 } from './columnRules';
 import {valueOf} from './pickRules';
-import {bandsOf, boundsOf, isOpen, summarize, type Series} from './seriesRules';
+import {bandsOf, isOpen, summarize, type Series} from './seriesRules';
 import type {Period} from '../../utils/dates';
+import type {TemperatureUnit} from '../../utils/units';
 import {DAY} from '../../utils/zone';
 import {targetsAt} from '../caves/stayRules';
+import {onTargetBounds, type Targets} from '../caves/targetRules';
 import type {Repository} from '../database/types';
 import {CLIMATE_FIELDS, sourcesOf, type ClimateField, type Source} from '../log/logRules';
 
@@ -55,18 +57,21 @@ async function readBeside(
   return field => rows.flatMap(row => (row ? columnOfOne(row.takenAt, valueOf(row, field)) : []));
 }
 
-/** A mean of values on a target's edge must not fall outside it by a rounding error. */
-const SLACK = 1e-9;
-
-const slackened = ({min, max}: Bounds): Bounds => ({
-  min: min === null ? null : min - SLACK,
-  max: max === null ? null : max + SLACK,
-});
+/** The hourly means that the readout calls on target. */
+function judgedBy(field: ClimateField, targets: Targets, unit: TemperatureUnit): Bounds {
+  const {min = null, below = null} = onTargetBounds(field, targets, unit) ?? {};
+  return {min, max: below};
+}
 
 type SensorPart = Record<ClimateField, {columns: SensorColumn[]; target: Bounds}>;
 
 /** In parts that each have one target, and are short enough for one turn. */
-async function readSensor({read}: Reader, subject: Subject, grid: Grid): Promise<SensorPart[]> {
+async function readSensor(
+  {read}: Reader,
+  subject: Subject,
+  grid: Grid,
+  unit: TemperatureUnit,
+): Promise<SensorPart[]> {
   const steps = subject.log.targets;
   const turns = columnStarts({...grid, step: Math.ceil(TURN / grid.step) * grid.step}, grid);
   const starts = [...turns, ...steps.map(step => step.since)].sort((a, b) => a - b);
@@ -74,8 +79,8 @@ async function readSensor({read}: Reader, subject: Subject, grid: Grid): Promise
   for (const source of holding(subject, 'hours', grid)) {
     for (const span of splitAt(source, starts)) {
       const targets = targetsAt(steps, span.from);
-      const tempC = slackened(boundsOf(targets, 'tempC'));
-      const humidityPct = slackened(boundsOf(targets, 'humidityPct'));
+      const tempC = judgedBy('tempC', targets, unit);
+      const humidityPct = judgedBy('humidityPct', targets, unit);
       const found = await read(db =>
         db.sensorColumns({...source, ...span}, grid, {tempC, humidityPct}),
       );
@@ -99,20 +104,32 @@ function judgedIn(parts: SensorPart[ClimateField][]): Series['judged'] {
   return judged;
 }
 
+async function readTyped(
+  {read}: Reader,
+  subject: Subject,
+  grid: Grid,
+): Promise<Record<ClimateField, EntryColumn[]>[]> {
+  const typed: Record<ClimateField, EntryColumn[]>[] = [];
+  for (const source of holding(subject, 'typed', grid)) {
+    const table = source.ownerId === subject.log.batchId ? 'agingEntries' : 'caveReadings';
+    typed.push(await read(db => db.typedColumns(table, CLIMATE_FIELDS, source, grid)));
+  }
+  return typed;
+}
+
 /** Temperature and humidity. Only a row with one of them counts as a reading. */
 export async function readClimate(
   reader: Reader,
   subject: Subject,
   frame: Frame,
+  unit: TemperatureUnit,
 ): Promise<Series[]> {
   const {grid} = frame;
-  const typed: Record<ClimateField, EntryColumn[]>[] = [];
-  for (const source of holding(subject, 'typed', grid)) {
-    const table = source.ownerId === subject.log.batchId ? 'agingEntries' : 'caveReadings';
-    typed.push(await reader.read(db => db.typedColumns(table, CLIMATE_FIELDS, source, grid)));
-  }
-  const beside = await readBeside(reader, subject, frame, CLIMATE_FIELDS);
-  const sensed = await readSensor(reader, subject, grid);
+  const [sensed, typed, beside] = await Promise.all([
+    readSensor(reader, subject, grid, unit),
+    readTyped(reader, subject, grid),
+    readBeside(reader, subject, frame, CLIMATE_FIELDS),
+  ]);
   return CLIMATE_FIELDS.map(field => {
     const answers = typed.map(answer => answer[field]);
     const parts = sensed.map(part => part[field]);

@@ -128,7 +128,7 @@ export async function readSensorColumns(
   }
 
   const {plain, shared} = piecesOf(source, grid, await overlapsIn(sql, source));
-  const rows = [...(await read(BY_ROWS, plain)), ...(await read(BY_HOURS, shared))];
+  const rows = (await Promise.all([read(BY_ROWS, plain), read(BY_HOURS, shared)])).flat();
   return {
     tempC: joinSensorColumns([columnsOf(rows, 0)], grid),
     humidityPct: joinSensorColumns([columnsOf(rows, FIGURES)], grid),

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {NoReadings} from './NoReadings';
@@ -26,9 +26,16 @@ const OPTIONS = CHART_RANGES.map(range => ({value: range, label: range}));
 const CARD_HEIGHT = 330;
 const CHART_HEIGHT = 246;
 
-type Props = {batch: Batch; cave?: undefined} | {cave: Cave; batch?: undefined};
+type Props = ({batch: Batch; cave?: undefined} | {cave: Cave; batch?: undefined}) & {
+  /** Told once the chart is there, or has failed. */
+  onShown?(): void;
+};
 
-function CardChart(props: {data: ChartData; width: number; scale: number}): ReactElement {
+const CardChart = memo(function CardChart(props: {
+  data: ChartData;
+  width: number;
+  scale: number;
+}): ReactElement {
   const touched = useTouch(props.data);
   return (
     <>
@@ -36,10 +43,10 @@ function CardChart(props: {data: ChartData; width: number; scale: number}): Reac
       <TouchChart {...props} height={Math.round(CHART_HEIGHT * props.scale)} touched={touched} />
     </>
   );
-}
+});
 
 /** A wheel's or a cave's climate. Its weight and figures are on the full screen that it opens. */
-export function ChartCard({batch, cave}: Props): ReactElement {
+export const ChartCard = memo(function ChartCard({batch, cave, onShown}: Props): ReactElement {
   const navigation = useAppNavigation();
   const {width, scale, onLayout} = useChartSize();
   const [range, setRange] = useState<ChartRange>('All');
@@ -53,6 +60,10 @@ export function ChartCard({batch, cave}: Props): ReactElement {
     [batchId, caveId, range, width, scale],
   );
   const query = useLogChart(request);
+  const shown = (query.data ?? query.error) !== undefined;
+  useEffect(() => {
+    if (shown) onShown?.();
+  }, [shown, onShown]);
 
   function content(data: ChartData): ReactElement {
     if (data.state === 'unused') return <NoReadings />;
@@ -92,7 +103,7 @@ export function ChartCard({batch, cave}: Props): ReactElement {
       <Loaded query={query}>{content}</Loaded>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, gap: SPACE.xs},

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import type {EntryTouch} from './touchRules';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {backgroundQueries, liveQuery, liveQueryInTurns} from '../../app/queries';
+import {selectUnit} from '../../app/settingsSlice';
 import {selectToday} from '../../app/todaySlice';
 import type {Batch} from '../../data/batches/batchTables';
 import {loadChart, type ChartData, type ChartRequest} from '../../data/chart/chartData';
@@ -33,10 +34,11 @@ export interface ChartQuery {
  * A wheel's or a cave's chart, kept current. `wanted` must keep its identity until it changes. A
  * gesture wants a new period each frame, so only the latest is read, once the read before it is done.
  */
-export function useLogChart(wanted: Omit<ChartRequest, 'now'>): ChartQuery {
+export function useLogChart(wanted: Omit<ChartRequest, 'now' | 'unit'>): ChartQuery {
   const {now} = useServices();
   const today = useAppSelector(selectToday);
-  const request = useMemo(() => ({...wanted, now: now(), today}), [wanted, now, today]);
+  const unit = useAppSelector(selectUnit);
+  const request = useMemo(() => ({...wanted, now: now(), today, unit}), [wanted, now, today, unit]);
   const [asked, setAsked] = useState(request);
   const {data, error, refetch, isFetching} = useChartQuery(asked.width > 0 ? asked : skipToken);
   if (asked !== request && !isFetching) setAsked(request);
