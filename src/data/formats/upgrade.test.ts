@@ -2,13 +2,12 @@ import {FORMAT_2} from './format2/format2';
 import {exportFrom, importInto, logOf, onceRestored} from '../../testing/backups';
 import {NOW} from '../../testing/fixtures';
 import {describeWithVersion1, everydayLog, version1, week28Log} from '../../testing/format1Logs';
-import {rowsOf, testServices} from '../../testing/services';
+import {rowsOf, testServices, withDatabase} from '../../testing/services';
 import {openTestDatabase} from '../../testing/sqlite';
 import {DAY, HOUR} from '../../utils/zone';
 import {targetsAt} from '../caves/stayRules';
 import {NO_TARGETS, targetsOf} from '../caves/targetRules';
 import {MIGRATIONS, migrate} from '../database/migrations';
-import {createSqliteRepository} from '../database/sqliteRepository';
 import {readLog} from '../log/logReads';
 import {CLIMATE_FIELDS, sourcesOf} from '../log/logRules';
 import {WITH_SOURCE, sourceHours, sourcesParam} from '../log/sqlSources';
@@ -19,7 +18,7 @@ async function updated(old) {
   const sql = openTestDatabase(old.sql.database.serialize());
   for (const [path, bytes] of old.files.stored) services.files.stored.set(path, bytes);
   services.clock.time = old.clock.time;
-  return {...services, sql, repository: createSqliteRepository(async () => sql)};
+  return withDatabase(services, sql);
 }
 
 const OPEN = {min: null, max: null};
