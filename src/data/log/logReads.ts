@@ -9,8 +9,12 @@ export async function readLog(db: Database, owner: Owner): Promise<Log | null> {
     const cave = await db.caves.one({id: owner.caveId});
     return cave && caveLog(cave);
   }
-  const batch = await db.batches.one({id: owner.batchId});
-  return batch && wheelLog(batch, await db.stays.find({batchId: batch.id}));
+  const {batchId} = owner;
+  const [batch, stays] = await Promise.all([
+    db.batches.one({id: batchId}),
+    db.stays.find({batchId}),
+  ]);
+  return batch && wheelLog(batch, stays);
 }
 
 /** Null where the log has no such reading. */

@@ -84,8 +84,11 @@ export function sqlLogQueries(sql: SqlConnection): LogQueries {
   return {
     async logPage(page) {
       const {log, after, limit} = page;
-      const own = log.batchId === null ? [] : await entryPage({batchId: log.batchId, after, limit});
-      return [...own, ...(await cavePage(page))].sort(newestFirst).slice(0, limit);
+      const [own, caves] = await Promise.all([
+        log.batchId === null ? [] : entryPage({batchId: log.batchId, after, limit}),
+        cavePage(page),
+      ]);
+      return [...own, ...caves].sort(newestFirst).slice(0, limit);
     },
 
     async donePage({log, after, limit}) {

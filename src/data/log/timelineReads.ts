@@ -40,12 +40,14 @@ async function readDone(db: Database, page: LogPage): Promise<LogEvent[]> {
 /** Newest first. Each kind is read from an index, so a page costs the same however long the log is. */
 export async function readTimeline(db: Database, page: LogPage): Promise<LogEvent[]> {
   const {batchId} = page.log;
-  const typed = (await db.logPage(page)).map((row): LogEvent =>
+  const [rows, allMoves, done] = await Promise.all([
+    db.logPage(page),
+    batchId === null ? [] : readMoves(db, batchId),
+    batchId === null ? [] : readDone(db, page),
+  ]);
+  const typed = rows.map((row): LogEvent =>
     'caveId' in row ? {kind: 'reading', ...row} : {kind: 'entry', ...row},
   );
-  if (batchId === null) return typed;
-  const moves = (await readMoves(db, batchId)).filter(move =>
-    isOlder(move, page.after ?? END_OF_LOG),
-  );
-  return [...typed, ...moves, ...(await readDone(db, page))].sort(newestFirst).slice(0, page.limit);
+  const moves = allMoves.filter(move => isOlder(move, page.after ?? END_OF_LOG));
+  return [...typed, ...moves, ...done].sort(newestFirst).slice(0, page.limit);
 }

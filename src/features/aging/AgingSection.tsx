@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, useReducer, type PropsWithChildren, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {LatestValues} from './LatestValues';
@@ -13,6 +13,19 @@ import type {Batch} from '../../data/batches/batchTables';
 import {ChartCard} from '../chart/ChartCard';
 import {ReadingFilesRow} from '../sensor/ReadingFilesRow';
 
+/** What stands below the chart is drawn after it, or it would hold up each of the chart's reads. */
+function ChartFirst({batch, children}: PropsWithChildren<{batch: Batch}>): ReactElement {
+  const [charted, onCharted] = useReducer(() => true, false);
+  return (
+    <>
+      <View style={styles.chart}>
+        <ChartCard batch={batch} onShown={onCharted} />
+      </View>
+      {useDeferredValue(charted) && children}
+    </>
+  );
+}
+
 /** How the wheel is doing, at a glance. What happened to it is one tap away. */
 export function AgingSection({batch}: {batch: Batch}): ReactElement {
   const batchId = batch.id;
@@ -21,12 +34,11 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
     <>
       <ScrollView>
         <LatestValues log={useWheelLog(batch)} />
-        <View style={styles.chart}>
-          <ChartCard batch={batch} />
-        </View>
-        <PhotoStrip batch={batch} />
-        <PlaceRows batch={batch} />
-        <ReadingFilesRow owner={{batchId}} />
+        <ChartFirst batch={batch}>
+          <PhotoStrip batch={batch} />
+          <PlaceRows batch={batch} />
+          <ReadingFilesRow owner={{batchId}} />
+        </ChartFirst>
       </ScrollView>
       <Footer>
         <View style={styles.buttons}>
@@ -51,7 +63,7 @@ export function AgingSection({batch}: {batch: Batch}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The chart is read last, and must not push the buttons away from under a thumb.
+  // The chart's first reading must not push the buttons away from under a thumb.
   chart: {minHeight: 330},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s},
   button: {flexGrow: 1},

@@ -4,8 +4,8 @@ import {ClimateFields} from './ClimateFields';
 import {FieldPair} from './FieldPair';
 import {PhotoTimeOffer} from './PhotoTimeOffer';
 import {WeightFields} from './WeightFields';
-import {useLatestQuery} from './agingViews';
-import {useEntryEditor} from './useEntryEditor';
+import {useLatest} from './agingViews';
+import {useEntryEditor, type EntryValues} from './useEntryEditor';
 import {useMoveDatesOffer} from './useMoveDatesOffer';
 import {useWheelLog} from '../../app/heldSelectors';
 import {useServices} from '../../app/hooks';
@@ -15,6 +15,7 @@ import {DateField} from '../../components/form/DateField';
 import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TimeField} from '../../components/form/TimeField';
+import type {Editor} from '../../components/form/useEditor';
 import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {showStatus} from '../../components/messages';
 import type {Batch} from '../../data/batches/batchTables';
@@ -23,6 +24,12 @@ import {addEntry, deleteEntry, updateEntry} from '../../data/entries/entryWrites
 import {FormPhotoRow} from '../photos/FormPhotoRow';
 import {PhotoButtons} from '../photos/PhotoButtons';
 import {usePhotoForm, useSaveWhenReady} from '../photos/usePhotoForm';
+
+/** Apart from the form, which would otherwise be drawn again as its own save changes the hints. */
+function NewClimate({editor, batch}: {editor: Editor<EntryValues>; batch: Batch}): ReactElement {
+  const latest = useLatest(useWheelLog(batch)).data;
+  return <ClimateFields editor={editor} autoFocus latest={latest} />;
+}
 
 interface Props {
   batch: Batch;
@@ -33,7 +40,6 @@ interface Props {
 export function EntryForm({batch, entry}: Props): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
-  const latest = useLatestQuery(useWheelLog(batch), {skip: !!entry}).data;
   const {editor, toFields} = useEntryEditor(entry);
   const photos = usePhotoForm({
     saved: entry?.photoPath ? [{path: entry.photoPath, tag: null}] : [],
@@ -69,7 +75,7 @@ export function EntryForm({batch, entry}: Props): ReactElement {
 
   return (
     <FormScreen title={entry ? 'Edit entry' : 'Add entry'} onSave={save} disabled={leaving}>
-      <ClimateFields editor={editor} autoFocus={!entry} latest={latest} />
+      {entry ? <ClimateFields editor={editor} /> : <NewClimate editor={editor} batch={batch} />}
       {path ? (
         <FormPhotoRow path={path} label="Photo" onRemove={() => photos.remove(path)} />
       ) : null}

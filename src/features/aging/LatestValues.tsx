@@ -1,9 +1,8 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {useLatestQuery, useWeighingsQuery} from './agingViews';
+import {useLatest, useWeighings} from './agingViews';
 import {useCave} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import {selectUnit} from '../../app/settingsSlice';
@@ -101,9 +100,8 @@ function WeightFigure({weighings}: {weighings: Weighings}): ReactElement {
 
 /** The newest temperature, humidity and weight of a log, each with its own standing and age. */
 export function LatestValues({log}: {log: Log}): ReactElement {
-  const {batchId} = log;
-  const weighings = useWeighingsQuery(batchId === null ? skipToken : {batchId}).data;
-  const query = useLatestQuery(log);
+  const weighings = useWeighings(log.batchId);
+  const query = useLatest(log);
   return (
     <Loaded query={query}>
       {latest =>

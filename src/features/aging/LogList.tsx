@@ -1,11 +1,10 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {DayHeading, FoldRow} from './DayRows';
 import {EventRow} from './EventRow';
-import {useTimeline, useWeighingsQuery} from './agingViews';
+import {useTimeline, useWeighings} from './agingViews';
 import {folded, unfolded, type Fold, type TimelineItem} from './timelineRules';
 import type {Telling} from './timelineWords';
 import {selectCaves, useBatch} from '../../app/heldSelectors';
@@ -20,7 +19,7 @@ function useTelling(log: Log): Telling {
   const batch = useBatch(batchId ?? undefined);
   const caves = useAppSelector(selectCaves);
   const unit = useAppSelector(selectUnit);
-  const weighings = useWeighingsQuery(batchId === null ? skipToken : {batchId}).data ?? null;
+  const weighings = useWeighings(batchId);
   return useMemo(
     () => ({log, batch, caves, weighings, unit}),
     [log, batch, caves, weighings, unit],

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {lastHint} from './ClimateFields';
 import {WeightQuestion} from './WeightQuestion';
-import {useWeighingsQuery} from './agingViews';
+import {useWeighings} from './agingViews';
 import type {EntryValues} from './useEntryEditor';
 import {CheckRow} from '../../components/CheckRow';
 import {Note} from '../../components/Typography';
@@ -30,7 +30,7 @@ export function WeightFields({editor, batchId, entry}: Props): ReactElement {
   const typedMinuteEnd =
     date && time ? {takenAt: instantAt(date, time) + MINUTE, id: ''} : undefined;
   const until = entry ? {takenAt: entry.takenAt, id: entry.id} : typedMinuteEnd;
-  const lastG = weightToCompare(useWeighingsQuery({batchId, until}).data ?? null);
+  const lastG = weightToCompare(useWeighings(batchId, until));
   return (
     <>
       <Field editor={editor} name="weightG" label="Weight" hint={lastHint(withUnit(lastG, 'g'))} />

@@ -1,9 +1,10 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 
-import {liveQuery, queries} from '../../app/queries';
-import type {EntryKey} from '../../data/entries/entryQueries';
+import {answerOf, liveQuery, queries, type Answer} from '../../app/queries';
+import type {EntryKey, Weighings} from '../../data/entries/entryQueries';
 import type {AgingEntry} from '../../data/entries/entryTables';
-import {readLatest} from '../../data/log/logReads';
+import {readLatest, type Latest} from '../../data/log/logReads';
 import {LOG_TABLES, type Log} from '../../data/log/logRules';
 import {TIMELINE_TABLES, readTimeline, type LogEvent} from '../../data/log/timelineReads';
 
@@ -53,12 +54,25 @@ const agingQueries = queries.injectEndpoints({
   }),
 });
 
-export const {useEntryQuery, useLatestQuery, useWeighingsQuery, useEntryPhotosQuery} = agingQueries;
+export const {useEntryQuery, useLatestQuery, useEntryPhotosQuery} = agingQueries;
 
-interface Pages<Row> {
-  data?: {pages: Row[][]};
-  error?: unknown;
-  hasNextPage: boolean;
+export const useLatest = (log: Log): Answer<Latest> & {refetch(): unknown} =>
+  useLatestQuery(log, {selectFromResult: answerOf<Latest>});
+
+/** Null for a cave, for a wheel that was never weighed, and until they are read. */
+export const useWeighings = (batchId: string | null, until?: EntryKey): Weighings | null =>
+  agingQueries.useWeighingsQuery(batchId === null ? skipToken : {batchId, until}, {
+    selectFromResult: answerOf<Weighings | null>,
+  }).data ?? null;
+
+type PagesAnswer<Row> = Answer<{pages: Row[][]}> & {hasNextPage: boolean};
+
+const pagesAnswerOf = <Row>(state: PagesAnswer<Row>): PagesAnswer<Row> => ({
+  ...answerOf(state),
+  hasNextPage: state.hasNextPage,
+});
+
+interface Pages<Row> extends PagesAnswer<Row> {
   refetch(): unknown;
   fetchNextPage(): unknown;
 }
@@ -81,7 +95,9 @@ function useRows<Row>({data, error, refetch, hasNextPage, fetchNextPage}: Pages<
 }
 
 export const useTimeline = (log: Log): Paged<LogEvent> =>
-  useRows(agingQueries.useTimelineInfiniteQuery(log));
+  useRows(agingQueries.useTimelineInfiniteQuery(log, {selectFromResult: pagesAnswerOf<LogEvent>}));
 
 export const usePhotoPages = (batchId: string): Paged<AgingEntry> =>
-  useRows(agingQueries.usePhotoPagesInfiniteQuery(batchId));
+  useRows(
+    agingQueries.usePhotoPagesInfiniteQuery(batchId, {selectFromResult: pagesAnswerOf<AgingEntry>}),
+  );

@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from 'react-native-paper';
 
@@ -20,7 +20,14 @@ interface Props {
 }
 
 /** A stored photo, or a placeholder if its file is missing or unreadable. */
-export function Photo({path, label, style, fit = 'cover', zoomable, onShape}: Props): ReactElement {
+export const Photo = memo(function Photo({
+  path,
+  label,
+  style,
+  fit = 'cover',
+  zoomable,
+  onShape,
+}: Props): ReactElement {
   const colors = useColors();
   const uri = usePhotoUri(path);
   const [brokenPath, setBrokenPath] = useState<string>();
@@ -49,7 +56,7 @@ export function Photo({path, label, style, fit = 'cover', zoomable, onShape}: Pr
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
