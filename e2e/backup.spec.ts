@@ -25,6 +25,12 @@ async function exportFile(page: Page) {
   return bytes;
 }
 
+/** A toast that is fading has no contrast to judge. */
+async function expectAccessibleAfterExport(page: Page) {
+  await expect(text(page, 'Backup file created')).toBeHidden();
+  await expectAccessible(page);
+}
+
 async function importFile(
   page: Page,
   buffer: Buffer,
@@ -118,7 +124,7 @@ test('a renamed JPEG is refused, and Cancel at the prompt keeps the log', async 
   const data = JSON.parse(strFromU8(unzipSync(await exportFile(page))['data.json']));
   expect(data).toMatchObject({batches: [{name: 'Mine'}], missingPhotos: ['photos/gone.jpg']});
   await expect(text(page, /^1 photo could not be read/)).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessibleAfterExport(page);
   expect(await storedPhotos(page)).toEqual({});
 });
 
@@ -171,7 +177,7 @@ test.describe('a log that is lost or damaged', () => {
     await page.goto('/');
     const backup = await exportFile(page);
     await expect(text(page, /The backup file holds every record/)).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleAfterExport(page);
     await importFile(page, backup);
     await button(dialog(page), 'Replace all').click();
     await expect(text(page, 'Mine')).toBeVisible();

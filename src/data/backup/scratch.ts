@@ -13,12 +13,11 @@ import type {Services} from '../services';
 
 export type Counts = Record<TableName, number>;
 
-/** Nothing in it need outlive a crash, and its rows are judged later, by the table definitions. */
-const SETTINGS = `
-  PRAGMA journal_mode = MEMORY;
-  PRAGMA synchronous = OFF;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA ignore_check_constraints = ON`;
+/** Nothing in it need outlive a crash. Rows arrive in no order, and a browser is slow to fetch a page again. */
+const settingsOf = (schema: string): string => `
+  PRAGMA ${schema}.journal_mode = MEMORY;
+  PRAGMA ${schema}.synchronous = OFF;
+  PRAGMA ${schema}.cache_size = -16384`;
 
 /** One that will not close is cleared at the next launch, and is no failure of the work. */
 export const closeScratch = (scratch: OpenDatabase): Promise<void> =>
@@ -31,7 +30,9 @@ export async function fillScratch<T>(
 ): Promise<T> {
   const scratch = await databases.openScratch();
   try {
-    await scratch.execAsync(SETTINGS);
+    await scratch.execAsync(settingsOf('main'));
+    // Its rows are judged later, by the table definitions.
+    await scratch.execAsync('PRAGMA temp_store = MEMORY; PRAGMA ignore_check_constraints = ON');
     return await work(scratch);
   } catch (error) {
     await closeScratch(scratch);
@@ -57,7 +58,7 @@ export async function whileAttached<T>(
   await detach();
   await log.runAsync('ATTACH ? AS scratch', [main?.file ?? null]);
   try {
-    await log.execAsync('PRAGMA scratch.journal_mode = MEMORY; PRAGMA scratch.synchronous = OFF');
+    await log.execAsync(settingsOf('scratch'));
     return await work();
   } finally {
     await detach();
