@@ -92,6 +92,24 @@ describe.each([
     await expect(repository.read(db => db.batches.clear())).rejects.toThrow('needs a transaction');
   });
 
+  test('lets reads share a turn, but never with a write, which keeps its place', async () => {
+    const log = [];
+    const noting = name => async () => {
+      log.push(`${name} begins`);
+      await new Promise(resolve => setTimeout(resolve));
+      log.push(`${name} ends`);
+    };
+    await Promise.all([
+      repository.read(noting('a')),
+      repository.read(noting('b')),
+      repository.transact(noting('write')),
+      repository.read(noting('c')),
+    ]);
+    expect(log.join(', ')).toBe(
+      'a begins, b begins, a ends, b ends, write begins, write ends, c begins, c ends',
+    );
+  });
+
   test('lets overlapping transactions succeed or fail each on its own', async () => {
     const addDay = fail =>
       repository.transact(async db => {

@@ -1,4 +1,4 @@
-import {Mutex} from 'async-mutex';
+import {Semaphore} from 'async-mutex';
 
 import {TABLE_NAMES, TABLES, checkRow, linksTo, type TableName} from './tables';
 import type {Changes, CommitListener, Database, Queries, Repository, Table} from './types';
@@ -58,12 +58,17 @@ function tableOver(storage: Storage, name: TableName, touch: Touch): Table {
   };
 }
 
+/** More than any screen asks for. */
+const READS_AT_ONCE = 32;
+
 /** Opens the storage on first use, and again on the next use if that failed. */
 export function createRepository(open: () => Promise<Storage>): Repository {
   // The connection is shared, and overlapping transactions on it would roll each other back.
-  const queue = new Mutex();
+  // Reads go side by side, since each of their steps is a round trip that waits behind any drawing.
+  const queue = new Semaphore(READS_AT_ONCE);
+  const alone = <T>(work: () => Promise<T>): Promise<T> => queue.runExclusive(work, READS_AT_ONCE);
   const listeners = new Set<CommitListener>();
-  let opened: {storage: Storage; db: Database} | undefined;
+  let opening: Promise<{storage: Storage; db: Database}> | undefined;
   let changing: Map<TableName, AnyRow[] | null> | undefined;
 
   function touch(name: TableName, written?: AnyRow): void {
@@ -79,18 +84,24 @@ export function createRepository(open: () => Promise<Storage>): Repository {
     return {storage, db: {...Object.fromEntries(tables), ...storage.queries} as Database};
   }
 
+  const opened = (): NonNullable<typeof opening> =>
+    (opening ??= connect().catch(error => {
+      opening = undefined;
+      throw error;
+    }));
+
   /** The write stands whatever a listener makes of it. */
   async function announce(changes: Changes): Promise<void> {
     await Promise.allSettled([...listeners].map(tell => tell(changes)));
   }
 
   return {
-    read: work => queue.runExclusive(async () => work((opened ??= await connect()).db)),
+    read: work => queue.runExclusive(async () => work((await opened()).db)),
 
     async transact(work) {
       const changed = new Map<TableName, AnyRow[] | null>();
-      const result = await queue.runExclusive(async () => {
-        const {storage, db} = (opened ??= await connect());
+      const result = await alone(async () => {
+        const {storage, db} = await opened();
         changing = changed;
         try {
           return await storage.atomically(() => work(db));
@@ -102,11 +113,11 @@ export function createRepository(open: () => Promise<Storage>): Repository {
       return result;
     },
 
-    alone: work => queue.runExclusive(work),
+    alone,
 
     async replace(work) {
-      const result = await queue.runExclusive(() => {
-        opened = undefined;
+      const result = await alone(() => {
+        opening = undefined;
         return work();
       });
       await announce(new Map(TABLE_NAMES.map(name => [name, null])));

@@ -30,7 +30,7 @@ export type Changes = ReadonlyMap<TableName, readonly AnyRow[] | null>;
 
 export type CommitListener = (changes: Changes) => Promise<void>;
 
-/** One piece of work runs at a time, so `work` must use its `db` and never the repository. */
+/** Work takes its turn in order, and only reads share one. So `work` must use its `db`, never the repository. */
 export interface Repository {
   read<T>(work: (db: Database) => Promise<T>): Promise<T>;
   /** All of `work` or none of it. Resolves once the commit listeners have caught up. */
