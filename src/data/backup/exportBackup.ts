@@ -34,8 +34,9 @@ async function copyLog(
 ): Promise<Damage | null> {
   if (await isDamaged(services, pace)) return salvage(services, scratch, pace);
   await bringToFormat(scratch);
-  // Within a read, the log has been opened and is in today's format.
-  await services.repository.read(async () => {
+  // A read opens the log and brings it to today's format.
+  await services.repository.read(async () => undefined);
+  await services.repository.alone(async () => {
     const log = await services.databases.open();
     await whileAttached(log, scratch, () => copyTables(log, 'main', 'scratch', pace));
   });
