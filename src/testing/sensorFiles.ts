@@ -25,6 +25,31 @@ export async function readFile(content, answers = {}, {remembered = {}, now = NO
   return {...reading, table, open, faults: reading.readings?.faults};
 }
 
+export const lines = (...rows: string[]) => rows.join('\n');
+
+/** Answers each question in turn by its option's label, and fails on one too many or too few. */
+export async function answered(content, ...labels: RegExp[]) {
+  const answers = {};
+  for (const label of labels) {
+    const {open, readings} = await readFile(content, answers);
+    expect(readings).toBeNull();
+    answers[open[0].key] = open[0].options.find(option => label.test(option.label)).value;
+  }
+  const file = await readFile(content, answers);
+  expect([file.open, file.problem]).toEqual([[], null]);
+  return file;
+}
+
+/** Each row's temperature and humidity, in time order. */
+export function climateOf({readings}) {
+  const {count, tempC, humidityPct} = readings.history.rows;
+  const plain = steps => (steps < -5e8 ? null : Number((steps / 1e7).toFixed(3)));
+  return Array.from({length: count}, (_, index) => [
+    plain(tempC[index]),
+    plain(humidityPct[index]),
+  ]);
+}
+
 /** The file read as sensor history, with its totals and hours. A problem is thrown. */
 export async function readCsv(content: string | Uint8Array, answers = {}, options = {}) {
   const file = await readFile(content, {kind: 'history', ...answers}, options);

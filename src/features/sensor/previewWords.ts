@@ -24,7 +24,7 @@ function reasonsIn(unit: TemperatureUnit): Record<Fault, Reason> {
     garbledTime: row('with a garbled date'),
     noValue: row('with no value to import'),
     future: row('in the future'),
-    otherSensor: row('from other sensors'),
+    otherSensor: row('from other sensors or wheels'),
     otherSource: row(
       'from a cave or a sensor, since an export brings back the wheel’s own entries',
     ),

@@ -8,9 +8,10 @@ import {amountIn, storedValue} from './values';
 
 const MIDNIGHT = /[ T](0?0:00(:00)?|12:00(:00)? AM)\s*$/i;
 const CLOCK = /^\d\d?:\d\d/;
+const HALF_DAY = /^[ap]\.?\s?m\.?$/i;
 const SENSOR_NUMBER =
   /^(sensor|device|probe|channel|logger|serial)[\s_]?(id|no|number|name|#)\W*$/i;
-const MOST_NUMBERED_SENSORS = 12;
+const FEW_SENSORS = 12;
 
 /** The first group that has any. */
 const firstOf = (...groups: Column[][]): Column[] => groups.find(group => group.length > 0) ?? [];
@@ -43,6 +44,9 @@ export function clockCandidates(columns: Column[]): Column[] {
     clocks,
   );
 }
+
+export const halfDayCandidates = (columns: Column[]): Column[] =>
+  columns.filter(({holds, cells}) => holds === 'text' && cells.every(cell => HALF_DAY.test(cell)));
 
 const inDegrees = ({title, sign}: Column): boolean => isInDegrees(`${title} ${sign}`);
 const inPercent = ({title, sign}: Column): boolean => `${title}${sign}`.includes('%');
@@ -124,8 +128,10 @@ export function sensorCandidates(table: Table, free: Column[], reading?: Column)
     const recurs = kinds <= Math.max(1, cells.length / 2);
     if (holds === 'nothing' || cells.length < table.sample.length * 0.7) return false;
     if (holds === 'text') {
-      const isOther = /zone|week|^day$/i.test(title) || names(title, 'memo');
-      return !isOther && (recurs || names(title, 'sensor'));
+      const isOther = /week|^day$/i.test(title) || names(title, 'zone') || names(title, 'memo');
+      // In a short sheet, one name that comes again is all that shows.
+      const comesAgain = kinds < cells.length && kinds <= FEW_SENSORS;
+      return !isOther && (recurs || comesAgain || names(title, 'sensor') || names(title, 'owner'));
     }
     if (
       SENSOR_NUMBER.test(title) ||
@@ -133,7 +139,7 @@ export function sensorCandidates(table: Table, free: Column[], reading?: Column)
     )
       return true;
     if (!cells.every(cell => /^\d[\w-]*$/.test(cell))) return false;
-    const isFew = recurs && kinds > 1 && kinds <= MOST_NUMBERED_SENSORS;
+    const isFew = recurs && kinds > 1 && kinds <= FEW_SENSORS;
     return isFew && !!reading && !isTitledOther(column) && sortsReadings(table, column, reading);
   });
 }

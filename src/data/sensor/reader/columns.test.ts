@@ -1,32 +1,8 @@
 import {roleAnswers} from './roles';
-import {readFile} from '../../../testing/sensorFiles';
+import {answered, climateOf, lines, readFile} from '../../../testing/sensorFiles';
 
-const lines = (...rows: string[]) => rows.join('\n');
 const timed = (header: string, ...rows: string[]) =>
   lines(header, ...rows.map((row, index) => `2026-05-13 ${10 + index}:00,${row}`));
-
-/** Answers each question in turn by its option's label, and fails on one too many or too few. */
-async function answered(content, ...labels: RegExp[]) {
-  const answers = {};
-  for (const label of labels) {
-    const {open, readings} = await readFile(content, answers);
-    expect(readings).toBeNull();
-    answers[open[0].key] = open[0].options.find(option => label.test(option.label)).value;
-  }
-  const file = await readFile(content, answers);
-  expect([file.open, file.problem]).toEqual([[], null]);
-  return file;
-}
-
-/** Each row's temperature and humidity, in time order. */
-function climateOf({readings}) {
-  const {count, tempC, humidityPct} = readings.history.rows;
-  const plain = steps => (steps < -5e8 ? null : Number((steps / 1e7).toFixed(3)));
-  return Array.from({length: count}, (_, index) => [
-    plain(tempC[index]),
-    plain(humidityPct[index]),
-  ]);
-}
 
 const CAVE = [
   [11.4, 84],

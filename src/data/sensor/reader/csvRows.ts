@@ -41,6 +41,8 @@ export interface CsvFile {
   file: IncomingFile;
   delimiter: string;
   skip: number;
+  /** The last row to read, if not the file's. */
+  until?: number;
 }
 
 /**
@@ -48,7 +50,7 @@ export interface CsvFile {
  * the share that is done. `take` says whether it wants more.
  */
 export async function eachPiece(
-  {file, delimiter, skip}: CsvFile,
+  {file, delimiter, skip, until = Infinity}: CsvFile,
   pace: Pace,
   take: (rows: Cells[], before: number, share: number) => boolean,
 ): Promise<void> {
@@ -67,8 +69,8 @@ export async function eachPiece(
         `Row ${before + (broken?.row ?? data.length) + 1} does not end properly. Look for a stray quotation mark there, or export the file again.`,
       );
     }
-    const rows = before < skip ? data.slice(skip - before) : data;
-    more = take(rows, Math.max(before, skip), share) && share < 1;
+    const rows = data.slice(Math.max(0, skip - before), until - before);
+    more = take(rows, Math.max(before, skip), share) && share < 1 && before + data.length < until;
     before += data.length;
     await pace(share);
   }

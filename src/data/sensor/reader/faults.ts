@@ -27,13 +27,15 @@ export type NoteFault = (fault: Fault, row: Cells, number: number) => void;
 
 const STARTS_AS_VALUE = /^\s*-?\d/;
 
+export const isHeader = (row: Cells): boolean =>
+  !row.some(cell => STARTS_AS_VALUE.test(cell)) &&
+  row.some(cell => names(cell, 'time')) &&
+  row.some(cell => MEASURES.some(measure => names(cell, measure)));
+
 /** The rows under another header would be read in the first one's columns and units. */
 function refuseSecondTable(row: Cells, number: number, {columns}: Table): void {
-  const isHeader =
-    !row.some(cell => STARTS_AS_VALUE.test(cell)) &&
-    row.some(cell => names(cell, 'time')) &&
-    row.some(cell => MEASURES.some(measure => names(cell, measure)));
-  if (!isHeader || columns.every(({index, title}) => title.startsWith(tidy(row[index])))) return;
+  if (!isHeader(row) || columns.every(({index, title}) => title.startsWith(tidy(row[index]))))
+    return;
   throw new InputError(
     `Row ${number} begins a second table, with other columns or units. Import each as a file of its own.`,
   );

@@ -4,6 +4,8 @@ const HEADER = 'Time,Temperature (°C),Humidity (%)';
 const TIMES = ['2026-05-12 11:30', '2026-05-13 00:10', '2026-05-13 12:45'];
 const VALUES = ['11.5,84', '-1.5,86.5', '12,90'];
 
+const AS_WRITTEN = {'strays tempC': false};
+
 const rowsAt = (times = TIMES, values = VALUES) =>
   times.map((time, index) => `${time},${values[index]}`);
 const csv = (header = HEADER, rows = rowsAt()) => `${[header, ...rows].join('\n')}\n`;
@@ -132,6 +134,7 @@ test('a bad cell costs only itself, and what is left out is counted by reason', 
       'Total,48,340',
       '2026-06-15 12:06,12,85',
     ]),
+    AS_WRITTEN,
   );
   expect(total).toMatchObject({
     rowCount: 7,
@@ -228,6 +231,6 @@ describe('two exports pasted into one file', () => {
   );
 
   test('are read as one under the same header', async () => {
-    expect((await readCsv(pasted(HEADER))).total.tempC.count).toBe(4);
+    expect((await readCsv(pasted(HEADER), AS_WRITTEN)).total.tempC.count).toBe(4);
   });
 });

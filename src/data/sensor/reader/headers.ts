@@ -25,6 +25,8 @@ const KINDS = {
     isNot: /^$/,
   },
   sensor: {is: /sensor|device|entity|probe|channel|serial|\bmac\b|location|logger/, isNot: /^$/},
+  owner: {is: /^(cheese|wheel|batch|name|cave|fridge|room)( name)?$/, isNot: /^$/},
+  zone: {is: /zone|\b(tz|utc|gmt)\b/, isNot: /^$/},
   /** Numbers that are plainly no reading of ours. */
   other: {
     is: /batt|volt|pressure|rssi|signal|co2|\bpm|light|lux|vpd|accel|zone|loss|lost|^(days?|age|no|nr|#|id|index|ph)\W*$/,
@@ -52,7 +54,7 @@ const nameOf = (title: string): string =>
 
 /** Whether the header says that its column is not of that kind, or only a setting for it. */
 export const denies = (title: string, kind: Kind): boolean =>
-  KINDS[kind].isNot.test(wordsOf(title)) || SETTING.test(nameOf(title));
+  KINDS[kind].isNot.test(wordsOf(title)) || (kind !== 'zone' && SETTING.test(nameOf(title)));
 
 export const names = (title: string, kind: Kind): boolean =>
   KINDS[kind].is.test(wordsOf(title)) && !denies(title, kind);

@@ -19,6 +19,8 @@ export interface Layout {
   delimiter: string;
   /** How many rows stand above the readings. */
   skip: number;
+  /** Their text. */
+  above: string;
   /** One for each column, with the unit from the row below. Empty where there is no header. */
   titles: string[];
   /** The first rows of readings. */
@@ -99,7 +101,11 @@ function cutOf(rows: Cells[], delimiter: string): Cut | null {
   }
   const sample = rows.slice(skip).filter(row => !isBlank(row));
   const score = places.length + (named === undefined ? 0 : ENOUGH_DATED);
-  return {delimiter, skip, titles, sample, score};
+  const top = rows
+    .slice(0, header ?? skip)
+    .flat()
+    .join(' ');
+  return {delimiter, skip, above: top, titles, sample, score};
 }
 
 function noDates(tables: Cells[][]): InputError {
@@ -137,6 +143,6 @@ export async function findLayout(file: IncomingFile): Promise<Layout> {
     .flatMap((rows, table) => cutOf(rows, DELIMITERS[table]!) ?? [])
     .sort((a, b) => b.score - a.score);
   if (!best) throw noDates(tables);
-  const {delimiter, skip, titles, sample} = best;
-  return {delimiter, skip, titles, sample};
+  const {score: _, ...layout} = best;
+  return layout;
 }

@@ -10,6 +10,14 @@ const USUAL = {
   humidityPct: {min: 1.06, max: 105},
   weightG: {min: 20, max: 60_000},
 };
+/** A lone value is doubted only if another scale puts it well inside the usual. */
+const TYPICAL = {
+  tempC: {min: 2, max: 22},
+  humidityPct: {min: 50, max: 100},
+  weightG: {min: 100, max: 20_000},
+};
+/** And only if it lies further than this from every value before it. */
+const STEP = 8;
 const WORDS = {
   tempC: {many: 'temperatures', sign: '°C'},
   humidityPct: {many: 'humidities', sign: '%'},
@@ -40,6 +48,43 @@ function askThousands({key, cells}: Specimen, interview: Interview): boolean {
   return answer ?? true;
 }
 
+/**
+ * A sensor's unit can be switched in the middle of a file, and a sheet can mix grams and kilograms.
+ * `numbers` are the column's first ones, in rising order.
+ */
+function strayFinder(
+  measure: Measure,
+  scale: string,
+  numbers: number[],
+  interview: Interview,
+): Notation['strayScale'] {
+  const other = Object.keys(SCALES[measure]).find(name => name !== scale)!;
+  const [own, {label, toStored}] = [SCALES[measure][scale]!, SCALES[measure][other]!];
+  const {many, sign} = WORDS[measure];
+  const isUsual = (number: number): boolean => inRange(own.toStored(number), USUAL[measure]);
+  const seen = {min: numbers.find(isUsual)!, max: numbers.findLast(isUsual)!};
+  return number => {
+    // A cave that overheats gets there step by step.
+    if (isUsual(number) || inRange(number, {min: seen.min - STEP, max: seen.max + STEP})) {
+      seen.min = Math.min(seen.min, number);
+      seen.max = Math.max(seen.max, number);
+      return null;
+    }
+    if (!inRange(toStored(number), TYPICAL[measure])) return null;
+    const amount = (stored: number): string => `${formatNumber(stored, 2)} ${sign}`;
+    const isOther = interview.ask({
+      key: `strays ${measure}`,
+      title: `Which unit are ${many} such as ${formatNumber(number, 3)} in?`,
+      note: `They do not look like the file’s other ${many}.`,
+      options: [
+        {value: true, label: `${label}: ${amount(toStored(number))}`},
+        {value: false, label: `As written: ${amount(own.toStored(number))}`},
+      ],
+    });
+    return isOther ? other : null;
+  };
+}
+
 /** The header's scale where the values bear it out, and otherwise the maker's. */
 export function findNotation(measure: Measure, specimen: Specimen, interview: Interview): Notation {
   const {key, title, cells} = specimen;
@@ -64,6 +109,11 @@ export function findNotation(measure: Measure, specimen: Specimen, interview: In
   const fits = (scale: string): boolean =>
     numbers.filter(number => inRange(scales[scale]!.toStored(number), USUAL[measure])).length >=
     numbers.length / 4;
+  const inScale = (scale: string): Notation => ({
+    scale,
+    thousands,
+    strayScale: fits(scale) ? strayFinder(measure, scale, numbers, interview) : undefined,
+  });
   const likely = Object.keys(scales).filter(fits);
   const isFar = (scale: string): boolean =>
     !fits(scale) && likely.some(other => !scales[other]!.rare || !holds(scale));
@@ -73,7 +123,7 @@ export function findNotation(measure: Measure, specimen: Specimen, interview: In
     storedValue(measure, scale, middle) !== null && (measure !== 'humidityPct' || fits(scale));
   const isAnswered = interview.said(`scale ${measure} ${key}`) !== undefined;
   if (stated && !isFar(stated) && holds(stated) && (titled || !isAnswered)) {
-    return {scale: stated, thousands};
+    return inScale(stated);
   }
 
   const {many, sign} = WORDS[measure];
@@ -95,5 +145,5 @@ export function findNotation(measure: Measure, specimen: Specimen, interview: In
     },
     earlier => fits(earlier),
   );
-  return {scale: scale ?? options[0]!.value, thousands};
+  return inScale(scale ?? options[0]!.value);
 }

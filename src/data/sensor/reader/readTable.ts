@@ -1,7 +1,9 @@
 import {tidy, type Cells} from './csvRows';
 import {findDateOrder} from './dateOrder';
+import {names} from './headers';
 import {createInterview, type Answers, type AskedQuestion, type Interview} from './interview';
 import {findNotation, type Specimen} from './notation';
+import {choosePart} from './parts';
 import {readHistory, type HistoryReadings} from './readHistory';
 import {readSheet, type SheetReadings} from './readSheet';
 import {findRoles, type Role} from './roles';
@@ -11,7 +13,7 @@ import {chooseSensors, type SensorChoice} from './sensors';
 import type {Table} from './table';
 import {createTimeReader, NO_TIME} from './timeReader';
 import {isNothing, type Notation} from './values';
-import {createZoneReader, zoneInTitle} from './zones';
+import {createZoneReader, zoneIn, zoneInTitle} from './zones';
 import type {Instant} from '../../../utils/dates';
 import {InputError} from '../../../utils/errors';
 import {countOf} from '../../../utils/numbers';
@@ -107,6 +109,12 @@ function askAboutClashes({history, repeated}: HistoryReadings, interview: Interv
   });
 }
 
+/** A zone that the file names away from its times: in a column, or above the table. */
+function zoneBeside({columns, above}: Table): string {
+  const named = columns.filter(({title}) => names(title, 'zone'));
+  return named.map(({cells}) => zoneIn(cells[0] ?? '')).find(Boolean) ?? zoneInTitle(above);
+}
+
 async function findMethod(
   table: Table,
   roles: Role[],
@@ -128,11 +136,27 @@ async function findMethod(
     table,
     roles,
     shape: shapeOf(roles, sensors),
-    times: {order, zone, readZone: createZoneReader(interview)},
+    times: {order, zone, readZone: createZoneReader(interview, zoneBeside(table), now)},
     notations: notationsOf(table, roles, sensors, interview),
     latest: Math.floor((now + CLOCK_GRACE) / SECOND),
   };
   return {method, sample: sensors?.sample ?? table.sample};
+}
+
+async function readRows(
+  method: Method,
+  kind: ImportKind,
+  interview: Interview,
+  pace: Pace,
+): Promise<Readings> {
+  const read = kind === 'entries' ? readSheet : readHistory;
+  const all = await read(method, pace);
+  // Only a row without a time can part one table from the next.
+  const part = all.faults.badTime && (await choosePart(method, interview, pace));
+  if (!part) return all;
+  const readings = await read(part.method, pace);
+  readings.faults.otherSensor ??= part.others;
+  return readings;
 }
 
 /** Reads a table as far as the answers allow, and changes nothing. */
@@ -163,8 +187,8 @@ export async function readTable(
     open.kind = said === 'entries' || said === 'history' ? said : proposed;
     open.unit = method.notations.tempC.scale === 'F' ? 'F' : 'C';
     if (interview.isOpen()) return open;
-    const readings = await (open.kind === 'entries' ? readSheet : readHistory)(method, pace);
-    if (readings.kind === 'history') askAboutClashes(readings, interview);
+    const readings = await readRows(method, open.kind, interview, pace);
+    if (readings.kind === 'history' && !interview.isOpen()) askAboutClashes(readings, interview);
     return interview.isOpen() ? open : {...open, readings};
   } catch (error) {
     if (error instanceof InputError) return {...open, problem: error.message};

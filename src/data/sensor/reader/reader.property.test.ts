@@ -25,7 +25,9 @@ test.each(ZONES)(
       return `${wall.format(start + index * 20 * MINUTE)},${hour % 50},${80 + (index % 3)}`;
     });
     for (const ordered of [rows, [...rows].reverse()]) {
-      const {hours, faults} = await readCsv([HEADER, ...ordered].join('\r\n'));
+      const {hours, faults} = await readCsv([HEADER, ...ordered].join('\r\n'), {
+        'strays tempC': false,
+      });
       const wrong = hours.filter(
         (hour, index) =>
           hour.hourAt !== start + index * HOUR ||

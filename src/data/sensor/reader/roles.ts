@@ -1,5 +1,6 @@
 import {
   clockCandidates,
+  halfDayCandidates,
   hasClock,
   measureCandidates,
   sensorCandidates,
@@ -22,6 +23,7 @@ export const ROLES = {
   memo: 'Note',
   nothing: 'Nothing',
   clock: 'Time of day',
+  half: 'AM or PM',
   sensor: 'Sensor name',
   value: 'Sensor’s value',
   cut: 'Cut',
@@ -71,19 +73,24 @@ function cast(casting: Casting, role: Role, candidates: Column[], doubt: string 
   const index = interview.ask<number | null>({
     key,
     title: `Which column is the ${word}?`,
-    note: doubt ?? 'More than one could be. Choose the one for this cheese.',
+    note: doubt ?? 'More than one could be. Choose the one to import.',
     options: role === 'time' ? options : [...options, {value: null, label: `No ${word}`}],
   });
   if (typeof index === 'number') roles[index] = role;
 }
 
-function doubtAbout(measure: Measure, [column, rival]: Column[]): string | null {
+function doubtAbout({table}: Casting, measure: Measure, [column, rival]: Column[]): string | null {
   if (!column || rival) return null;
   if (!suits(measure, column))
     return `The values under ${quoted(column.title)} do not look like it.`;
-  // Salt and milk are weighed too.
-  const isUnnamed = measure === 'weightG' && !names(column.title, measure);
-  return isUnnamed ? 'Only its unit suggests it.' : null;
+  if (measure === 'tempC' || names(column.title, measure)) return null;
+  // Salt and milk are weighed too. Where we know the other headers’ words, a percentage under
+  // an unknown one is more likely of salt, or of a fan.
+  const mayBeOther =
+    measure === 'weightG' ||
+    (/[a-z]{3}/i.test(column.title) &&
+      table.columns.some(({title}) => names(title, 'tempC') || names(title, 'weightG')));
+  return mayBeOther ? 'Only its unit suggests it.' : null;
 }
 
 /** Of several probes side by side, the humidity is that of the probe whose temperature was chosen. */
@@ -93,7 +100,7 @@ function castClimate(casting: Casting): void {
     measure => measureCandidates(measure, columns).length > 1,
   );
   const temperatures = measureCandidates('tempC', freeIn(casting));
-  cast(casting, 'tempC', temperatures, doubtAbout('tempC', temperatures));
+  cast(casting, 'tempC', temperatures, doubtAbout(casting, 'tempC', temperatures));
 
   const humidities = measureCandidates('humidityPct', freeIn(casting));
   const chosen = holderOf(casting, 'tempC');
@@ -109,7 +116,7 @@ function castClimate(casting: Casting): void {
   }
   const doubt =
     isChoice && chosen ? 'Choose the one from the same sensor as the temperature.' : null;
-  cast(casting, 'humidityPct', humidities, doubt ?? doubtAbout('humidityPct', humidities));
+  cast(casting, 'humidityPct', humidities, doubt ?? doubtAbout(casting, 'humidityPct', humidities));
 }
 
 const UNNAMED = 'The headers do not say.';
@@ -132,10 +139,13 @@ function castAll(casting: Casting): void {
   cast(casting, 'time', timeCandidates(freeIn(casting)), null);
   const time = holderOf(casting, 'time');
   if (time && !hasClock(time)) cast(casting, 'clock', clockCandidates(freeIn(casting)), null);
+  if (time && (hasClock(time) || roles.includes('clock'))) {
+    cast(casting, 'half', halfDayCandidates(freeIn(casting)), null);
+  }
 
   castClimate(casting);
   const weights = measureCandidates('weightG', freeIn(casting));
-  cast(casting, 'weightG', weights, doubtAbout('weightG', weights));
+  cast(casting, 'weightG', weights, doubtAbout(casting, 'weightG', weights));
   const notes = freeIn(casting).filter(
     ({title, holds}) => holds !== 'nothing' && names(title, 'memo'),
   );

@@ -5,7 +5,7 @@ import type {Role} from './roles';
 import type {Measure} from './scales';
 import type {SensorChoice} from './sensors';
 import type {Table} from './table';
-import {datePart} from './timeParts';
+import {clockWithColon, datePart} from './timeParts';
 import type {TimeStyle} from './timeReader';
 import type {Notation} from './values';
 import {OWN_ENTRY} from '../exportFormat';
@@ -39,29 +39,33 @@ export const timeFault = (cell?: string): RowFault => (isGarbled(cell) ? 'garble
 export function shapeOf(roles: Role[], sensors: SensorChoice | null): RowShape {
   const width = roles.length;
   const columnOf = (role: Role): number => (roles.includes(role) ? roles.indexOf(role) : width + 3);
-  const [date, clock, value, source] = [
+  const [date, clock, half, value, source] = [
     columnOf('time'),
     columnOf('clock'),
+    columnOf('half'),
     columnOf('value'),
     columnOf('source'),
   ];
   const each = sensors?.each;
+  const isSplit = clock < width || half < width;
   // What `prepare` works out is put after the row's own cells.
   const at = {
-    time: clock < width ? width : date,
+    time: isSplit ? width : date,
     tempC: each ? width + 1 : columnOf('tempC'),
     humidityPct: each ? width + 2 : columnOf('humidityPct'),
     weightG: columnOf('weightG'),
     cut: columnOf('cut'),
   };
   const dayOf = memoize(cell => datePart(cell) || cell);
+  const clockOf = memoize(clockWithColon);
 
   function prepare(row: Cells): Cells | RowFault {
     // Unquoted decimal commas between commas shift every later column.
     if (row.length > width && !isBlank(row.slice(width))) return 'extraCells';
     if (source < width && !['', OWN_ENTRY].includes(tidy(row[source]))) return 'otherSource';
     const cells = row.slice(0, width);
-    if (clock < width) cells[width] = `${dayOf(row[date] ?? '')} ${row[clock] ?? ''}`;
+    if (clock < width) cells[width] = `${dayOf(row[date] ?? '')} ${clockOf(row[clock] ?? '')}`;
+    if (half < width) cells[width] = `${cells[width] ?? row[date]} ${row[half] ?? ''}`;
     if (!sensors) return cells;
     const name = sensors.nameOf(row);
     if (!each) return name === sensors.only ? cells : 'otherSensor';
@@ -71,5 +75,5 @@ export function shapeOf(roles: Role[], sensors: SensorChoice | null): RowShape {
     return cells;
   }
 
-  return {at, width, isIrregular: clock < width || source < width || sensors !== null, prepare};
+  return {at, width, isIrregular: isSplit || source < width || sensors !== null, prepare};
 }

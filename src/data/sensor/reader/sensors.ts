@@ -98,9 +98,9 @@ export async function chooseSensors(
   const isSure = naming.some(({title}) => names(title, 'sensor'));
   const only = interview.ask<string | null>({
     key: 'sensor',
-    title: 'Which sensor is this cheese’s?',
+    title: 'Whose rows are to be imported?',
     note: 'The file has rows under several names. Only the chosen one’s are imported.',
-    options: isSure ? options : [...options, {value: null, label: 'All rows are from one sensor'}],
+    options: isSure ? options : [...options, {value: null, label: 'All rows belong together'}],
   });
   return typeof only === 'string' ? {nameOf, only, sample: sensors.get(only)!} : null;
 }

@@ -1,6 +1,6 @@
 import {tidy} from './csvRows';
 import {zoneIn} from './zones';
-import {readingsOf} from '../../../utils/dateInput';
+import {parseTime, readingsOf} from '../../../utils/dateInput';
 import type {LocalDate} from '../../../utils/dates';
 import {DAY, SECOND} from '../../../utils/zone';
 
@@ -20,9 +20,14 @@ export function meaningsOf(date: string): DateMeanings {
   return {dayFirst, monthFirst: others[0], yearFirst};
 }
 
+/** Korean, Chinese and Japanese put the half of the day before the hour. */
+const HALF_FIRST = /^(.{6,40}?)\s*(?:오전|上午|午前|(오후|下午|午後))\s*(\d\d?)$/;
+
 /** Splits what stands before a time's first colon. */
 export function dateAndHour(head: string): {date: string; hour: number} | null {
   const [, date, hour] = /^(.{6,40}?)(?:\sat\s|[\st,_-]+)(\d\d?)$/i.exec(tidy(head)) ?? [];
+  const [, day, afternoon, ofTwelve] = HALF_FIRST.exec(tidy(head)) ?? [];
+  if (day) return {date: day, hour: (Number(ofTwelve) % 12) + (afternoon ? 12 : 0)};
   return date ? {date, hour: Number(hour)} : null;
 }
 
@@ -62,6 +67,15 @@ export function withColon(cell: string): string {
   if (!clock) return `${text} 0:00`;
   const [, hour, minute = '00', second = '00', rest = ''] = clock;
   return `${text.slice(0, clock.index)} ${hour}:${minute}:${second}${rest}`;
+}
+
+/** A time of day in a column of its own may be written as one would type it: `8`, `0800` or `8am`. */
+export function clockWithColon(cell: string): string {
+  try {
+    return cell.includes(':') ? cell : parseTime(cell);
+  } catch {
+    return cell;
+  }
 }
 
 /** The part of a date and time that names the day. */

@@ -37,6 +37,8 @@ export function amountIn(cell = ''): Amount | null {
 export interface Notation {
   scale: string;
   thousands: boolean;
+  /** The scale of a number that seems to be in another one than its column, or else null. */
+  strayScale?(number: number): string | null;
 }
 
 /** In the stored unit, or null outside its range. */
@@ -49,12 +51,14 @@ export function storedValue(measure: Measure, scale: string, number: number): nu
 /** Null for an empty cell. A unit beside the number goes before the column's. */
 export function readValue(
   measure: Measure,
-  {scale, thousands}: Notation,
+  {scale, thousands, strayScale}: Notation,
   cell = '',
 ): number | null | 'notNumber' | 'outOfRange' {
   if (isNothing(cell)) return null;
   const amount = amountIn(thousands ? tidy(cell).replace(MAYBE_THOUSANDS, '$1$2') : cell);
   if (!amount || !isSign(measure, amount.sign)) return 'notNumber';
   const own = amount.sign === '' ? null : scaleIn(measure, amount.sign);
-  return storedValue(measure, own ?? scale, amount.number) ?? 'outOfRange';
+  return (
+    storedValue(measure, own ?? strayScale?.(amount.number) ?? scale, amount.number) ?? 'outOfRange'
+  );
 }

@@ -1,6 +1,8 @@
 import {quoted} from './csvRows';
 import type {Interview} from './interview';
 import {twoDigits} from '../../../utils/dateInput';
+import type {Instant} from '../../../utils/dates';
+import {DAY, SECOND, toWall} from '../../../utils/zone';
 
 /** Hours ahead of UTC, for names that mean one zone. */
 // prettier-ignore
@@ -71,14 +73,43 @@ function askZone(name: string, interview: Interview): number | null {
 /** Gives a zone's seconds ahead of UTC, null for the phone's own zone, or NaN for no zone at all. */
 export type ZoneReader = (zone: string) => number | null;
 
-export function createZoneReader(interview: Interview): ZoneReader {
+/** Seconds ahead of UTC, if the zone can mean only one thing. */
+function certainOffset(zone: string): number | undefined {
+  const [offset, sign, hours = 0, minutes = 0] = OFFSET.exec(zone) ?? [];
+  if (offset) return (sign === '-' ? -60 : 60) * (Number(hours) * 60 + Number(minutes));
+  const certain = CERTAIN[zone.toUpperCase()];
+  return certain === undefined ? certain : certain * 3600;
+}
+
+/** Apps name a zone by its winter or its summer time all year round. */
+const isPhones = (zone: string, now: Instant): boolean =>
+  [0, 120, 240].some(days => {
+    const at = now - days * DAY;
+    return (toWall(at) - at) / SECOND === certainOffset(zone);
+  });
+
+function askWhetherIn(zone: string, interview: Interview): boolean {
+  const answer = interview.ask({
+    key: `in zone ${zone}`,
+    title: 'Which time zone are the times in?',
+    note: `The file mentions ${quoted(zone)}, but not with its times.`,
+    options: [
+      {value: true, label: `In ${quoted(zone)}`},
+      {value: false, label: 'In this phone’s zone'},
+    ],
+  });
+  return answer ?? false;
+}
+
+/** `beside` is a zone that the file names elsewhere, which may be that of times without one. */
+export function createZoneReader(interview: Interview, beside: string, now: Instant): ZoneReader {
   const asked = new Set<string>();
-  return zone => {
+  const isForeign = beside !== '' && !isPhones(beside, now);
+  return written => {
+    const zone = written || (isForeign && askWhetherIn(beside, interview) ? beside : '');
     if (zone === '') return null;
-    const [offset, sign, hours = 0, minutes = 0] = OFFSET.exec(zone) ?? [];
-    if (offset) return (sign === '-' ? -60 : 60) * (Number(hours) * 60 + Number(minutes));
-    const certain = CERTAIN[zone.toUpperCase()];
-    if (certain !== undefined) return certain * 3600;
+    const certain = certainOffset(zone);
+    if (certain !== undefined) return certain;
     if (!asked.has(zone) && asked.size === MOST_NAMES) return NaN;
     asked.add(zone);
     const answer = askZone(zone, interview);
