@@ -321,3 +321,52 @@ test('a cave’s screen shows its chart and readings, and leads to an import', a
   await button(page, 'Import readings').click();
   await expect(page.getByRole('heading', {name: 'Import readings'})).toBeVisible();
 });
+
+test('a first move can be made just now, with other targets, and its stay can go', async ({
+  page,
+}) => {
+  await openAppWith(page, {batches: [tomme], caves: [cellar]});
+  await openBatch(page, 'Tomme 1');
+  await button(page, 'Move').click();
+  await expect(field(page, 'Since')).toHaveValue('2026-06-02');
+  await button(page, 'Just now').click();
+  await pick(page, 'Whose targets', 'The cave’s');
+  await pick(page, 'Whose targets', 'Other');
+  await fill(page, {'Highest temperature': '9'});
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('The highest cannot be below the lowest.');
+  await fill(page, {'Highest temperature': '11'});
+  await button(page, 'Save').click();
+  await button(page, 'Move').click();
+  await button(page, 'History').click();
+  await expect(button(page, /^Cellar/)).toContainText('10–11 °CSince 15 Jun 2026, 12:0');
+
+  await button(page, /^Cellar/).click();
+  await button(page, 'Remove stay').click();
+  await expect(text(page, 'No moves or targets yet')).toBeVisible();
+  await page.goForward();
+  await expect(text(page, 'This stay no longer exists')).toBeVisible();
+});
+
+test('a retired cave can be used again', async ({page}) => {
+  await openAppWith(page, {caves: [{...cellar, retired: true}]});
+  await tab(page, 'Caves').click();
+  await button(group(page, 'Retired caves'), 'Cellar').click();
+  await button(page, 'Use it again').click();
+  await expect(button(page, 'Use it again')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(field(group(page, 'Cellar'), 'Temperature')).toBeVisible();
+});
+
+test('a reload asks before it drops a typed round, and not once that is saved', async ({page}) => {
+  await openAppWith(page, {caves: [cellar]});
+  const isHeld = () =>
+    page.evaluate(() => !window.dispatchEvent(new Event('beforeunload', {cancelable: true})));
+  await tab(page, 'Caves').click();
+  await fill(page, {Temperature: '12'});
+  await tab(page, 'Stats').click();
+  await expect.poll(isHeld).toBe(true);
+  await tab(page, 'Caves').click();
+  await button(page, 'Save round').click();
+  await expect.poll(isHeld).toBe(false);
+});

@@ -21,6 +21,7 @@ export function caveModel(lives, caveIds) {
   const caves = new Map(caveIds.map(id => [id, {retired: false}]));
   let typed = [];
   let rows = [];
+  let replacements = 0;
 
   const changesAt = (values, slot) => values[slot] !== (values[slot - 1] ?? null);
   const stayBegins = ({place, target}, slot) => changesAt(place, slot) || changesAt(target, slot);
@@ -70,6 +71,21 @@ export function caveModel(lives, caveIds) {
       const wheel = wheels.get(id);
       paint(wheel, slot, wheel.place[slot - 1] ?? null, wheel.target[slot - 1] ?? null);
     },
+    /** Whether it is accepted. The other moves and changes of target stay as they were made. */
+    correctStay(id, start, slot, caveId, target) {
+      const wheel = wheels.get(id);
+      if (slot !== start && !alive(wheel, slot)) return false;
+      const {place, target: targets} = wheel;
+      const wanted = target ?? targets[start];
+      Object.assign(wheel, {place: slots(), target: slots()});
+      for (const at of place.keys()) {
+        const isKept = at !== start && at !== slot && stayBegins({place, target: targets}, at);
+        if (at === slot || isKept) wheel.target.fill(isKept ? targets[at] : wanted, at);
+        if (at === slot) wheel.place.fill(caveId, at);
+        else if (isKept && changesAt(place, at)) wheel.place.fill(place[at], at);
+      }
+      return true;
+    },
     type: row => typed.push(row),
     untype: id => (typed = typed.filter(row => row.id !== id)),
     /** The rows that the owner would gain. */
@@ -81,6 +97,12 @@ export function caveModel(lives, caveIds) {
       ),
     addRows: (ownerId, importId, added) =>
       rows.push(...added.map(row => ({...row, ownerId, importId}))),
+    replacements: () => replacements,
+    replaceRows(ownerId, importId, file) {
+      replacements = (replacements + 1) % 40;
+      rows = rows.filter(row => row.ownerId !== ownerId || !file.some(({at}) => at === row.at));
+      this.addRows(ownerId, importId, this.newRows(ownerId, file));
+    },
     removeImport: importId => (rows = rows.filter(row => row.importId !== importId)),
     deleteWheel(id) {
       wheels.delete(id);

@@ -1,5 +1,5 @@
 import {aCompletion} from '../../testing/careFixtures';
-import {aBatch, aTask, insertRows} from '../../testing/fixtures';
+import {aBatch, aTask, anEntry, insertRows} from '../../testing/fixtures';
 import {REPOSITORIES} from '../../testing/repositories';
 
 const batch = aBatch();
@@ -16,6 +16,27 @@ describe.each(REPOSITORIES)('the %s repository', (_kind, create) => {
       expect(await db.lastCompletion(paused.id, 20)).toEqual(done[1]);
       expect(await db.lastCompletion(paused.id, 9)).toBeNull();
     });
+  });
+
+  test('gives each batch’s newest photo, and its last weight unless it was cut since', async () => {
+    const repository = create();
+    const batches = ['a', 'b', 'c', 'd'].map(id => aBatch({id}));
+    const agingEntries = [
+      ...batches.slice(0, 3).map(one => anEntry(one, {takenAt: 1, weightG: 900})),
+      ...[2, 3].map(n => anEntry(batches[0], {takenAt: n, photoPath: `photos/${n}.jpg`})),
+      anEntry(batches[1], {takenAt: 2, cut: true}),
+      anEntry(batches[2], {takenAt: 2, cut: true, weightG: 450}),
+    ];
+    await insertRows(repository, {batches, agingEntries});
+    const looks = await repository.read(db => db.lastLooks());
+    expect(Object.fromEntries(looks.map(one => [one.batchId, [one.photoPath, one.lastG]]))).toEqual(
+      {
+        a: ['photos/3.jpg', 900],
+        b: [null, null],
+        c: [null, 450],
+        d: [null, null],
+      },
+    );
   });
 
   test('lists the tasks that are neither paused nor of a complete batch, soonest first', async () => {

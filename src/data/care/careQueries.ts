@@ -3,7 +3,16 @@ import type {Instant} from '../../utils/dates';
 
 export type DueTask = Omit<CareTask, 'intervalDays' | 'paused'> & {batchName: string};
 
+/** What tells a wheel on the round: its newest photo, and its last weight unless it was cut since. */
+export interface LastLook {
+  batchId: string;
+  photoPath: string | null;
+  lastG: number | null;
+}
+
 export interface CareQueries {
+  /** One for each batch. */
+  lastLooks(): Promise<LastLook[]>;
   /** The unpaused tasks of batches that are not complete, soonest first. */
   activeTasks(): Promise<DueTask[]>;
   /** A task's latest completion at or before that moment. */

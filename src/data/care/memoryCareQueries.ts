@@ -1,8 +1,19 @@
 import type {CareQueries} from './careQueries';
+import {memoryEntryQueries} from '../entries/memoryEntryQueries';
+import {weightToCompare} from '../entries/weightRules';
 import type {RowsOf} from '../schema/memoryRows';
 
 export function memoryCareQueries(rowsOf: RowsOf): CareQueries {
+  const {entryPhotos, weighings} = memoryEntryQueries(rowsOf);
   return {
+    lastLooks: () =>
+      Promise.all(
+        rowsOf('batches').map(async ({id}) => ({
+          batchId: id,
+          photoPath: (await entryPhotos(id))[0]?.photoPath ?? null,
+          lastG: weightToCompare(await weighings(id)),
+        })),
+      ),
     activeTasks: async () =>
       rowsOf('careTasks')
         .flatMap(({intervalDays, paused, ...task}) => {

@@ -2,8 +2,22 @@ import type {CareQueries} from './careQueries';
 import type {TaskCompletion} from './careTables';
 import type {SqlConnection} from '../../services/sqlite/connection';
 
+const LAST_LOOKS = `SELECT id AS batchId,
+  (SELECT photoPath FROM agingEntries INDEXED BY entriesWithPhoto
+    WHERE batchId = batches.id AND photoPath IS NOT NULL
+    ORDER BY takenAt DESC, id DESC LIMIT 1) AS photoPath,
+  (SELECT weightG FROM (
+      SELECT id, takenAt, weightG FROM agingEntries INDEXED BY entriesWithWeight
+      WHERE batchId = batches.id AND weightG IS NOT NULL
+      ORDER BY takenAt DESC, id DESC LIMIT 1) AS weighed
+    WHERE NOT EXISTS (
+      SELECT 1 FROM agingEntries INDEXED BY entriesWithCut
+      WHERE batchId = batches.id AND cut AND (takenAt, id) > (weighed.takenAt, weighed.id))) AS lastG
+  FROM batches`;
+
 export function sqlCareQueries(sql: SqlConnection): CareQueries {
   return {
+    lastLooks: () => sql.getAllAsync(LAST_LOOKS, []),
     activeTasks: () =>
       sql.getAllAsync(
         `SELECT task.id, batchId, type, label, nextDue, notificationId, name AS batchName

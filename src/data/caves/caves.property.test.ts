@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import {wheelsReached} from './caveRules';
 import {deleteCave, retireCave} from './caveWrites';
 import {addCaveReading, deleteCaveReading, updateCaveReading} from './readingWrites';
+import {readRoundFacts} from './roundReads';
 import {stayAt} from './stayRules';
-import {moveWheel, removeStay, setTargets, undoStayChange} from './stayWrites';
+import {correctStay, moveWheel, removeStay, setTargets, undoStayChange} from './stayWrites';
 import {NO_TARGETS} from './targetRules';
 import {createFakeFileStore} from '../../services/files/fakeFileStore';
 import {LAST_SLOT, caveModel, timeAt} from '../../testing/caveModel';
@@ -13,9 +14,10 @@ import {REPOSITORIES} from '../../testing/repositories';
 import {importRows} from '../../testing/sensorFiles';
 import {ALL_TIME} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {MINUTE} from '../../utils/zone';
+import {HOUR, MINUTE} from '../../utils/zone';
 import {deleteBatch} from '../batches/batchWrites';
 import {readAverages, readLatest, readLog} from '../log/logReads';
+import {sourcesOf} from '../log/logRules';
 import {removeImport} from '../sensor/sensorWrites';
 
 const BATCHES = [
@@ -72,6 +74,15 @@ const ACTIONS = {
     await removeStay(services, wheel, slot === 0 ? ALL_TIME.from : timeAt(slot));
     model.removeStay(wheel, slot);
   },
+  async correctStay({services, model}, {wheel, cave, slot, low, n}) {
+    const start = pick(model.stayStarts(wheel).filter(Boolean), n);
+    if (start === undefined) return;
+    const caveId = n % 5 === 0 ? null : cave;
+    const move = {caveId, since: timeAt(slot), targets: targetsFrom(low)};
+    expect(await accepted(correctStay(services, wheel, timeAt(start), move))).toBe(
+      model.correctStay(wheel, start, slot, caveId, low),
+    );
+  },
   async read({services, model}, {cave, slot, n}) {
     const [at, tempC] = [timeAt(slot) - (n % 2), n % 20];
     const {id} = await addCaveReading(services, cave, {takenAt: at, tempC, humidityPct: null});
@@ -105,6 +116,15 @@ const ACTIONS = {
     expect(id !== null).toBe(added.length > 0);
     model.addRows(ownerId, id, added);
   },
+  async replaceFile({services, model}, {wheel, cave, slot, n}) {
+    const ownerId = n % 3 === 0 ? wheel : cave;
+    // Whole hours, all of them off by more than any tolerance.
+    const file = fileOf(ownerId, 3 * (slot >> 1), 3 * (1 + (n % 20)))
+      .filter(({at}) => at < NOW)
+      .map(row => ({...row, tempC: row.tempC + 10 + model.replacements()}));
+    const {id} = await importRows(services, ownerOf(ownerId), file, {replace: true});
+    model.replaceRows(ownerId, id, file);
+  },
   async removeImport({services, model}, {n}) {
     const id = pick(model.imports(), n);
     if (!id) return;
@@ -124,7 +144,15 @@ const ACTIONS = {
     model[shown ? 'retireCave' : 'deleteCave'](cave);
   },
 };
-const OFTEN = {move: 8, read: 5, importFile: 5, removeStay: 2, removeImport: 2};
+const OFTEN = {
+  move: 8,
+  read: 5,
+  importFile: 5,
+  correctStay: 3,
+  replaceFile: 2,
+  removeStay: 2,
+  removeImport: 2,
+};
 
 const step = fc.record({
   action: fc.oneof(
@@ -138,14 +166,32 @@ const step = fc.record({
   n: fc.nat(1000),
 });
 
-async function compareLog(db, model, id) {
+/** The readings, the hours and the sum of their means, as the chart asks for them. */
+async function chartedIn(db, log) {
+  const grid = {from: timeAt(0), to: NOW + HOUR, step: 5 * HOUR};
+  const open = {min: null, max: null};
+  const [typed, hours] = [[], []];
+  for (const source of sourcesOf(log, grid)) {
+    const table = source.ownerId === log.batchId ? 'agingEntries' : 'caveReadings';
+    typed.push(...(await db.typedColumns(table, ['tempC'], source, grid)).tempC);
+    hours.push(...(await db.sensorColumns(source, grid, {tempC: open, humidityPct: open})).tempC);
+  }
+  const total = (columns, part) => columns.reduce((sum, column) => sum + column[part], 0);
+  return [total(typed, 'count'), total(hours, 'count'), total(hours, 'sum')];
+}
+
+async function compareLog(db, model, round, id) {
   const {ids, hourCount, hourSum, average, latestAt} = model.logOf(id);
   const log = await readLog(db, ownerOf(id));
   const page = await db.logPage({log, after: null, limit: 1000});
   expect(page.map(row => row.id).sort()).toEqual(ids);
   const [totals] = await db.logTotals([log]);
   expect(totals.tempC.hours).toEqual({count: hourCount, sum: expect.closeTo(hourSum, 6)});
-  expect((await readLatest(db, log)).tempC?.at ?? null).toBe(latestAt);
+  const latest = await readLatest(db, log);
+  expect(latest.tempC?.at ?? null).toBe(latestAt);
+  if (id !== 'tasted') expect(round.caves[id] ?? round.wheels[id].latest).toEqual(latest);
+
+  expect(await chartedIn(db, log)).toEqual([ids.length, hourCount, expect.closeTo(hourSum, 6)]);
 
   const batch = BATCHES.find(other => other.id === id);
   if (!batch) return;
@@ -185,8 +231,9 @@ test.each(REPOSITORIES)(
         await ACTIONS[action]({services, model}, {...rest, ...chosen});
       }
       await services.repository.read(async db => {
+        const round = await readRoundFacts(db);
         for (const id of [...model.wheels.keys(), ...model.caves.keys()])
-          await compareLog(db, model, id);
+          await compareLog(db, model, round, id);
       });
     });
     await fc.assert(property, {numRuns: 100});

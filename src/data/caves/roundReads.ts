@@ -1,18 +1,12 @@
 import {staysByWheel} from './caveRules';
-import type {Stay} from './caveTables';
-import type {Batch} from '../batches/batchTables';
-import type {Database, Repository} from '../database/types';
-import {weightToCompare} from '../entries/weightRules';
-import {readLatest, type Latest} from '../log/logReads';
-import {caveLog, wheelLog} from '../log/logRules';
+import type {LastLook} from '../care/careQueries';
+import type {Database} from '../database/types';
+import type {LatestValue} from '../log/logQueries';
+import type {Latest} from '../log/logReads';
+import {caveLog, sourcesOf, wheelLog, type Log} from '../log/logRules';
 
 /** What the round shows of a wheel's log. */
-export interface WheelFacts {
-  latest: Latest;
-  photoPath: string | null;
-  /** What a new weight should be near. */
-  lastG: number | null;
-}
+export type WheelFacts = LastLook & {latest: Latest};
 
 /** By id. */
 export interface RoundFacts {
@@ -20,26 +14,44 @@ export interface RoundFacts {
   wheels: Record<string, WheelFacts | undefined>;
 }
 
-async function readWheel(db: Database, batch: Batch, stays: Stay[]): Promise<WheelFacts> {
-  const [photo] = await db.entryPage({batchId: batch.id, after: null, limit: 1, onlyPhotos: true});
-  return {
-    latest: await readLatest(db, wheelLog(batch, stays)),
-    photoPath: photo?.photoPath ?? null,
-    lastG: weightToCompare(await db.weighings(batch.id)),
-  };
+/** Asks once for the newest values in every part of every log, and gives each log the newest of its own. */
+async function latestOfEach(db: Database, logs: readonly Log[]): Promise<(log: Log) => Latest> {
+  const spans = logs
+    .flatMap(log => sourcesOf(log))
+    .map(({ownerId, from, to}) => ({caveId: ownerId, from, to}));
+  const found = await db.newestValues({batchId: null, caves: spans, targets: []});
+
+  function newestIn(log: Log, values: LatestValue[]): LatestValue | null {
+    const own = sourcesOf(log).flatMap(({ownerId, from, to}) =>
+      values.filter(({caveId, at}) => caveId === ownerId && at >= from && at <= to),
+    );
+    // The sort is stable, so at equal times the wheel's own comes first, and a typed value before an hour.
+    const [newest] = own.sort((a, b) => b.at - a.at);
+    if (!newest) return null;
+    return newest.caveId === log.batchId ? {...newest, caveId: null} : newest;
+  }
+
+  return log => ({
+    tempC: newestIn(log, found.tempC),
+    humidityPct: newestIn(log, found.humidityPct),
+  });
 }
 
-/** One turn at the database for each cave and wheel, so that no write waits for them all. */
-export async function readRoundFacts({read}: Pick<Repository, 'read'>): Promise<RoundFacts> {
+/** Takes as many queries for a hundred wheels as for one. */
+export async function readRoundFacts(db: Database): Promise<RoundFacts> {
+  const staysOf = staysByWheel(await db.stays.find());
+  const caves = (await db.caves.find()).map(cave => [cave.id, caveLog(cave)] as const);
+  const wheels = new Map(
+    (await db.batches.find())
+      .filter(({status}) => status !== 'complete')
+      .map(batch => [batch.id, wheelLog(batch, staysOf(batch.id))]),
+  );
+  const latestOf = await latestOfEach(db, [...caves.map(([, log]) => log), ...wheels.values()]);
   const facts: RoundFacts = {caves: {}, wheels: {}};
-  for (const cave of await read(db => db.caves.find({retired: false}))) {
-    facts.caves[cave.id] = await read(db => readLatest(db, caveLog(cave)));
-  }
-  const staysOf = staysByWheel(await read(db => db.stays.find()));
-  for (const status of ['making', 'aging'] as const) {
-    for (const batch of await read(db => db.batches.find({status}))) {
-      facts.wheels[batch.id] = await read(db => readWheel(db, batch, staysOf(batch.id)));
-    }
+  for (const [id, log] of caves) facts.caves[id] = latestOf(log);
+  for (const look of await db.lastLooks()) {
+    const log = wheels.get(look.batchId);
+    if (log) facts.wheels[look.batchId] = {...look, latest: latestOf(log)};
   }
   return facts;
 }

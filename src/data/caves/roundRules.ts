@@ -34,21 +34,28 @@ interface Rows {
 
 /**
  * Each cave in use with its wheels, then the wheels in none. A wheel that is still being made takes
- * part only if it is in a cave or has a task due.
+ * part only if it is in a cave or has a task due. The caves and wheels in `kept` stay in any case.
  */
-export function roundOf({batches, caves, stays, tasks}: Rows, today: LocalDate): Stop[] {
+export function roundOf(
+  {batches, caves, stays, tasks}: Rows,
+  today: LocalDate,
+  kept: readonly string[] = [],
+): Stop[] {
   const staysOf = staysByWheel(stays);
   const dueTasks = tasks.filter(task => task.nextDue <= today);
   const stops = new Map<string | null, Stop>(
-    caves.filter(({retired}) => !retired).map(cave => [cave.id, {cave, wheels: []}]),
+    caves
+      .filter(({id, retired}) => !retired || kept.includes(id))
+      .map(cave => [cave.id, {cave, wheels: []}]),
   );
   const nowhere: Stop = {cave: null, wheels: []};
   for (const batch of batches) {
-    if (batch.status === 'complete') continue;
+    const isKept = kept.includes(batch.id);
+    if (batch.status === 'complete' && !isKept) continue;
     const own = staysOf(batch.id);
     const due = dueTasks.filter(task => task.batchId === batch.id && isActive(task, batch));
     const stop = stops.get(caveOf(own)) ?? nowhere;
-    if (stop.cave || batch.status === 'aging' || due.length > 0) {
+    if (isKept || stop.cave || batch.status === 'aging' || due.length > 0) {
       stop.wheels.push({batch, stays: own, due});
     }
   }

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 
 import {ArrivalFields, arrivalsOf, useCandidates} from './ArrivalFields';
-import {CaveGone} from './CaveGone';
 import {RemoveCaveButton} from './RemoveCaveButton';
 import {TargetFields, targetCodecs} from './TargetFields';
 import {useCave} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useAppNavigation, type ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
+import {CaveGone} from '../../components/CaveGone';
 import {CheckRow} from '../../components/CheckRow';
 import {Section} from '../../components/Section';
 import {Note} from '../../components/Typography';

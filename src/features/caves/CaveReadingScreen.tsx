@@ -1,11 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState, type ReactElement} from 'react';
 
-import {CaveGone} from './CaveGone';
 import {CaveReadingForm} from './CaveReadingForm';
 import {useCaveReadingQuery} from './caveViews';
 import {useCave} from '../../app/heldSelectors';
 import type {ScreenProps} from '../../app/routes';
+import {CaveGone} from '../../components/CaveGone';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';

@@ -1,13 +1,13 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {CaveGone} from './CaveGone';
 import {wheelNames} from './caveWords';
 import {selectBatches, selectStays, useCave} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {useAppNavigation, type ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
 import {Button} from '../../components/Button';
+import {CaveGone} from '../../components/CaveGone';
 import {Notice} from '../../components/Notice';
 import {BarAction, Footer, Screen} from '../../components/Screen';
 import {ValueRow} from '../../components/ValueRow';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RoundStop} from './RoundStop';
-import {selectRound, useRoundFactsQuery} from './caveViews';
+import {useRoundFactsQuery} from './caveViews';
 import {useRound} from './useRound';
 import {selectCaves} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
@@ -19,11 +19,11 @@ import {SPACE} from '../../components/theme';
 /** The morning round: each cave's climate, and each wheel's weight and due tasks, in one form. */
 export function CavesTab(): ReactElement {
   const navigation = useAppNavigation();
-  const stops = useAppSelector(selectRound);
   const retired = useAppSelector(selectCaves).filter(cave => cave.retired);
   // The tab stays mounted for what is typed, but out of sight it need not follow every commit.
   const facts = useRoundFactsQuery(undefined, {skip: !useIsFocused()});
-  const round = useRound(stops);
+  const round = useRound();
+  const {stops} = round;
   const inUse = stops.some(({cave}) => cave);
   const newCave = (
     <Button mode="outlined" icon="plus" onPress={() => navigation.navigate('CaveForm', {})}>

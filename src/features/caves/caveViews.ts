@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {selectBatches, selectCaves, selectStays, selectTasks} from '../../app/heldSelectors';
-import {backgroundQueries, liveQuery, liveQueryInTurns, queries} from '../../app/queries';
+import {backgroundQueries, liveQuery, queries} from '../../app/queries';
 import {selectToday} from '../../app/todaySlice';
 import {readRoundFacts, type RoundFacts} from '../../data/caves/roundReads';
 import {roundOf} from '../../data/caves/roundRules';
@@ -12,8 +12,16 @@ export const selectActiveCaves = createSelector(selectCaves, caves =>
 );
 
 export const selectRound = createSelector(
-  [selectBatches, selectCaves, selectStays, selectTasks, selectToday],
-  (batches, caves, stays, tasks, today) => roundOf({batches, caves, stays, tasks}, today),
+  [
+    selectBatches,
+    selectCaves,
+    selectStays,
+    selectTasks,
+    selectToday,
+    (_: unknown, kept: readonly string[]) => kept,
+  ],
+  (batches, caves, stays, tasks, today, kept) =>
+    roundOf({batches, caves, stays, tasks}, today, kept),
 );
 
 export const {useCaveReadingQuery} = queries.injectEndpoints({
@@ -26,6 +34,6 @@ export const {useCaveReadingQuery} = queries.injectEndpoints({
 
 export const {useRoundFactsQuery} = backgroundQueries.injectEndpoints({
   endpoints: build => ({
-    roundFacts: build.query(liveQueryInTurns<RoundFacts, void>(LOG_TABLES, readRoundFacts)),
+    roundFacts: build.query(liveQuery<RoundFacts, void>(LOG_TABLES, readRoundFacts)),
   }),
 });

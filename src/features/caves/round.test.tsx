@@ -1,7 +1,10 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 
 import {completeTask} from '../../data/care/careWrites';
+import {retireCave} from '../../data/caves/caveWrites';
 import {updateCaveReading} from '../../data/caves/readingWrites';
+import {readRoundFacts} from '../../data/caves/roundReads';
 import {missesOf, roundOf} from '../../data/caves/roundRules';
 import {NOW, aBatch, aCave, aStay, aTask} from '../../testing/fixtures';
 import {press, renderApp, type} from '../../testing/renderApp';
@@ -66,6 +69,52 @@ test('Undo spares a task that was done elsewhere, and a reading that was correct
   expect(screen.getByLabelText('Temperature')).toHaveDisplayValue('');
   expect(await countsIn(services)).toEqual([1, 0, 1]);
   expect(await rowsOf(services, 'careTasks', {id: flip.id})).toEqual([flip]);
+});
+
+test('what is typed for a wheel and a cave that then leave the round is still saved', async () => {
+  const services = await fillRound();
+  await act(() => retireCave(services, cave.id));
+  await act(() =>
+    services.repository.transact(db => db.batches.put({...batch, status: 'complete'})),
+  );
+  await press('Save round');
+  await screen.findByText('Saved 1 reading and 1 weight');
+  expect(screen.queryByLabelText('Weight')).toBeNull();
+});
+
+test('Android’s Back asks before it leaves the app with a typed round, and only then', async () => {
+  const listeners = new Set<() => boolean>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  });
+  const exit = jest.spyOn(BackHandler, 'exitApp');
+  const back = () =>
+    act(async () => [...listeners].reverse().some(listener => listener()) || exit());
+  await fillRound();
+  await press('Settings');
+  await back();
+  await back();
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('990');
+  expect(exit).not.toHaveBeenCalled();
+  await back();
+  await press('Discard');
+  await waitFor(() => expect(exit).toHaveBeenCalledTimes(1));
+  await back();
+  expect(exit).toHaveBeenCalledTimes(2);
+});
+
+test('the round takes as many queries for thirty wheels as for one', async () => {
+  async function queriesFor(length) {
+    const batches = Array.from({length}, () => aBatch({status: 'aging'}));
+    const stays = batches.map(wheel => aStay(wheel, cave));
+    const {repository, sql} = await testServices({batches, caves: [cave], stays});
+    sql.onStatement = jest.fn();
+    expect(Object.keys((await repository.read(readRoundFacts)).wheels)).toHaveLength(length);
+    return sql.onStatement.mock.calls.length;
+  }
+  expect([await queriesFor(1), await queriesFor(30)]).toEqual([5, 5]);
 });
 
 test('the round leaves out tasted wheels, retired caves, and makes with nothing due', () => {

@@ -1,13 +1,14 @@
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import {selectRound} from './caveViews';
 import {listOf} from './caveWords';
+import {useExitGuard} from './useExitGuard';
 import {useAppSelector, useServices} from '../../app/hooks';
 import {selectUnit} from '../../app/settingsSlice';
 import {numberCodec, temperatureCodec, type Codec} from '../../components/form/codecs';
 import {useEditor, type Editor} from '../../components/form/useEditor';
 import {fillField} from '../../components/form/usePickedField';
-import {useUnloadWarning} from '../../components/form/useUnloadWarning';
 import {successFeedback} from '../../components/haptics';
 import {showStatus, showUndoable} from '../../components/messages';
 import {fieldOf} from '../../data/caves/caveRules';
@@ -21,6 +22,7 @@ import type {TemperatureUnit} from '../../utils/units';
 export type RoundValues = Record<string, number | null>;
 
 export interface RoundForm {
+  stops: Stop[];
   editor: Editor<RoundValues>;
   /** Every task that the round shows. */
   due: Tick[];
@@ -50,6 +52,16 @@ function codecsOf(
 
 const eachField = <T>(fields: object, value: T): Record<string, T> =>
   Object.fromEntries(Object.keys(fields).map(name => [name, value]));
+
+function idsWithText(stops: readonly Stop[], texts: Record<string, string>): string[] {
+  const ids = [
+    ...cavesOf(stops),
+    ...stops.flatMap(({wheels}) => wheels.map(({batch}) => batch.id)),
+  ];
+  return ids.filter(id =>
+    ['tempC', 'humidityPct', 'weightG'].some(name => texts[fieldOf(name, id)]),
+  );
+}
 
 function roundFrom(stops: readonly Stop[], values: RoundValues, tasks: Tick[]): Round {
   const valueOf = (name: string, id: string): number | null => values[fieldOf(name, id)] ?? null;
@@ -113,8 +125,11 @@ function useConvertedDegrees(
 const sameTick = (a: Tick, b: Tick): boolean => a.id === b.id && a.nextDue === b.nextDue;
 
 /** What is typed and ticked in the round. Caves and wheels may come and go meanwhile. */
-export function useRound(stops: readonly Stop[]): RoundForm {
+export function useRound(): RoundForm {
   const services = useServices();
+  // A wheel that is tasted meanwhile, or a cave that is retired, must not take its typed values along.
+  const [typedFor, setTypedFor] = useState<readonly string[]>([]);
+  const stops = useAppSelector(state => selectRound(state, typedFor));
   const unit = useAppSelector(selectUnit);
   const codecs = codecsOf(stops, unit);
   const editor = useEditor<RoundValues>({codecs, initial: eachField(codecs, null)});
@@ -126,7 +141,20 @@ export function useRound(stops: readonly Stop[]): RoundForm {
   const [ticks, setTicks] = useState<readonly Tick[]>([]);
   const due = stops.flatMap(({wheels}) => wheels.flatMap(wheel => wheel.due));
   const isTicked = (task: Tick): boolean => ticks.some(other => sameTick(other, task));
-  useUnloadWarning(editor.edited || due.some(isTicked));
+  const [hasText, setHasText] = useState(false);
+  const {form} = editor;
+  useEffect(() => {
+    function follow(): void {
+      const ids = idsWithText(stops, form.getValues());
+      setHasText(ids.length > 0);
+      setTypedFor(all =>
+        ids.every(id => all.includes(id)) ? all : [...new Set([...all, ...ids])],
+      );
+    }
+    follow();
+    return form.subscribe({formState: {values: true}, callback: follow});
+  }, [form, stops]);
+  useExitGuard(hasText || due.some(isTicked), clear);
   useConvertedDegrees(
     editor,
     cavesOf(stops).map(id => fieldOf('tempC', id)),
@@ -138,6 +166,12 @@ export function useRound(stops: readonly Stop[]): RoundForm {
       ...all.filter(other => !tasks.some(task => task.id === other.id)),
       ...(ticked ? tasks : []),
     ]);
+  }
+
+  function clear(): void {
+    form.reset(eachField(form.getValues(), ''));
+    setTicks([]);
+    setTypedFor([]);
   }
 
   /** So that one slip does not cost the typing of the whole round. */
@@ -153,8 +187,7 @@ export function useRound(stops: readonly Stop[]): RoundForm {
     const round = roundFrom(stops, values, due.filter(isTicked));
     if (!countWords(round)) return showStatus('Type a reading or a weight, or tick a task.');
     const saved = await saveRound(services, round);
-    editor.form.reset(eachField(editor.form.getValues(), ''));
-    setTicks([]);
+    clear();
     Keyboard.dismiss();
     successFeedback();
     showUndoable(`Saved ${countWords(saved) || 'nothing new'}`, async () =>
@@ -162,5 +195,5 @@ export function useRound(stops: readonly Stop[]): RoundForm {
     );
   }
 
-  return {editor, due, isTicked, tick, save: () => editor.submit(store)()};
+  return {stops, editor, due, isTicked, tick, save: () => editor.submit(store)()};
 }

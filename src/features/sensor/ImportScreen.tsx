@@ -14,6 +14,7 @@ import {useServices} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {BatchGone} from '../../components/BatchGone';
 import {Button} from '../../components/Button';
+import {CaveGone} from '../../components/CaveGone';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {ProgressDialog} from '../../components/ProgressDialog';
@@ -31,8 +32,6 @@ import {importHistory} from '../../data/sensor/sensorWrites';
 import {importSheet} from '../../data/sensor/sheetWrites';
 import type {Services} from '../../data/services';
 import {createPace, type Pace} from '../../utils/pacing';
-
-const TITLE = 'Import readings';
 
 async function importAndTell(
   services: Services,
@@ -88,7 +87,7 @@ function ImportForm({batch, cave}: {batch?: Batch; cave?: Cave}): ReactElement {
   });
 
   return (
-    <Screen title={TITLE}>
+    <Screen title="Import readings">
       <Scroll readOnly>
         {refusal && <Notice text={refusal} />}
         {chosen ? (
@@ -161,12 +160,7 @@ function WheelImport({batchId}: {batchId: string}): ReactElement {
 
 function CaveImport({caveId}: {caveId: string}): ReactElement {
   const cave = useCave(caveId);
-  if (cave) return <ImportForm cave={cave} />;
-  return (
-    <Screen title={TITLE}>
-      <EmptyState icon="fridge-off-outline" title="This cave no longer exists" />
-    </Screen>
-  );
+  return cave ? <ImportForm cave={cave} /> : <CaveGone />;
 }
 
 export function ImportScreen({route: {params}}: ScreenProps<'ImportReadings'>): ReactElement {

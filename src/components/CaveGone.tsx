@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {EmptyState} from './EmptyState';
+import {Screen} from './Screen';
 
 export function CaveGone(): ReactElement {
   return (
