@@ -22,12 +22,12 @@ export const photoFor = (path: string) =>
 export const deviceWith = async (rows = {}, bytesFor = photoFor) =>
   withPhotos(await testServices(rows), bytesFor);
 
-/** A device that was updated from 1.0.0, with a record of every kind that it knew. */
-export const deviceFromVersion1 = async (bytesFor = photoFor) =>
-  withPhotos(
-    withDatabase(await testServices(), openTestDatabase(fixture('version1.sqlite'))),
-    bytesFor,
-  );
+/** A device that holds a released format's database, with a record of every kind that it knew. */
+export const deviceFromFixture = async (name: string, bytesFor = photoFor) =>
+  withPhotos(withDatabase(await testServices(), openTestDatabase(fixture(name))), bytesFor);
+
+export const deviceFromVersion1 = (bytesFor = photoFor) =>
+  deviceFromFixture('version1.sqlite', bytesFor);
 
 async function withPhotos(services, bytesFor) {
   for (const path of await services.repository.read(db => db.photoPaths())) {
