@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Platform, StyleSheet, type KeyboardTypeOptions} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
@@ -37,6 +37,9 @@ interface Props<Values> extends FieldProps<Values>, InputOptions {
   picker?: {icon: string; label: string; onPress(): void};
 }
 
+/** Paper's field is costly to draw, and a form tells every field of each change of its state. */
+const Input = memo(TextInput);
+
 /** A labelled text field, with its codec's unit and keypad, and its error beneath. */
 export function Field<Values>({
   editor,
@@ -51,9 +54,22 @@ export function Field<Values>({
     fieldState: {error},
   } = useController({control: editor.form.control, name: name as string});
   const {unit, keypad} = editor.codecs[name];
+  const right = useMemo(
+    () =>
+      picker && (
+        <TextInput.Icon
+          icon={picker.icon}
+          accessibilityLabel={picker.label}
+          forceTextInputFocus={false}
+          onPress={picker.onPress}
+          style={styles.picker}
+        />
+      ),
+    [picker],
+  );
   return (
     <FieldFrame editor={editor} name={name} hint={hint}>
-      <TextInput
+      <Input
         ref={ref}
         mode="outlined"
         label={unit ? `${label} (${unit})` : label}
@@ -66,17 +82,7 @@ export function Field<Values>({
         onChangeText={onChange}
         keyboardType={keypad && KEYPADS[keypad]}
         numberOfLines={input.multiline && Platform.OS === 'web' ? 3 : undefined}
-        right={
-          picker && (
-            <TextInput.Icon
-              icon={picker.icon}
-              accessibilityLabel={picker.label}
-              forceTextInputFocus={false}
-              onPress={picker.onPress}
-              style={styles.picker}
-            />
-          )
-        }
+        right={right}
         {...input}
       />
     </FieldFrame>

@@ -23,13 +23,16 @@ interface LeaveGuard {
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [exit, setExit] = useState<{navigate(): void} | null>(null);
+  const [leaving, setLeaving] = useState(false);
+  // Known at once, so that leaving need not wait for the whole form to be drawn again.
+  const left = useRef(false);
 
   // A browser's Back button stays within reach while the question is open.
   const asking = useRef(false);
 
-  useUnloadWarning(unsaved && !exit);
-  usePreventRemove(unsaved && !exit, async ({data}) => {
+  useUnloadWarning(unsaved && !leaving);
+  usePreventRemove(unsaved && !leaving, async ({data}) => {
+    if (left.current) return navigation.dispatch(data.action);
     if (asking.current) return;
     asking.current = true;
     const discard = await confirm(QUESTION);
@@ -37,10 +40,21 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     if (discard) navigation.dispatch(data.action);
   });
 
-  useEffect(() => exit?.navigate(), [exit]);
+  // A save that ends after Back was pressed must not close the screen beneath as well.
+  useEffect(() => {
+    left.current = false;
+    return () => {
+      left.current = true;
+    };
+  }, []);
 
   return {
-    leave: (navigate = navigation.goBack) => setExit(first => first ?? {navigate}),
-    leaving: exit !== null,
+    leave(navigate = navigation.goBack) {
+      if (left.current) return;
+      left.current = true;
+      setLeaving(true);
+      navigate();
+    },
+    leaving,
   };
 }
