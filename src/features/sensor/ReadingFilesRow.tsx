@@ -5,6 +5,7 @@ import {exportReadings} from './exportReadings';
 import {useHasReadingsQuery} from './sensorViews';
 import {useBatch} from '../../app/heldSelectors';
 import {useAppSelector, useServices} from '../../app/hooks';
+import {answerOf} from '../../app/queries';
 import {useAppNavigation} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
 import {Button} from '../../components/Button';
@@ -15,7 +16,10 @@ import type {Owner} from '../../data/log/logRules';
 
 function ExportButton({batch}: {batch: Batch}): ReactElement | null {
   const services = useServices();
-  const {data: hasReadings} = useHasReadingsQuery({batchId: batch.id});
+  const {data: hasReadings} = useHasReadingsQuery(
+    {batchId: batch.id},
+    {selectFromResult: answerOf<boolean>},
+  );
   const unit = useAppSelector(selectUnit);
   const share = useAction('Not exported', () => exportReadings(services, batch, unit));
   return hasReadings ? <Button onPress={() => share()}>Export readings</Button> : null;
