@@ -39,6 +39,12 @@ test('a sheet becomes entries once, equal rows included, and a longer one adds i
   ]);
 });
 
+test('a stored row stands for only one of several equal rows', async () => {
+  const services = await start();
+  await bringIn(services, wheel);
+  expect((await bringIn(services, wheel, `${SHEET}\n2026-06-04,12,,`)).added).toBe(1);
+});
+
 test('a cave gets its temperatures and humidities as readings', async () => {
   const services = await start();
   const {undo} = await bringIn(services, {caveId: cave.id});

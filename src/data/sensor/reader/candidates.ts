@@ -1,4 +1,4 @@
-import {denies, hasBrackets, isExtreme, isInDegrees, names} from './headers';
+import {denies, hasBrackets, isExtreme, isInDegrees, isUnit, names} from './headers';
 import {scaleIn, SCALES, type Measure} from './scales';
 import type {Column, Table} from './table';
 import {datePart} from './timeParts';
@@ -129,6 +129,8 @@ export function sensorCandidates(table: Table, free: Column[], reading?: Column)
     if (holds === 'nothing' || cells.length < table.sample.length * 0.7) return false;
     if (holds === 'text') {
       const isOther = /week|^day$/i.test(title) || names(title, 'zone') || names(title, 'memo');
+      // Beside a bare value, a unit may be all that tells the sensors apart.
+      if (reading && isTitledOther(reading) && cells.every(isUnit)) return false;
       // In a short sheet, one name that comes again is all that shows.
       const comesAgain = kinds < cells.length && kinds <= FEW_SENSORS;
       return !isOther && (recurs || comesAgain || names(title, 'sensor') || names(title, 'owner'));

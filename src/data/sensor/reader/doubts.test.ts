@@ -1,4 +1,4 @@
-import {answered, climateOf, lines} from '../../../testing/sensorFiles';
+import {answered, climateOf, lines, readFile} from '../../../testing/sensorFiles';
 
 const valuesOf = ({readings}, measure) => readings.rows.map(row => row[measure]);
 const daily = (header: string, ...rows: (string | number)[]) =>
@@ -38,6 +38,22 @@ describe('tables under each other', () => {
     expect(valuesOf(await answered(sheet, /Tomme/), 'weightG')).toEqual([1400]);
   });
 
+  test('are each offered under their title', async () => {
+    const {open} = await readFile(lines('Cave', HEADER, ...cave, 'Hall', HEADER, ...hall));
+    expect(open[0].options.map(({label}) => label)).toEqual([
+      'Rows 3 to 4: “Cave”',
+      'Rows 7 to 8: “Hall”',
+      'All rows belong together',
+    ]);
+  });
+
+  test('are asked about again in the next file, unless they belonged together', async () => {
+    const content = lines(HEADER, ...cave, HEADER, ...hall);
+    const openAfter = async label =>
+      (await readFile(content, {}, {remembered: (await answered(content, label)).known})).open;
+    expect([(await openAfter(/^Rows 2/)).length, await openAfter(/^All/)]).toEqual([1, []]);
+  });
+
   test('are not what a remark between rows makes', async () => {
     const sheet = lines(daily('Date,Weight (g)', 250, 248), 'Week 2', '2026-05-14,247');
     expect(valuesOf(await answered(sheet), 'weightG')).toEqual([250, 248, 247]);
@@ -50,6 +66,17 @@ test.each([
 ])('a short sheet of several wheels under %s gives one of them', async (title, rows, weights) => {
   const file = await answered(daily(`Date,${title},Weight (g)`, ...rows), /^Brie/);
   expect(valuesOf(file, 'weightG')).toEqual(weights);
+});
+
+test('words that name no wheel after all are kept as notes', async () => {
+  const sheet = daily('Date,Action,Weight (g)', 'Flip,250', 'Wash,248', 'Flip,240');
+  expect(valuesOf(await answered(sheet, /^All rows/), 'memo')).toEqual(['Flip', 'Wash', 'Flip']);
+});
+
+test('a column of units names no wheels', async () => {
+  const sheet = daily('Date,Weight,Unit', '1420,g', '1.38,kg', '1350,g');
+  const file = await answered(sheet, /^Grams/, /^Kilograms/);
+  expect(valuesOf(file, 'weightG')).toEqual([1420, 1380, 1350]);
 });
 
 describe('some values in another unit than the rest', () => {

@@ -21,7 +21,7 @@ interface Part extends FaultyRows {
 async function surveyParts({table, shape, times}: Method, pace: Pace): Promise<Part[]> {
   const readTime = createTimeReader(times);
   const parts: Part[] = [];
-  let headings: Cells[] = [];
+  let headings: Cells[] = [[table.above]];
 
   function take(cells: Cells, row: number): void {
     const prepared = shape.prepare(cells);
@@ -31,7 +31,7 @@ async function surveyParts({table, shape, times}: Method, pace: Pace): Promise<P
       if (isWords && headings.length < MOST_PARTS) headings.push(cells);
       return;
     }
-    if (headings.length > 0 || parts.length === 0) {
+    if (headings.length > 0) {
       const text = cells.join(table.delimiter);
       parts.push({count: 0, row, text, lastRow: row, from: at, to: at, headings});
       headings = [];
@@ -85,7 +85,7 @@ export async function choosePart(
       ],
     },
     // In the next file, the same row may begin another table.
-    () => false,
+    earlier => earlier === null,
   );
   const chosen = parts.find(part => part.row === row);
   if (!chosen) return null;

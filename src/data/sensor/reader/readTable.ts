@@ -6,7 +6,7 @@ import {findNotation, type Specimen} from './notation';
 import {choosePart} from './parts';
 import {readHistory, type HistoryReadings} from './readHistory';
 import {readSheet, type SheetReadings} from './readSheet';
-import {findRoles, type Role} from './roles';
+import {findRoles, namesAsNotes, type Role} from './roles';
 import {shapeOf, type Method} from './rowShape';
 import {MEASURES, scaleIn, SCALES, type Measure} from './scales';
 import {chooseSensors, type SensorChoice} from './sensors';
@@ -187,7 +187,8 @@ export async function readTable(
     open.kind = said === 'entries' || said === 'history' ? said : proposed;
     open.unit = method.notations.tempC.scale === 'F' ? 'F' : 'C';
     if (interview.isOpen()) return open;
-    const readings = await readRows(method, open.kind, interview, pace);
+    if (open.kind === 'entries') open.roles = namesAsNotes(table, roles, interview);
+    const readings = await readRows({...method, roles: open.roles}, open.kind, interview, pace);
     if (readings.kind === 'history' && !interview.isOpen()) askAboutClashes(readings, interview);
     return interview.isOpen() ? open : {...open, readings};
   } catch (error) {

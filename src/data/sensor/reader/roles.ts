@@ -176,6 +176,16 @@ function castAll(casting: Casting): void {
   }
 }
 
+/** In a sheet, words that the maker says name no sensor or wheel are the maker's own. */
+export function namesAsNotes({columns}: Table, roles: Role[], interview: Interview): Role[] {
+  if (interview.said('sensor') !== null) return roles;
+  return roles.map((role, index) =>
+    role === 'sensor' && columns[index]!.holds === 'text' && !interview.said(keyOf(index))
+      ? 'memo'
+      : role,
+  );
+}
+
 /** The maker's own choices come first. For the rest, headers and values propose. */
 export function findRoles(table: Table, interview: Interview): Role[] {
   const roles = table.columns.map(({index}) => {
