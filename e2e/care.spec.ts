@@ -69,12 +69,17 @@ test('a task can become a custom one with its history kept, and be deleted', asy
   await button(page, 'Delete task').click();
   await button(dialog(page), 'Delete').click();
   await expect(text(page, 'No care tasks yet')).toBeVisible();
+  await page.goForward();
+  await expect(text(page, 'This task no longer exists')).toBeVisible();
 });
 
 test('a mistaken Done is undone, and a flip done yesterday is recorded as such', async ({page}) => {
   await openAppWith(page, {batches: [batch], careTasks: [aTask(batch, {nextDue: '2026-06-14'})]});
   await openBatch(page, 'Tomme 1', 'Tasks');
   await button(page, 'Done').click();
+  await expect(text(page, 'Flip done')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(text(page, 'Flip is already logged today')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(text(page, 'Flip 1 day overdue')).toBeVisible();
   await expect(text(page, 'Completions')).toBeHidden();

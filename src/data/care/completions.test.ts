@@ -77,6 +77,12 @@ describe('Done', () => {
     expect([await due(), await days()]).toEqual(['2026-06-15', ['2026-06-15']]);
   });
 
+  test('for a due date that has moved on logs nothing', async () => {
+    const {services, due, days} = await withTask();
+    expect(await completeTask(services, 't', '2026-06-14')).toBeNull();
+    expect([await due(), await days()]).toEqual(['2026-06-16', []]);
+  });
+
   test.each([
     ['a paused task', {paused: true}, batch],
     ['a complete batch', {}, aBatch({status: 'complete'})],
@@ -132,6 +138,22 @@ describe('a completion', () => {
     expect([await due(), await days()]).toEqual(['2026-06-16', []]);
     await restoreCompletion(services, deleted);
     expect([await due(), await days()]).toEqual(['2026-06-17', ['2026-06-15']]);
+  });
+
+  test('restored spares a due date that was edited meanwhile', async () => {
+    const {services, due, days, done} = await withTask();
+    const deleted = await deleteCompletion(services, (await done()).id);
+    await updateTask(services, 't', {nextDue: '2026-06-30'});
+    await restoreCompletion(services, deleted);
+    expect([await due(), await days()]).toEqual(['2026-06-30', ['2026-06-15']]);
+  });
+
+  test('deleted leaves the due date alone if a later one set the same date', async () => {
+    const earlier = {id: 'old', doneAt: NOW - 5 * DAY, due: '2026-06-10', nextDue: '2026-06-17'};
+    const {services, due, done} = await withTask({}, [earlier]);
+    await done();
+    await deleteCompletion(services, 'old');
+    expect(await due()).toBe('2026-06-17');
   });
 
   test('from format 1 is deleted back to the one before, and the last to its own day', async () => {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -15,18 +15,26 @@ import type {Batch} from '../../data/batches/batchTables';
 import {dueText, isActive, isOverdue, scheduleText, taskName} from '../../data/care/careRules';
 import type {CareTask} from '../../data/care/careTables';
 import {completeTask, updateTask} from '../../data/care/careWrites';
-import {undoDone} from '../../data/care/completionWrites';
+import {undoDone, type DoneReceipt} from '../../data/care/completionWrites';
+import {dateOf} from '../../utils/dates';
 
 export function TaskRow({task, batch}: {task: CareTask; batch: Batch}): ReactElement {
   const colors = useColors();
   const services = useServices();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
+  const last = useRef<DoneReceipt>(null);
   const done = useAction('Not saved', async () => {
     const receipt = await completeTask(services, task.id, task.nextDue);
-    if (!receipt) return showStatus(`${taskName(task)} is already logged today`);
-    successFeedback();
-    showUndoable(`${taskName(task)} done`, () => undoDone(services, receipt));
+    const text = `${taskName(task)} ${receipt ? 'done' : 'is already logged today'}`;
+    if (receipt) {
+      last.current = receipt;
+      successFeedback();
+    }
+    // A second tap's message takes the place of the first one's, and so carries its Undo.
+    const taken = last.current;
+    if (taken && dateOf(taken.doneAt) >= today) showUndoable(text, () => undoDone(services, taken));
+    else showStatus(text);
   });
   const togglePause = useAction('Not saved', () =>
     updateTask(services, task.id, {paused: !task.paused}),

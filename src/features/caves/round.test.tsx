@@ -71,6 +71,15 @@ test('Undo spares a task that was done elsewhere, and a reading that was correct
   expect(await rowsOf(services, 'careTasks', {id: flip.id})).toEqual([flip]);
 });
 
+test('a second tap on Save round leaves its Undo in reach', async () => {
+  const services = await fillRound();
+  await press('Save round');
+  await screen.findByText(/^Saved/);
+  await press('Save round');
+  await press('Undo');
+  await waitFor(async () => expect(await countsIn(services)).toEqual([0, 0, 0]));
+});
+
 test('what is typed for a wheel and a cave that then leave the round is still saved', async () => {
   const services = await fillRound();
   await act(() => retireCave(services, cave.id));

@@ -17,6 +17,9 @@ import {saveRound, undoRound, type Round, type Tick} from '../../data/caves/roun
 import {RANGES} from '../../data/schema/ranges';
 import {countOf} from '../../utils/numbers';
 import type {TemperatureUnit} from '../../utils/units';
+import {SECOND} from '../../utils/zone';
+
+const SECOND_TAP = 3 * SECOND;
 
 /** Each cave's `tempC` and `humidityPct` and each wheel's `weightG`, as `fieldOf` names them. */
 export type RoundValues = Record<string, number | null>;
@@ -138,6 +141,7 @@ export function useRound(): RoundForm {
   useEffect(() => {
     present.current = editor;
   });
+  const savedAt = useRef(0);
   const [ticks, setTicks] = useState<readonly Tick[]>([]);
   const due = stops.flatMap(({wheels}) => wheels.flatMap(wheel => wheel.due));
   const isTicked = (task: Tick): boolean => ticks.some(other => sameTick(other, task));
@@ -185,8 +189,14 @@ export function useRound(): RoundForm {
 
   async function store(values: RoundValues): Promise<void> {
     const round = roundFrom(stops, values, due.filter(isTicked));
-    if (!countWords(round)) return showStatus('Type a reading or a weight, or tick a task.');
+    if (!countWords(round)) {
+      // After a second tap, the hint would take the place of the first one's Undo.
+      const isSecondTap = Math.abs(services.now() - savedAt.current) < SECOND_TAP;
+      if (!isSecondTap) showStatus('Type a reading or a weight, or tick a task.');
+      return;
+    }
     const saved = await saveRound(services, round);
+    savedAt.current = services.now();
     clear();
     Keyboard.dismiss();
     successFeedback();
