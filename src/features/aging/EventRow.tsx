@@ -60,18 +60,23 @@ export const EventRow = memo(function EventRow({telling, event}: Props): ReactEl
   const pictured = !!entry?.photoPath;
   // The texts come in the order of `spoken`, so that voice control can go by what it sees.
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, pictured && styles.besidePhoto]}>
       {!pictured && time}
-      <View style={styles.texts}>
+      <View style={[styles.texts, pictured && styles.timeBelow]}>
         {pictured && time}
-        {headline ? <Text variant={routine ? 'bodyLarge' : 'titleMedium'}>{headline}</Text> : null}
-        {warning ? <Note style={{color: colors.warning}}>{warning}</Note> : null}
-        {detail ? <Note>{detail}</Note> : null}
-        {memoStart ? (
-          <Text variant="bodyLarge" numberOfLines={4}>
-            {memoStart}
-          </Text>
-        ) : null}
+        <View>
+          {' '}
+          {headline ? (
+            <Text variant={routine ? 'bodyLarge' : 'titleMedium'}>{headline}</Text>
+          ) : null}
+          {warning ? <Note style={{color: colors.warning}}>{warning}</Note> : null}
+          {detail ? <Note>{detail}</Note> : null}
+          {memoStart ? (
+            <Text variant="bodyLarge" numberOfLines={4}>
+              {memoStart}
+            </Text>
+          ) : null}
+        </View>
       </View>
       <Icon
         source={iconOf(event)}
@@ -117,6 +122,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
   },
+  besidePhoto: {alignItems: 'flex-start'},
   texts: {flex: 1},
+  timeBelow: {flexDirection: 'column-reverse'},
   photo: {paddingRight: SPACE.l, paddingVertical: SPACE.s},
 });

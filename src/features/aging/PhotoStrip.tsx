@@ -41,10 +41,10 @@ export function PhotoStrip({batch}: {batch: Batch}): ReactElement {
   return (
     <View style={[styles.box, {borderColor: useColors().outlineVariant}]}>
       <View style={styles.title}>
-        {data?.length === 0 ? (
-          <Note style={styles.heading}>No photos yet</Note>
-        ) : (
+        {data?.length ? (
           <Heading style={styles.heading}>Photos</Heading>
+        ) : (
+          <Note style={styles.heading}>{data && 'No photos yet'}</Note>
         )}
         {data && data.length > 1 && (
           <Button compact onPress={() => navigation.navigate('ComparePhotos', {batchId})}>
