@@ -19,6 +19,7 @@ import {LaunchGate} from './src/navigation/LaunchGate';
 import {Navigation} from './src/navigation/Navigation';
 import {storeFor} from './src/navigation/createStore';
 import {deviceServices} from './src/navigation/deviceServices';
+import {WhiteGround} from './src/services/photoPicker/WhiteGround';
 import {followClockSwitch} from './src/services/system/clockSwitch';
 
 // Before anything is drawn, and also for a notification that is worded with no screen.
@@ -47,6 +48,7 @@ export default function App({services = deviceServices()}: {services?: Services}
                   </ThemeProvider>
                 </MessageProvider>
               </SecondTapGuard>
+              <WhiteGround />
             </GestureHandlerRootView>
           </SafeAreaProvider>
         </ServicesContext>

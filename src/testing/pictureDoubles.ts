@@ -1,15 +1,25 @@
 import {File, Paths} from 'expo-file-system';
+import {strFromU8, strToU8} from 'fflate';
 import {randomUUID} from 'node:crypto';
 import {Platform} from 'react-native';
 
 import {coded, installExpoModule} from './expoModule';
 
-/** In place of pixels, a picture's file holds its description as JSON. */
-function cachePicture(picture) {
+const ENDINGS = {jpeg: [0xff, 0xd9], png: [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82]};
+
+/** In place of pixels, a picture's file holds its description as JSON, and then its format's last bytes. */
+export function cachePicture(picture, {cutShort = false} = {}) {
   const file = new File(Paths.cache, `${randomUUID()}.${picture.format}`);
-  file.write(JSON.stringify(picture));
+  const bytes = Uint8Array.of(
+    ...strToU8(JSON.stringify(picture)),
+    ...(ENDINGS[picture.format] ?? []),
+  );
+  file.write(cutShort ? bytes.slice(0, 10) : bytes);
   return file.uri;
 }
+
+export const pictureIn = bytes =>
+  JSON.parse(strFromU8(bytes.slice(0, bytes.lastIndexOf(0x7d) + 1)));
 
 /** The native half of expo-image-picker, written from ImagePickerModule.swift and .kt. */
 export function installImagePickerDouble() {
@@ -66,14 +76,18 @@ export function installImagePickerDouble() {
 /** As ResizeTransformer.kt does it: it enlarges too, and distorts when given both sides. */
 function resized(size, {width, height}) {
   const ratio = size.width / size.height;
-  return {width: width ?? Math.trunc(height * ratio), height: height ?? Math.trunc(width / ratio)};
+  return {
+    ...size,
+    width: width ?? Math.trunc(height * ratio),
+    height: height ?? Math.trunc(width / ratio),
+  };
 }
 
 /** Loading turns the pixels upright, and leaves all else behind. */
 function load(uri) {
-  const {width, height, sideways} = JSON.parse(new File(uri).textSync());
+  const {width, height, sideways, ground} = pictureIn(new File(uri).bytesSync());
   if (!width) throw coded('ERR_IMAGE_LOADING_FAILED');
-  return sideways ? {width: height, height: width} : {width, height};
+  return sideways ? {width: height, height: width, ground} : {width, height, ground};
 }
 
 /** The native half of expo-image-manipulator, written from ImageManipulatorModule.swift and .kt. */
@@ -96,8 +110,15 @@ export function installImageManipulatorDouble() {
   const imageOf = size =>
     sharedObject(size, {
       async saveAsync({format = 'jpeg', compress = 1} = {}) {
-        if (manipulator.diskFull) throw coded('ERR_UNEXPECTED', 'ENOSPC (No space left on device)');
-        return {...size, uri: cachePicture({...size, format, compress})};
+        const android = Platform.OS === 'android';
+        // Android's half does not look at what `Bitmap.compress` returns.
+        const cutShort = manipulator.diskFull;
+        if (cutShort && !android)
+          throw coded('ERR_IMAGE_WRITE_FAILED', 'The volume is out of space.');
+        const flattened = size.ground === 'clear' && format === 'jpeg';
+        const ground = flattened ? (android ? 'black' : 'white') : size.ground;
+        const uri = cachePicture({...size, ground, format, compress}, {cutShort});
+        return {uri, width: size.width, height: size.height};
       },
     });
 

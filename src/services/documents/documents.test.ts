@@ -51,6 +51,14 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(received()).toEqual([[1, 2, 3]]);
   });
 
+  test('a file that the system cleared from the cache meanwhile is not offered', async () => {
+    const file = await documents.create('Backup', 'zip');
+    await file.append(Uint8Array.of(1));
+    Paths.cache.list().forEach(entry => entry.delete());
+    await expect(file.share()).rejects.toThrow('out of space');
+    expect(sheet.shared).toEqual([]);
+  });
+
   test('a second file of the same name spares the first', async () => {
     await share('Tomme', 'png', [1]);
     await pause(2);

@@ -4,6 +4,7 @@ import {shareAsync} from 'expo-sharing';
 
 import {fileName} from './fileName';
 import {FILE_TYPES, type Documents} from './types';
+import {cutShort} from '../files/temporary';
 
 const OUTGOING = 'outgoing';
 /** Where expo-document-picker puts its copies. */
@@ -46,6 +47,8 @@ export function createDocuments(): Documents {
         append: async bytes => handle.writeBytes(bytes),
         async share() {
           close();
+          // Short of space, Android empties the cache, even of a file that is being written.
+          if (!file.exists) throw cutShort();
           await shareAsync(file.uri, FILE_TYPES[type]);
         },
         async discard() {

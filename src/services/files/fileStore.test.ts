@@ -1,3 +1,5 @@
+import {File} from 'expo-file-system';
+
 import {createFakeFileStore} from './fakeFileStore';
 import {createFileStore} from './fileStore';
 
@@ -16,4 +18,13 @@ describe.each([
     expect([await files.list(), await files.list('found')]).toEqual([[], ['found/a.jpg']]);
     expect([...(await files.read('found/a.jpg'))]).toEqual([2]);
   });
+});
+
+test('a write that a nearly full Android disk takes only in part fails', async () => {
+  const {write} = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (bytes) {
+    write.call(this, bytes.slice(0, 2));
+  });
+  const writing = createFileStore().write('photos/last.jpg', Uint8Array.of(1, 2, 3));
+  await expect(writing).rejects.toThrow('out of space');
 });

@@ -1,6 +1,7 @@
 import {Directory, File, Paths} from 'expo-file-system';
 
 import {announceWrites} from './announceWrites';
+import {cutShort, releaseTemporary} from './temporary';
 import {PHOTO_FOLDER, type FileStore} from './types';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
@@ -19,6 +20,8 @@ export function createFileStore(): FileStore {
       const file = fileAt(path);
       file.create({intermediates: true});
       file.write(bytes);
+      // Android writes once, and does not look at how much the disk took.
+      if (file.size !== bytes.length) throw cutShort();
     },
     read: async path => fileAt(path).bytes(),
     remove: async path => fileAt(path).delete(),
@@ -34,10 +37,6 @@ export function createFileStore(): FileStore {
       const folder = new Directory(Paths.document, name);
       return folder.exists ? folder.list().map(entry => `${name}/${entry.name}`) : [];
     },
-    async release(temporaryUri) {
-      if (!temporaryUri.startsWith(Paths.cache.uri)) return;
-      const file = new File(temporaryUri);
-      if (file.exists) file.delete();
-    },
+    release: releaseTemporary,
   });
 }

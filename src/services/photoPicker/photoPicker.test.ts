@@ -1,5 +1,4 @@
 import {Paths} from 'expo-file-system';
-import {strFromU8} from 'fflate';
 import {randomUUID} from 'node:crypto';
 import {Platform} from 'react-native';
 
@@ -7,7 +6,9 @@ import {storePhoto} from '../../data/photos/photoWrites';
 import {
   installImageManipulatorDouble,
   installImagePickerDouble,
+  pictureIn,
 } from '../../testing/pictureDoubles';
+import {describeError} from '../../utils/errors';
 import {createFileStore} from '../files/fileStore';
 
 const picker = installImagePickerDouble();
@@ -18,7 +19,7 @@ const services = {photoPicker, files: createFileStore(), newId: randomUUID};
 const shot = {format: 'jpeg', width: 4032, height: 3024, location: '46.6 N, 7.1 E'};
 
 async function stored(uri) {
-  return JSON.parse(strFromU8(await services.files.read(await storePhoto(services, uri))));
+  return pictureIn(await services.files.read(await storePhoto(services, uri)));
 }
 
 async function chosen(picture, source = 'library') {
@@ -52,6 +53,13 @@ describe.each(['android', 'ios'])('on %s', os => {
       width,
       height,
     });
+  });
+
+  test.each(['jpeg', 'png'])('on a full disk, no part of a %s is kept as a photo', async format => {
+    const before = await services.files.list();
+    manipulator.diskFull = true;
+    expect(await chosen({...shot, format}).catch(describeError)).toMatch('The storage is full');
+    expect(await services.files.list()).toEqual(before);
   });
 
   test('a denied camera says so, and the library needs no permission', async () => {
@@ -88,9 +96,4 @@ test('a shot taken while Android had ended the app is recovered, once', async ()
 
 test('a file that is no picture is refused in plain words', async () => {
   await expect(chosen({format: 'heic'})).rejects.toThrow('could not be read as a picture');
-});
-
-test('a full disk is not blamed on the picture', async () => {
-  manipulator.diskFull = true;
-  await expect(chosen(shot)).rejects.toThrow('No space left');
 });

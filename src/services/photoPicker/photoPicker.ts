@@ -1,8 +1,9 @@
-import {ImageManipulator, SaveFormat, type ImageManipulatorContext} from 'expo-image-manipulator';
+import {ImageManipulator, type ImageManipulatorContext} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import {Platform} from 'react-native';
 
 import {exifTime} from './exifTime';
+import {saveJpeg} from './saveJpeg';
 import {PHOTO_LONG_EDGE, type PhotoPicker, type PickedSeveral} from './types';
 import {InputError} from '../../utils/errors';
 
@@ -75,7 +76,7 @@ export function createPhotoPicker(): PhotoPicker {
           const {width, height} = image;
           await change(context.extent({width, height, backgroundColor: 'white'}));
         }
-        return (await image.saveAsync({format: SaveFormat.JPEG, compress: 0.8})).uri;
+        return await saveJpeg(image, uri);
       } finally {
         image.release();
         context.release();

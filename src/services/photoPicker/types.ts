@@ -7,6 +7,7 @@ export type PickResult = {status: 'picked'; uri: string} | NotPicked;
 export type PickedSeveral = {status: 'picked'; uris: string[]} | NotPicked;
 
 export const PHOTO_LONG_EDGE = 2048;
+export const JPEG_QUALITY = 0.8;
 
 export interface PhotoPicker {
   pick(source: PhotoSource): Promise<PickResult>;

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** The part of expo-sqlite's async API that we use. It binds every number as a float. */
+/** The part of expo-sqlite's async API that we use. iOS binds a whole number as a float, and Android as an integer. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;

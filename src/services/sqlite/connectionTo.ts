@@ -1,4 +1,6 @@
+import {Mutex} from 'async-mutex';
 import type {SQLiteDatabase, SQLiteExecuteAsyncResult} from 'expo-sqlite';
+import {Platform} from 'react-native';
 
 import type {SqlValue} from './connection';
 import type {OpenDatabase} from './types';
@@ -8,6 +10,12 @@ import type {OpenDatabase} from './types';
  * which would hide a full disk or a damaged file.
  */
 export function connectionTo(database: SQLiteDatabase): OpenDatabase {
+  // A phone runs overlapping calls on several threads, which share the connection's one error message,
+  // and closing frees the statements that others still hold. A browser's worker has one thread.
+  const turn = new Mutex();
+  const inTurn = <T>(call: () => Promise<T>): Promise<T> =>
+    Platform.OS === 'web' ? call() : turn.runExclusive(call);
+
   async function execute<Row, Result>(
     source: string,
     params: SqlValue[],
@@ -22,10 +30,10 @@ export function connectionTo(database: SQLiteDatabase): OpenDatabase {
   }
 
   return {
-    execAsync: source => database.execAsync(source),
-    runAsync: (source, params) => execute(source, params, async () => undefined),
+    execAsync: source => inTurn(() => database.execAsync(source)),
+    runAsync: (source, params) => inTurn(() => execute(source, params, async () => undefined)),
     getAllAsync: <Row>(source: string, params: SqlValue[]) =>
-      execute<Row, Row[]>(source, params, result => result.getAllAsync()),
-    close: () => database.closeAsync(),
+      inTurn(() => execute<Row, Row[]>(source, params, result => result.getAllAsync())),
+    close: () => inTurn(() => database.closeAsync()),
   };
 }
