@@ -4,10 +4,10 @@ import {hide as hideSplashScreen, preventAutoHideAsync} from 'expo-splash-screen
 import {useEffect, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {AppState} from 'react-native';
 
+import {LaunchFailure} from './LaunchFailure';
 import {launch, resume, start} from './startup';
 import {useAppDispatch, useServices} from '../app/hooks';
 import {useMidnight} from '../app/useMidnight';
-import {Failure} from '../components/Failure';
 import {reportFailure} from '../components/messages';
 import {FONTS} from '../components/theme';
 import {isDamaged} from '../data/backup/repair/damage';
@@ -58,13 +58,7 @@ export function LaunchGate({children}: PropsWithChildren): ReactNode {
 
   if (waiting) return null;
   if (outcome === 'open') return children;
-  if (outcome === 'damaged') return <DamagedLogScreen onRetry={() => setOutcome('opening')} />;
-  return (
-    <Failure
-      title="Your log could not be opened"
-      error={outcome.error}
-      action="Try again"
-      onAction={() => setOutcome('opening')}
-    />
-  );
+  const retry = (): void => setOutcome('opening');
+  if (outcome === 'damaged') return <DamagedLogScreen certain onRetry={retry} />;
+  return <LaunchFailure error={outcome.error} onRetry={retry} />;
 }

@@ -103,13 +103,20 @@ async function writeBackup(
   return {file, missingPhotos};
 }
 
-/** Writes the log as it stands at the call. A save that arrives meanwhile is left to the next backup. */
-export function exportBackup(services: Services, watch?: Watch): Promise<Exported> {
+function exportWith(copy: typeof copyLog, services: Services, watch?: Watch): Promise<Exported> {
   const pace = createPace(watch);
   return fillScratch(services, async scratch => {
-    const damage = await copyLog(services, scratch, () => pace(0));
+    const damage = await copy(services, scratch, () => pace(0));
     const written = await writeBackup(services, scratch, pace);
     await closeScratch(scratch);
     return {...written, damage};
   });
 }
+
+/** Writes the log as it stands at the call. A save that arrives meanwhile is left to the next backup. */
+export const exportBackup = (services: Services, watch?: Watch): Promise<Exported> =>
+  exportWith(copyLog, services, watch);
+
+/** For a log that will not open, whether or not SQLite finds fault with its file. */
+export const exportReadable = (services: Services, watch?: Watch): Promise<Exported> =>
+  exportWith(salvage, services, watch);

@@ -8,16 +8,28 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {SPACE, useColors} from '../../components/theme';
 
-/** Stands in for the whole app. `onRetry` is also called once there is a sound log to open. */
-export function DamagedLogScreen({onRetry}: {onRetry(): void}): ReactElement {
-  const backup = useBackup(onRetry);
+interface Props {
+  /** Whether SQLite has found the damage. If not, the log only fails to open. */
+  certain: boolean;
+  /** Also called once there is a sound log to open. */
+  onRetry(): void;
+}
+
+const WAY_ON =
+  'Export a backup to save all that can still be read. Then import that or an earlier backup, or start afresh. The damaged file and your photos are kept.';
+const FIRST_TRY =
+  'First free some storage, restart the device and try again. If that does not help:';
+
+/** Stands in for the whole app. */
+export function DamagedLogScreen({certain, onRetry}: Props): ReactElement {
+  const backup = useBackup(onRetry, {logOpens: false});
   return (
     <SafeAreaView role="main" style={[styles.fill, {backgroundColor: useColors().background}]}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon="alert-circle-outline"
-          title="Your log’s file is damaged"
-          text="Export a backup to save all that can still be read. Then import that or an earlier backup, or start afresh. The damaged file and your photos are kept.">
+          title={`Your log’s file ${certain ? 'is' : 'may be'} damaged`}
+          text={certain ? WAY_ON : `${FIRST_TRY}\n${WAY_ON}`}>
           <View style={styles.buttons}>
             <BackupButtons {...backup} damaged />
             <Button disabled={backup.busy} onPress={() => onRetry()}>

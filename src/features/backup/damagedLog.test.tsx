@@ -73,7 +73,34 @@ test('a log from a newer app is not called damaged', async () => {
   const services = withDamage(await sound(), bytes => bytes.fill(99, 63, 64));
   await renderApp(services, 'Try again');
   expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Start afresh|It keeps failing/)).toBeNull();
+});
+
+test.each([
+  ['a wrong format number', services => withDamage(services, bytes => bytes.fill(1, 63, 64))],
+  [
+    'a disk error',
+    services => {
+      const failing = withDamage(services, bytes => bytes);
+      failing.sql.onStatement = statement => {
+        if (/journal_mode|quick_check/.test(statement)) throw new Error('disk I/O error');
+      };
+      return failing;
+    },
+  ],
+])('a log that %s keeps shut can still be exported and replaced', async (_, spoil) => {
+  const services = spoil(await sound());
+  await renderApp(services, 'Try again');
   expect(screen.queryByText('Start afresh')).toBeNull();
+  await press('It keeps failing');
+  await start('Export backup');
+  await screen.findByText(/The backup file holds every record/, {}, WAIT);
+  services.documents.picks.push(services.documents.shared[0]);
+  await start('Import backup');
+  await screen.findByText(/1 batch, .*set aside on this device, not deleted/s, {}, WAIT);
+  await press('Replace all');
+  expect(await screen.findByText('Mine', {}, WAIT)).toBeOnTheScreen();
+  expect(kept(services)).toEqual([expect.stringMatching(/^damaged/), 'found/a.jpg']);
 });
 
 test('in Settings, export says what could not be read, and import then works', async () => {

@@ -9,7 +9,7 @@ import {reportFailure, showStatus} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {useLongWork, type LongWork} from '../../components/useLongWork';
 import {noteBackupCreated} from '../../data/backup/backupAge';
-import {exportBackup} from '../../data/backup/exportBackup';
+import {exportBackup, exportReadable} from '../../data/backup/exportBackup';
 import {isDamaged, setLogAside} from '../../data/backup/repair/damage';
 import {restoreBackup} from '../../data/backup/restoreBackup';
 import {verifyBackup, type VerifiedBackup} from '../../data/backup/verifyBackup';
@@ -34,7 +34,7 @@ export interface Backup {
 }
 
 /** `onReplaced` is called once another log has taken the place of the one before. */
-export function useBackup(onReplaced: () => void): Backup {
+export function useBackup(onReplaced: () => void, {logOpens = true} = {}): Backup {
   const services = useServices();
   const confirm = useConfirm();
   const {progress, run} = useLongWork();
@@ -58,7 +58,8 @@ export function useBackup(onReplaced: () => void): Backup {
 
   async function exportFile(): Promise<void> {
     setGaps(null);
-    const exported = await run('Creating the backup', watch => exportBackup(services, watch));
+    const write = logOpens ? exportBackup : exportReadable;
+    const exported = await run('Creating the backup', watch => write(services, watch));
     setDamaged(exported.damage !== null);
     await handOver(exported.file);
     await noteBackupCreated(services);
@@ -67,7 +68,7 @@ export function useBackup(onReplaced: () => void): Backup {
   }
 
   async function restore(backup: VerifiedBackup): Promise<void> {
-    const here = (await isDamaged(services)) ? null : await contentsOfLog(services);
+    const here = logOpens && !(await isDamaged(services)) ? await contentsOfLog(services) : null;
     const text = describeReplacement(backup, here);
     const question = {title: 'Replace your log?', text, yes: 'Replace all', destructive: true};
     if (!(await confirm(question))) return;
