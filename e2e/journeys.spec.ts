@@ -18,7 +18,7 @@ import {expectAccessible} from './support/axe';
 import {pick, score} from './support/choices';
 import {downloadBy, uploadBy} from './support/files';
 import {choosePhoto, makeJpeg} from './support/images';
-import {enlargeText} from './support/largeText';
+import {clippedButtons, enlargeText} from './support/largeText';
 import {DAY, HOUR, MINUTE} from '../src/utils/zone';
 
 const MAKERS = [
@@ -59,6 +59,7 @@ function watcher(page: Page, textScale?: number) {
   async function look(at = page) {
     if (textScale) await at.evaluate(enlargeText, textScale);
     await expectAccessible(at);
+    expect(await at.evaluate(clippedButtons)).toEqual([]);
     await at.screenshot({path: test.info().outputPath(`${String(++looks).padStart(2, '0')}.png`)});
   }
   async function lookAndPress(name: string | RegExp, scope = page) {
@@ -126,7 +127,6 @@ async function makeCheddar({page, lookAndPress, degrees, unit}) {
   await openApp(page);
   await lookAndPress('Timer for Cheddar 1: Cheddaring');
   await lookAndPress('Finish');
-  await lookAndPress('Done');
   await openBatch(page, 'Cheddar 1');
   await expect(group(page, 'Make day')).toContainText(`${degrees.vat} ${unit}`);
   await lookAndPress('Begin aging');
@@ -138,6 +138,7 @@ async function makeCheddar({page, lookAndPress, degrees, unit}) {
   await button(page, 'Begin aging').click();
   await expect(dialog(page)).toContainText('This stops the running timer');
   await button(dialog(page), 'Begin aging').click();
+  await expect(dialog(page)).toBeHidden();
   await tab(page, 'Tasks').click();
   await lookAndPress('Add task');
   await lookAndPress('Save');

@@ -114,7 +114,6 @@ test('a Cheddar day of 11 steps from a recipe, with a restart in the middle', as
   await run('Press', 60);
   await run('Overnight', 720);
   await button(page, 'Finish').click();
-  await button(page, 'Done').click();
 
   await openBatch(page, 'Cheddar 1');
   await expect(line(page, /Took/)).toHaveCount(11);
@@ -165,7 +164,6 @@ test('a chèvre sets for 14 hours overnight, and leaves the coagulation’s fiel
   await page.clock.fastForward(60 * MINUTE);
   await expect.poll(() => notified).toEqual(['Set has ended: Chèvre 1']);
   await button(page, 'Finish').click();
-  await button(page, 'Done').click();
 
   await openBatch(page, 'Chèvre 1');
   await expect(line(page, /^Set/)).toHaveText(/Took 14 h.*From 12:00 until 16 Jun 2026, 2:0/);

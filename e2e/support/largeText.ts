@@ -26,3 +26,10 @@ export function enlargeText(scale: number) {
     element.dataset.large = '';
   }
 }
+
+/** Runs in the page. The labels of buttons that are cut short. */
+export function clippedButtons() {
+  return [...document.querySelectorAll('[data-testid=button-text]')]
+    .filter(label => label.clientWidth > 0 && label.scrollWidth > label.clientWidth + 1)
+    .map(label => label.textContent);
+}

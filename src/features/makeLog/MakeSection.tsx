@@ -82,5 +82,6 @@ export function MakeSection({batch}: {batch: Batch}): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s},
-  button: {flexGrow: 1, flexBasis: '45%', minWidth: 150},
+  // Two to a row, unless large text needs more.
+  button: {flexGrow: 1, minWidth: '45%'},
 });

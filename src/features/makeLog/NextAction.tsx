@@ -5,9 +5,10 @@ import {Button} from '../../components/Button';
 import {Footer} from '../../components/Screen';
 import type {Batch} from '../../data/batches/batchTables';
 import type {Day} from '../../data/makeDay/day';
-import {hasBegun, mayRun, nextStep} from '../../data/makeLogs/stepRules';
+import {hasBegun} from '../../data/makeLogs/stepRules';
 import {isCoagulating, phaseOf} from '../../data/timers/timerRules';
 import {useClock} from '../timer/useClock';
+import {useNextStep} from '../timer/useNextStep';
 import {useStartStep} from '../timer/useStartStep';
 import {useTimerControls} from '../timer/useTimerControls';
 
@@ -24,11 +25,10 @@ export function NextAction({batch, day, onBeginAging}: Props): ReactElement | nu
   const openTimer = (stepId?: string): void =>
     navigation.navigate('Timer', {batchId: batch.id, stepId});
   const start = useStartStep(day, useTimerControls(batch.id), openTimer);
+  const next = useNextStep(day);
   const phase = useClock(now => phaseOf(timer, now));
 
   function choose(): [label: string, onPress: () => void] | null {
-    const following = nextStep(steps, timer?.stepId);
-    const next = following && mayRun(following, batch.status) ? following : null;
     if (phase === 'cut') return ['Store the minutes', openTimer];
     if (timer && (phase !== 'due' || isCoagulating(timer) || !next))
       return ['Open timer', openTimer];

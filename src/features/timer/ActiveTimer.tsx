@@ -13,13 +13,14 @@ import {VatScroll} from './VatScroll';
 import {isWatching} from './flocculationRules';
 import {endedAgo, lengthText, stepHeading} from './timerWords';
 import {useClock} from './useClock';
-import type {TimerControls} from './useTimerControls';
+import {useNextStep} from './useNextStep';
+import type {TimerControls, TimerRequest} from './useTimerControls';
 import {useBatch} from '../../app/heldSelectors';
+import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Footer} from '../../components/Screen';
 import type {Day} from '../../data/makeDay/day';
-import {nextStep} from '../../data/makeLogs/stepRules';
 import type {Step} from '../../data/makeLogs/stepTables';
 import {
   actualMinutes,
@@ -63,8 +64,13 @@ export function ActiveTimer(props: Props): ReactElement {
   const watching = useClock(now => isWatching(timer, log, cheeseType, now));
   const late = useClock(now => clockWentBack(timer, now));
   const coagulating = isCoagulating(timer);
-  const next = coagulating ? null : nextStep(steps, timer.stepId);
-  const finish = press({type: 'finish'}, `${timer.name} finished`);
+  const following = useNextStep(day);
+  const next = coagulating ? null : following;
+  const navigation = useAppNavigation();
+  async function finish(): Promise<void> {
+    const request: TimerRequest = {actions: [{type: 'finish'}], done: `${timer.name} finished`};
+    if ((await controls.attempt(request)) && !next) navigation.goBack();
+  }
   const lead = phase === 'due' || (coagulating && phase === 'running' && !watching);
   return (
     <>

@@ -4,12 +4,12 @@ import {TimerFace} from './TimerFace';
 import {ButtonRow, VatButton} from './VatButton';
 import {VatScroll} from './VatScroll';
 import {lengthText, stepHeading} from './timerWords';
+import {useNextStep} from './useNextStep';
 import type {TimerControls} from './useTimerControls';
 import {useServices} from '../../app/hooks';
 import {useAppNavigation} from '../../app/routes';
 import {Button} from '../../components/Button';
 import {Footer} from '../../components/Screen';
-import {ValueRow} from '../../components/ValueRow';
 import {Field} from '../../components/form/Field';
 import {numberCodec} from '../../components/form/codecs';
 import {useEditor} from '../../components/form/useEditor';
@@ -17,7 +17,6 @@ import {usePickedField} from '../../components/form/usePickedField';
 import {useAction} from '../../components/useAction';
 import type {Day} from '../../data/makeDay/day';
 import type {TimerAction} from '../../data/makeDay/runRules';
-import {nextStep} from '../../data/makeLogs/stepRules';
 import {RANGES} from '../../data/schema/ranges';
 import {actualMinutes, clockWentBack, type Timer} from '../../data/timers/timerRules';
 import {inRange} from '../../utils/numbers';
@@ -43,7 +42,7 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
     required: {minutes: 'Enter the minutes from rennet to cut.'},
   });
   const fits = inRange(usePickedField(editor, 'minutes').value ?? min, RANGES.coagMinutes);
-  const next = nextStep(day.steps, timer.stepId);
+  const next = useNextStep(day);
 
   async function end(actions: TimerAction[], done: string): Promise<void> {
     await controls.act({actions, done});
@@ -69,7 +68,7 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
           editor={editor}
           name="minutes"
           label="Actual minutes"
-          hint={fits ? null : MEMO_ONLY}
+          hint={fits ? `Planned ${withUnit(timer.plannedMinutes, 'min')}` : MEMO_ONLY}
         />
         <ButtonRow>
           <Button icon="undo" onPress={controls.press({type: 'uncut'})}>
@@ -77,7 +76,6 @@ export function CutTimer({day, timer, controls}: Props): ReactElement {
           </Button>
           <Button onPress={() => discard()}>Don’t store</Button>
         </ButtonRow>
-        <ValueRow label="Planned" value={withUnit(timer.plannedMinutes, 'min')} />
       </VatScroll>
       <Footer>
         <ButtonRow>

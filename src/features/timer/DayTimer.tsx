@@ -7,6 +7,7 @@ import {IdleTimer} from './IdleTimer';
 import {MoveStartDialog} from './MoveStartDialog';
 import {timerLabel} from './timerWords';
 import {useClock} from './useClock';
+import {useNextStep} from './useNextStep';
 import {useStartStep} from './useStartStep';
 import {useTimerControls, type TimerRequest} from './useTimerControls';
 import {useServices} from '../../app/hooks';
@@ -17,7 +18,6 @@ import {showUndoable} from '../../components/messages';
 import {useAction} from '../../components/useAction';
 import {stepOf, type Day} from '../../data/makeDay/day';
 import {editSteps} from '../../data/makeDay/dayWrites';
-import {nextStep} from '../../data/makeLogs/stepRules';
 import type {Step} from '../../data/makeLogs/stepTables';
 import {isCoagulating, phaseOf} from '../../data/timers/timerRules';
 
@@ -70,6 +70,7 @@ export function DayTimer({day, chosenId, onChoose}: Props): ReactElement {
   const controls = useTimerControls(log.batchId, setWaiting);
   const start = useStartStep(day, controls, onChoose);
   const minutes = useCoagulationMinutes(day);
+  const step = useNextStep(day, steps.length === 1 ? steps[0] : stepOf(day, chosenId ?? ''));
   useAnnounced(timerLabel(timer, phase));
   useEffect(() => {
     if (timer && chosenId) onChoose();
@@ -86,8 +87,6 @@ export function DayTimer({day, chosenId, onChoose}: Props): ReactElement {
   });
 
   if (!timer) {
-    const alone = steps.length === 1 ? steps[0] : undefined;
-    const step = alone ?? stepOf(day, chosenId ?? '') ?? nextStep(steps);
     if (!step) return <AllDone batchId={log.batchId} />;
     return (
       <IdleTimer key={step.id} {...{day, step, minutes, controls}} onSkip={() => skip(step)} />

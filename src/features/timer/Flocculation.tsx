@@ -52,7 +52,7 @@ export function Flocculation({timer, log, cheeseType, watching, controls}: Props
           <Button
             compact
             accessibilityLabel="Undo flocculation"
-            onPress={controls.press({type: 'unflocculate'})}>
+            onPress={controls.press({type: 'unflocculate'}, 'Flocculation taken back')}>
             Undo
           </Button>
         </View>

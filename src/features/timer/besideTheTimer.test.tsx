@@ -56,6 +56,36 @@ test('Begin aging lets a brine run on', async () => {
   );
 });
 
+test('an undone flocculation can be had back', async () => {
+  const services = await openAfter({type: 'start'}, {type: 'flocculate', multiplier: 3});
+  await press('Open timer');
+  await press('Undo flocculation');
+  await shows('Flocculation taken back');
+  await press('Undo');
+  await shows('42:00');
+  expect(await rowsOf(services, 'makeLogs')).toMatchObject([{flocSeconds: 21 * 60}]);
+});
+
+test('a step left running into aging does not lead on to the coagulation', async () => {
+  const services = await testServices({
+    batches: [batch],
+    makeLogs: [aMakeLog(batch, {coagMinutes: 45})],
+    makeSteps: someSteps(batch, ['Ripen', 30], ['Coagulation']),
+  });
+  await actOnTimer(services, batch.id, {type: 'start', stepId: 'ripen'});
+  await renderApp(services);
+  await press(/^Tomme 1/);
+  await press('Begin aging');
+  await press('Begin aging');
+  await shows('Aging · Tomme');
+  await press('Timer for Tomme 1: Ripen');
+  await shows('1/2 Ripen');
+  expect(screen.queryByText('Start Coagulation')).toBeNull();
+  await press('Finish');
+  await shows('Aging · Tomme');
+  expect(await rowsOf(services, 'timerStates')).toEqual([]);
+});
+
 test('a step says until when its prompts are set, and sets more as they sound', async () => {
   const services = await openAfter({type: 'start', stepId: 'brine'});
   await press('Open timer');
