@@ -1,28 +1,49 @@
 // Takes the README's pictures from the web build, on made-up records.
-import {START, button, expect, openBatch, test, text} from '../e2e/support/app';
+import {START, button, expect, fill, openBatch, tab, test, text} from '../e2e/support/app';
 import {openAppWith} from '../e2e/support/seed';
-import {aBatch, aMakeLog, aTask, aTasting, anEntry} from '../src/testing/fixtures';
+import {
+  aBatch,
+  aCave,
+  aCaveReading,
+  aMakeLog,
+  aStay,
+  aTask,
+  aTasting,
+  anEntry,
+} from '../src/testing/fixtures';
+import {someSteps} from '../src/testing/makeDays';
 import {DAY, HOUR} from '../src/utils/zone';
 
 const aging = (name, cheeseType, makeDate, more = {}) =>
   aBatch({name, cheeseType, makeDate, agingStartDate: makeDate, status: 'aging', ...more});
 
 const vat = aBatch({name: 'June Gouda', cheeseType: 'Gouda', makeDate: '2026-06-15'});
-const tomme = aging('Spring Tomme', 'Tomme', '2026-05-04', {
-  targetTempMinC: 10,
-  targetTempMaxC: 13,
-  targetHumidityMinPct: 80,
-  targetHumidityMaxPct: 90,
-});
+const tomme = aging('Spring Tomme', 'Tomme', '2026-05-04');
 const cheddar = aging('Clothbound Cheddar', 'Cheddar', '2025-11-08');
+const blue = aging('Easter Blue', 'Blue', '2026-04-05');
 const brie = aging('First Brie', 'Brie', '2026-03-14', {
   status: 'complete',
   completedDate: '2026-04-26',
 });
 
-const agingEntries = Array.from({length: 21}, (_, index) =>
-  anEntry(tomme, {
-    takenAt: START - 2 * HOUR - index * 2 * DAY,
+const COOL = {
+  targetTempMinC: 10,
+  targetTempMaxC: 13,
+  targetHumidityMinPct: 80,
+  targetHumidityMaxPct: 90,
+};
+const COLD = {targetTempMinC: 3, targetTempMaxC: 6};
+const cellar = aCave({name: 'Cellar', ...COOL});
+const fridge = aCave({name: 'Fridge', ...COLD});
+
+const daysAgo = days => START - 2 * HOUR - days * DAY;
+const since = wheel => Date.parse(`${wheel.agingStartDate}T06:00:00Z`);
+const weighed = (wheel, days, weightG) =>
+  anEntry(wheel, {takenAt: daysAgo(days), tempC: null, humidityPct: null, weightG});
+
+const cellarReadings = Array.from({length: 21}, (_, index) =>
+  aCaveReading(cellar, {
+    takenAt: daysAgo(1 + index * 2),
     tempC: Math.round(115 + 7 * Math.sin(index * 0.9) + (index === 8 ? 24 : 0)) / 10,
     humidityPct: Math.round(86 + 2.5 * Math.cos(index * 0.7) - (index === 8 ? 9 : 0)),
   }),
@@ -31,15 +52,33 @@ const agingEntries = Array.from({length: 21}, (_, index) =>
 test('screenshots', async ({page}) => {
   async function shoot(name) {
     await page.mouse.move(0, 0);
-    await page.waitForTimeout(800);
+    await page.evaluate(() => document.activeElement.blur());
+    await page.waitForTimeout(1500);
     await page.screenshot({path: `docs/screenshots/${name}.png`});
   }
   await openAppWith(page, {
-    batches: [vat, tomme, cheddar, brie],
-    makeLogs: [aMakeLog(vat, {coagMinutes: 45})],
+    batches: [vat, tomme, cheddar, blue, brie],
+    makeLogs: [aMakeLog(vat, {coagMinutes: 45, flocMultiplier: 3})],
+    makeSteps: someSteps(vat, ['Coagulation'], ['Heal', 5], ['Stir', 15], ['Press', 480]),
     careTasks: [aTask(tomme, {nextDue: '2026-06-15'}), aTask(cheddar, {nextDue: '2026-06-13'})],
     tastings: [aTasting(brie)],
-    agingEntries,
+    caves: [cellar, fridge],
+    stays: [
+      aStay(tomme, cellar, {since: since(tomme), ...COOL}),
+      aStay(cheddar, cellar, {since: since(cheddar), ...COOL}),
+      aStay(blue, fridge, {since: since(blue), ...COLD}),
+    ],
+    caveReadings: [
+      ...cellarReadings,
+      aCaveReading(fridge, {takenAt: daysAgo(1), tempC: 4.5, humidityPct: 78}),
+    ],
+    agingEntries: [
+      weighed(tomme, 41, 1240),
+      weighed(tomme, 22, 1165),
+      weighed(tomme, 1, 1130),
+      weighed(cheddar, 8, 1870),
+      weighed(blue, 8, 940),
+    ],
   });
 
   await openBatch(page, vat.name);
@@ -48,13 +87,18 @@ test('screenshots', async ({page}) => {
   await expect(text(page, /^Alert set/)).toBeVisible();
   await page.clock.fastForward('14:00');
   await button(page, 'Flocculated').click();
+  await expect(button(page, 'Correct flocculation')).toBeVisible();
   await page.clock.fastForward('03:20');
   await shoot('timer');
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await shoot('batches');
   await openBatch(page, tomme.name);
+  await expect(page.getByRole('img', {name: /^Aging chart/})).toBeVisible();
   await shoot('aging');
-  await button(page, 'Share').click();
-  await shoot('card');
+  await button(page, 'Back').click();
+  await tab(page, 'Caves').click();
+  await fill(page.getByRole('group', {name: 'Cellar'}), {Temperature: '11.8', Humidity: '86'});
+  await page.getByRole('checkbox', {name: 'Flip due today'}).click();
+  await shoot('caves');
 });
