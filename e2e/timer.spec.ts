@@ -85,7 +85,7 @@ test('pause, resume, reset and undo, with a reload in mid-run', async ({page}) =
   await expect.poll(() => notified).toEqual(['Time to cut: Tomme 1']);
 
   await button(page, 'Cut now').click();
-  await expect(text(page, '45 min')).toBeVisible();
+  await expect(text(page, 'Planned 45 min')).toBeVisible();
   await expect(field(page, 'Actual minutes')).toHaveValue('95');
   await expectAccessible(page);
   await fill(page, {'Actual minutes': '94'});
