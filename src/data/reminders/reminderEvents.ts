@@ -2,6 +2,7 @@ import {reminderKeeper} from './reminderKeeper';
 import type {ReminderEvent, Subject} from '../../services/reminders/types';
 import {describeError} from '../../utils/errors';
 import {SECOND, refreshZone} from '../../utils/zone';
+import {noteChange} from '../backup/backupAge';
 import {completeTask, completeTasksDueBy} from '../care/careWrites';
 import type {Services} from '../services';
 import {snoozeTimer} from '../timers/timerWrites';
@@ -26,8 +27,9 @@ async function carryOut(services: Services, {action, subject}: ReminderEvent): P
 async function pressButton(services: Services, event: ReminderEvent): Promise<void> {
   refreshZone(services.now());
   const keeper = reminderKeeper(services);
+  if (await carryOut(services, event)) await noteChange(services);
   // With no commit to follow, the notification still has to go.
-  if (!(await carryOut(services, event))) await keeper.rebuild('timers');
+  else await keeper.rebuild('timers');
 }
 
 /** Needs no store and no screen. A tap that opens the app waits here until navigation is ready. */

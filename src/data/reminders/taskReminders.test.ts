@@ -5,6 +5,7 @@ import {launchStore} from '../../testing/launchStore';
 import {afterKill, rowsOf, testServices} from '../../testing/services';
 import {instantAt, plusDays} from '../../utils/dates';
 import {pause} from '../../utils/pause';
+import {isBackupDue} from '../backup/backupAge';
 import {completeTask, updateTask} from '../care/careWrites';
 
 const [tomme, brie] = ['Tomme 1', 'Brie 2'].map(name => aBatch({name, status: 'aging'}));
@@ -116,4 +117,13 @@ describe('what version 1.0.0 left pending', () => {
     expect(services.reminders.scheduled.size).toBe(46);
     expect(services.reminders.scheduled.has('morning:2026-06-23')).toBe(true);
   });
+});
+
+test('a Done with the app closed counts as a change that no backup holds', async () => {
+  const task = aTask(tomme);
+  const services = await testServices({batches: [tomme], careTasks: [task]});
+  const subject = {kind: 'task', batchId: tomme.id, taskId: task.id, due: task.nextDue};
+  await answerReminder(services, {action: 'done', subject});
+  services.clock.time = instantAt('2026-07-16');
+  expect(await isBackupDue(services)).toBe(true);
 });
