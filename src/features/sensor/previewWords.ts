@@ -95,7 +95,7 @@ export function describeUnused(
   ];
 }
 
-/** "11.2 / 12.05 / 13 °C", or null without values. */
+/** "11.2 / 12.1 / 13 °C", or null without values. */
 export function describeFigures(
   figures: Figures | null,
   sign: string,
@@ -103,8 +103,7 @@ export function describeFigures(
 ): string | null {
   if (!figures) return null;
   const {min, mean, max} = figures;
-  const decimals = sign === 'g' ? 1 : 3;
-  return `${[min, mean, max].map(value => formatNumber(convert(value), decimals)).join(' / ')} ${sign}`;
+  return `${[min, mean, max].map(value => formatNumber(convert(value))).join(' / ')} ${sign}`;
 }
 
 function daysOf(readings: Readings): string {
