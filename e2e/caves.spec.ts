@@ -348,6 +348,26 @@ test('a first move can be made just now, with other targets, and its stay can go
   await expect(text(page, 'This stay no longer exists')).toBeVisible();
 });
 
+test('a cave with only a temperature range leaves its wheels their humidity targets', async ({
+  page,
+}) => {
+  const own = {...climate(8, 9), targetHumidityMinPct: 80, targetHumidityMaxPct: 85};
+  await openAppWith(page, {batches: [tomme], caves: [fridge], stays: [aStay(tomme, null, own)]});
+  await tab(page, 'Caves').click();
+  await button(page, 'New cave').click();
+  await box(page, 'Tomme 1').click();
+  await fill(page, {Name: 'Cellar', 'Lowest temperature': '10', 'Highest temperature': '13'});
+  await box(page, 'Give the ticked wheels these targets').click();
+  await button(page, 'Save').click();
+  await button(page, 'Tomme 1, Day 14').click();
+  await expect(text(page, 'Target 10–13 °C, 80–85 %')).toBeVisible();
+  await button(page, 'Move').click();
+  await pick(page, 'Whose targets', 'The cave’s');
+  await expect(text(page, '3–5 °C, 80–85 %')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Target 3–5 °C, 80–85 %')).toBeVisible();
+});
+
 test('a retired cave can be used again', async ({page}) => {
   await openAppWith(page, {caves: [{...cellar, retired: true}]});
   await tab(page, 'Caves').click();

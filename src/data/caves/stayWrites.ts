@@ -2,7 +2,7 @@ import {existingCave} from './caveReads';
 import type {Stay} from './caveTables';
 import {checkSince, moveAfter, withStay, withoutStay, type SinceFields} from './moveRules';
 import {targetsAt} from './stayRules';
-import {checkTargets, sameTargets, targetsOf, type Targets} from './targetRules';
+import {NO_TARGETS, checkTargets, sameTargets, targetsOf, type Targets} from './targetRules';
 import {formatDateTime} from '../../utils/dateFormat';
 import {ALL_TIME, dateOf, instantAt, type Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
@@ -13,8 +13,8 @@ import type {Services} from '../services';
 export interface Move {
   caveId: string | null;
   since: Instant;
-  /** Null keeps those that the wheel had at that time. */
-  targets: Targets | null;
+  /** For those that are not given, the wheel keeps what it had at that time. */
+  targets: Partial<Targets> | null;
 }
 
 /** What one action did to one wheel's stays: all that it takes to undo it. */
@@ -39,7 +39,7 @@ export async function changeStays(
 /** The stay that a move begins. */
 export function stayFor(batchId: string, stays: readonly Stay[], move: Move): Stay {
   const {caveId, since, targets} = move;
-  return {batchId, since, caveId, ...targetsOf(targets ?? targetsAt(stays, since))};
+  return {batchId, since, caveId, ...targetsOf({...targetsAt(stays, since), ...targets})};
 }
 
 function existingStay(stays: readonly Stay[], since: Instant): Stay {
@@ -56,7 +56,7 @@ async function putMove(
   fields?: SinceFields,
 ): Promise<StayChange> {
   checkSince(await existingBatch(db, batchId), move.since, now, fields);
-  if (move.targets) checkTargets(move.targets);
+  checkTargets({...NO_TARGETS, ...move.targets});
   if (move.caveId && (await existingCave(db, move.caveId, 'caveId')).retired) {
     throw new InputError('That cave is retired.', 'caveId');
   }
@@ -101,11 +101,11 @@ export function correctStay(
   return services.repository.transact(async db => {
     const batch = await existingBatch(db, batchId);
     if (move.since !== since) checkSince(batch, move.since, services.now());
-    if (move.targets) checkTargets(move.targets);
+    checkTargets({...NO_TARGETS, ...move.targets});
     if (move.caveId) await existingCave(db, move.caveId, 'caveId');
     return changeStays(db, batchId, stays => {
       const own = existingStay(stays, since);
-      const stay = stayFor(batchId, stays, {...move, targets: move.targets ?? own});
+      const stay = stayFor(batchId, stays, {...move, targets: {...own, ...move.targets}});
       return withStay(stays, stay, since);
     });
   });

@@ -32,6 +32,11 @@ export function targetsOf(holder: Targets): Targets {
   return Object.fromEntries(TARGET_FIELDS.map(field => [field, holder[field]])) as Targets;
 }
 
+/** What a cave offers a wheel, which keeps its own target for a measure that the cave has none for. */
+export function offeredTargets(cave: Targets): Partial<Targets> {
+  return Object.fromEntries(Object.entries(targetsOf(cave)).filter(([, end]) => end !== null));
+}
+
 export const sameTargets = (a: Targets, b: Targets): boolean =>
   TARGET_FIELDS.every(field => a[field] === b[field]);
 

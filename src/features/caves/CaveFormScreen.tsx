@@ -19,7 +19,7 @@ import {useLeaveGuard} from '../../components/form/useLeaveGuard';
 import {usePickedField} from '../../components/form/usePickedField';
 import type {Cave} from '../../data/caves/caveTables';
 import {createCave, updateCave, type CaveFields} from '../../data/caves/caveWrites';
-import {NO_TARGETS, targetsOf} from '../../data/caves/targetRules';
+import {NO_TARGETS, offeredTargets, targetsOf} from '../../data/caves/targetRules';
 import {LENGTHS} from '../../data/schema/ranges';
 
 function CaveForm({cave}: {cave: Cave | undefined}): ReactElement {
@@ -48,7 +48,7 @@ function CaveForm({cave}: {cave: Cave | undefined}): ReactElement {
     const targets = targetsOf(values);
     const arrivals = arrivalsOf(candidates.wheels, ticked, values).map(arrival => ({
       ...arrival,
-      targets: offersTargets && sharing ? targets : null,
+      targets: offersTargets && sharing ? offeredTargets(targets) : null,
     }));
     const fields = {name: values.name, ...targets};
     if (cave) await updateCave(services, cave.id, fields, arrivals);

@@ -13,7 +13,13 @@ import {choiceCodec, optional, type Codecs} from '../../components/form/codecs';
 import type {Editor} from '../../components/form/useEditor';
 import {usePickedField} from '../../components/form/usePickedField';
 import type {Cave} from '../../data/caves/caveTables';
-import {NO_TARGETS, hasTargets, targetsOf, type Targets} from '../../data/caves/targetRules';
+import {
+  NO_TARGETS,
+  hasTargets,
+  offeredTargets,
+  targetsOf,
+  type Targets,
+} from '../../data/caves/targetRules';
 import type {TemperatureUnit} from '../../utils/units';
 
 type Whose = 'kept' | 'cave' | 'typed';
@@ -34,10 +40,13 @@ export const initialPlace = (caveId: string | null): PlaceValues => ({
 });
 
 /** Null keeps the wheel's own. */
-export function chosenTargets(values: PlaceValues, caves: readonly Cave[]): Targets | null {
+export function chosenTargets(
+  values: PlaceValues,
+  caves: readonly Cave[],
+): Partial<Targets> | null {
   if (values.whose === 'typed') return targetsOf(values);
   const cave = caves.find(({id}) => id === values.caveId);
-  return values.whose === 'cave' && cave && hasTargets(cave) ? targetsOf(cave) : null;
+  return values.whose === 'cave' && cave ? offeredTargets(cave) : null;
 }
 
 interface CaveFieldProps {
@@ -67,7 +76,7 @@ export function TargetChoice({editor, kept}: TargetChoiceProps): ReactElement {
   const {value = 'kept', setValue} = usePickedField(editor, 'whose');
   const offered = cave && hasTargets(cave) ? cave : null;
   const whose = value === 'cave' && !offered ? 'kept' : value;
-  const shown = whose === 'cave' && offered ? offered : kept;
+  const shown = whose === 'cave' && offered ? {...kept, ...offeredTargets(offered)} : kept;
   const options: Option<Whose>[] = [
     {value: 'kept', label: 'Keep'},
     ...(offered ? [{value: 'cave', label: 'The cave’s'} as const] : []),
