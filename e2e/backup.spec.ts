@@ -84,7 +84,7 @@ test('acceptance 11, backup round trip: all records and photos return in another
   await button(other, 'Settings').click();
   await importFile(other, backup, 'backup (1)', 'application/octet-stream');
   await expect(dialog(other)).toContainText(/2026.*2 batches, 1 recipe, 1 aging entry, 2 photos/s);
-  await expect(dialog(other)).toContainText('On this device: 0 batches');
+  await expect(dialog(other)).toContainText('On this device: no records');
   await expectAccessible(other);
   await button(other, 'Replace all').click();
   await expect(text(other, 'Backup restored')).toBeVisible();
@@ -189,6 +189,20 @@ test.describe('a log that is lost or damaged', () => {
     }
   });
 
+  test('a log whose upgrade keeps failing can be exported and imported again', async ({page}) => {
+    // The header's format number, set back to 1.
+    await plant(page, (await databaseWith(rows)).fill(1, 63, 64), photos);
+    await page.goto('/');
+    await expect(button(page, 'It keeps failing')).toBeVisible();
+    await button(page, 'It keeps failing').click();
+    const backup = await exportFile(page);
+    await expect(text(page, /The backup file holds every record/)).toBeVisible();
+    await importFile(page, backup);
+    await button(dialog(page), 'Replace all').click();
+    await expect(text(page, 'Mine')).toBeVisible();
+    expect(await filesIn(page, 'damaged')).toHaveLength(1);
+  });
+
   test('with a zeroed page, Settings exports the rest, starts afresh and restores format 1', async ({
     page,
   }) => {
@@ -208,7 +222,7 @@ test.describe('a log that is lost or damaged', () => {
     await button(dialog(page), 'Set aside').click();
     await expect(text(page, 'Found photos')).toBeVisible();
     await importFile(page, VERSION_1);
-    await expect(dialog(page)).toContainText('On this device: 0 batches');
+    await expect(dialog(page)).toContainText('On this device: no records');
     await button(dialog(page), 'Replace all').click();
     await expect(text(page, 'Backup restored')).toBeVisible();
     await openApp(page);

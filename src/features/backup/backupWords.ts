@@ -44,6 +44,16 @@ export const contentsOfLog = ({repository}: Services): Promise<Contents> =>
 export const SET_ASIDE =
   'The damaged log is set aside on this device, not deleted, and its photos are kept. The app cannot open it again, so first export what can be read.';
 
+function describeLoss(here: Contents, there: Contents): string[] {
+  // Every other record belongs to one that is counted.
+  if (!Object.values(here.counts).some(Boolean))
+    return ['On this device: no records, so none is lost.'];
+  return [
+    `On this device: ${describeContents(here, there)}.`,
+    'The log on this device is deleted and its timers stop. This cannot be undone.',
+  ];
+}
+
 /** What "Replace all" would bring and what it would delete. `here` is null for a damaged log. */
 export function describeReplacement(
   {exportedAt, counts, photos, missingCount}: VerifiedBackup,
@@ -52,12 +62,7 @@ export function describeReplacement(
   const there = {counts, photos: photos.size};
   const title = exportedAt === null ? 'Backup' : `Backup of ${formatDateTime(exportedAt)}`;
   const gaps = missingCount > 0 ? ` It was made without ${countOf(missingCount, 'photo')}.` : '';
-  const fate = here
-    ? [
-        `On this device: ${describeContents(here, there)}.`,
-        'The log on this device is deleted and its timers stop. This cannot be undone.',
-      ]
-    : [SET_ASIDE];
+  const fate = here ? describeLoss(here, there) : [SET_ASIDE];
   return [`${title}\n${describeContents(there, here)}.${gaps}`, ...fate].join('\n\n');
 }
 

@@ -207,6 +207,19 @@ test('a sweep deletes nothing on the word of a damaged index', async () => {
   expect(await services.files.list()).toEqual([OLD]);
 });
 
+test('a sweep deletes nothing on the word of an index with one changed letter', async () => {
+  const sound = await device();
+  const [{pgoffset}] = leavesOf(sound, 'entriesWithPhoto');
+  const services = withDamage(sound, bytes => {
+    bytes.write('photos/odd.jpg', bytes.indexOf(OLD, pgoffset));
+    return bytes;
+  });
+  await launchStore(services);
+  expect(await services.repository.read(db => db.photoPaths())).toEqual(['photos/odd.jpg']);
+  await settle();
+  expect(await services.files.list()).toEqual([OLD]);
+});
+
 test('a draft whose photo was saved meanwhile is not reopened', async () => {
   const services = await device();
   const draft = added => ({routes: [], fields: {}, photos: [], added, slot: {tag: null}});

@@ -1,6 +1,6 @@
 import {readDraft} from './drafts';
 import type {AppThunk} from '../../app/store';
-import {isDamaged} from '../../data/backup/repair/damage';
+import {isFlawless} from '../../data/backup/repair/damage';
 import {unowned} from '../../data/photos/photoReads';
 import {discardUnowned} from '../../data/photos/photoWrites';
 import {SECOND} from '../../utils/zone';
@@ -21,8 +21,8 @@ export const recoverPhotos =
     async function sweep(): Promise<void> {
       const paths = await services.files.list().finally(stopListening);
       const strays = (await unowned(services, paths)).filter(path => !spared.has(path));
-      // A damaged file can leave out a record's photo without any error.
-      if (strays.length > 0 && !(await isDamaged(services))) await discardUnowned(services, strays);
+      // A damaged file can leave out or misname a record's photo without any error.
+      if (strays.length > 0 && (await isFlawless(services))) await discardUnowned(services, strays);
     }
 
     setTimeout(() => sweep().catch(() => undefined), SWEEP_DELAY);

@@ -18,7 +18,9 @@ export const unlessDamaged = <T>(reading: Promise<T>): Promise<T | null> =>
     throw error;
   });
 
-async function isSound(log: SqlConnection, pace?: Pace): Promise<boolean> {
+type Check = 'quick_check' | 'integrity_check';
+
+async function isSound(log: SqlConnection, check: Check, pace?: Pace): Promise<boolean> {
   const tables = await log.getAllAsync<{name: string}>(
     `SELECT name FROM sqlite_schema WHERE type = 'table'`,
     [],
@@ -28,18 +30,27 @@ async function isSound(log: SqlConnection, pace?: Pace): Promise<boolean> {
   // The check of the schema's own table takes in the list of free pages.
   for (const {name} of [{name: 'sqlite_schema'}, ...tables]) {
     await pace?.(0);
-    const [first] = await log.getAllAsync<{quick_check: string}>(
-      'SELECT quick_check FROM pragma_quick_check(?) LIMIT 1',
+    const [first] = await log.getAllAsync<{verdict: string}>(
+      `SELECT ${check} AS verdict FROM pragma_${check}(?) LIMIT 1`,
       [name],
     );
-    if (first?.quick_check !== 'ok') return false;
+    if (first?.verdict !== 'ok') return false;
   }
   return (await danglingLinks(log)).length === 0;
 }
 
+const passes = ({repository, databases}: Services, check: Check, pace?: Pace): Promise<boolean> =>
+  repository.alone(
+    async () => !!(await unlessDamaged(isSound(await databases.open(), check, pace))),
+  );
+
 /** Reads the whole file. It works on a log that cannot be opened, too. */
-export const isDamaged = ({repository, databases}: Services, pace?: Pace): Promise<boolean> =>
-  repository.alone(async () => !(await unlessDamaged(isSound(await databases.open(), pace))));
+export const isDamaged = async (services: Services, pace?: Pace): Promise<boolean> =>
+  !(await passes(services, 'quick_check', pace));
+
+/** Slower and stricter than `isDamaged`: each index must also say the same as its table. */
+export const isFlawless = (services: Services): Promise<boolean> =>
+  passes(services, 'integrity_check');
 
 /** Leaves an empty log. Opening that keeps the old one's photos as found ones. */
 export async function setLogAside(services: Services): Promise<void> {
