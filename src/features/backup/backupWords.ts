@@ -46,11 +46,12 @@ export const SET_ASIDE =
 
 function describeLoss(here: Contents, there: Contents): string[] {
   // Every other record belongs to one that is counted.
-  if (!Object.values(here.counts).some(Boolean))
-    return ['On this device: no records, so none is lost.'];
+  const isEmpty = !Object.values(here.counts).some(Boolean);
   return [
     `On this device: ${describeContents(here, there)}.`,
-    'The log on this device is deleted and its timers stop. This cannot be undone.',
+    isEmpty
+      ? 'This device has no records yet, so none is lost.'
+      : 'The log on this device is deleted and its timers stop. This cannot be undone.',
   ];
 }
 
