@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useReducer, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {BatchRow} from './BatchRow';
@@ -42,6 +42,26 @@ const typeOf = (item: Item): string => typeof item;
 const renderItem = ({item}: ListRenderItemInfo<Item>): ReactElement =>
   typeof item === 'string' ? <GroupTitle title={item} /> : <BatchRow batch={item} />;
 
+/** FlashList's own default. */
+const DRAW_DISTANCE = 250;
+
+/** The rows beyond the screen follow its first picture, since a launch waits for that. */
+function BatchList({items}: {items: Item[]}): ReactElement {
+  const [loaded, onLoad] = useReducer(() => true, false);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      drawDistance={useDeferredValue(loaded) ? DRAW_DISTANCE : 0}
+      onLoad={onLoad}
+    />
+  );
+}
+
 export function BatchesTab(): ReactElement {
   const navigation = useAppNavigation();
   const mayAdd = useAppSelector(selectMayAddBatch);
@@ -66,16 +86,8 @@ export function BatchesTab(): ReactElement {
           text="Try fewer letters, or clear the search."
         />
       ) : (
-        <FlashList
-          // Each search starts at the top of its own results.
-          key={typed}
-          keyboardShouldPersistTaps="handled"
-          data={items}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          renderItem={renderItem}
-          maintainVisibleContentPosition={NO_ANCHOR}
-        />
+        // Each search starts at the top of its own results.
+        <BatchList key={typed} items={items} />
       )}
       <Footer>
         <Button
