@@ -129,3 +129,8 @@ test.each([
   const file = await answered(lines(`${header},Temp C`, `${first},12`, `${second},12`));
   expect(timesOf(file)).toEqual(['09:00', '11:00']);
 });
+
+test('a zone in a column of its own is read row by row', async () => {
+  const content = 'Time,Timezone,Temp C\n2026-03-07 10:00,EST,12\n2026-03-09 10:00,EDT,12';
+  expect(timesOf(await answered(content, /^In “/))).toEqual(['15:00', '14:00']);
+});

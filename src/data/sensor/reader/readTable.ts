@@ -10,8 +10,9 @@ import {findRoles, namesAsNotes, type Role} from './roles';
 import {shapeOf, type Method} from './rowShape';
 import {MEASURES, scaleIn, SCALES, type Measure} from './scales';
 import {chooseSensors, type SensorChoice} from './sensors';
-import type {Table} from './table';
-import {createTimeReader, NO_TIME} from './timeReader';
+import type {Column, Table} from './table';
+import {pastTheHour} from './timeParts';
+import {createTimeReader, NO_TIME, type TimeStyle} from './timeReader';
 import {isNothing, type Notation} from './values';
 import {createZoneReader, zoneIn, zoneInTitle} from './zones';
 import type {Instant} from '../../../utils/dates';
@@ -109,10 +110,30 @@ function askAboutClashes({history, repeated}: HistoryReadings, interview: Interv
   });
 }
 
-/** A zone that the file names away from its times: in a column, or above the table. */
-function zoneBeside({columns, above}: Table): string {
-  const named = columns.filter(({title}) => names(title, 'zone'));
-  return named.map(({cells}) => zoneIn(cells[0] ?? '')).find(Boolean) ?? zoneInTitle(above);
+/** The zones of the times, which the file may also name in a column or above the table. */
+function findZones(
+  {columns, above}: Table,
+  time: Column,
+  clock: Column | undefined,
+  interview: Interview,
+  now: Instant,
+): Pick<TimeStyle, 'zone' | 'readZone'> & {column?: number} {
+  const zone = zoneInTitle(`${clock?.title} ${time.title}`);
+  const firstZone = ({cells}: Column): string | null => zoneIn(cells[0] ?? '');
+  const named = columns.find(column => names(column.title, 'zone') && firstZone(column));
+  const readZone = createZoneReader(
+    interview,
+    (named && firstZone(named)) ?? zoneInTitle(above),
+    now,
+  );
+  const [cell = ''] = (clock ?? time).cells;
+  const isBare = !zone && pastTheHour(cell.slice(cell.indexOf(':')))?.zone === '';
+  // Such a column changes with summer time, so each row takes its own.
+  return {
+    zone,
+    readZone,
+    column: named && isBare && readZone('') !== null ? named.index : undefined,
+  };
 }
 
 async function findMethod(
@@ -131,12 +152,13 @@ async function findMethod(
   }
   const sensors = await chooseSensors(table, roles, interview, pace);
   const order = await findDateOrder(table, time, interview, now, pace);
-  const zone = zoneInTitle(`${table.columns[roles.indexOf('clock')]?.title} ${time.title}`);
+  const clock = table.columns[roles.indexOf('clock')];
+  const {column, ...zones} = findZones(table, time, clock, interview, now);
   const method = {
     table,
     roles,
-    shape: shapeOf(roles, sensors),
-    times: {order, zone, readZone: createZoneReader(interview, zoneBeside(table), now)},
+    shape: shapeOf(roles, sensors, column),
+    times: {order, ...zones},
     notations: notationsOf(table, roles, sensors, interview),
     latest: Math.floor((now + CLOCK_GRACE) / SECOND),
   };

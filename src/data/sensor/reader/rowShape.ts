@@ -36,7 +36,8 @@ export interface Method {
 
 export const timeFault = (cell?: string): RowFault => (isGarbled(cell) ? 'garbledTime' : 'badTime');
 
-export function shapeOf(roles: Role[], sensors: SensorChoice | null): RowShape {
+/** `zone` is the column that gives each time its zone, if one does. */
+export function shapeOf(roles: Role[], sensors: SensorChoice | null, zone = Infinity): RowShape {
   const width = roles.length;
   const columnOf = (role: Role): number => (roles.includes(role) ? roles.indexOf(role) : width + 3);
   const [date, clock, half, value, source] = [
@@ -47,7 +48,7 @@ export function shapeOf(roles: Role[], sensors: SensorChoice | null): RowShape {
     columnOf('source'),
   ];
   const each = sensors?.each;
-  const isSplit = clock < width || half < width;
+  const isSplit = clock < width || half < width || zone < width;
   // What `prepare` works out is put after the row's own cells.
   const at = {
     time: isSplit ? width : date,
@@ -66,6 +67,7 @@ export function shapeOf(roles: Role[], sensors: SensorChoice | null): RowShape {
     const cells = row.slice(0, width);
     if (clock < width) cells[width] = `${dayOf(row[date] ?? '')} ${clockOf(row[clock] ?? '')}`;
     if (half < width) cells[width] = `${cells[width] ?? row[date]} ${row[half] ?? ''}`;
+    if (zone < width) cells[width] = `${cells[width] ?? row[date]} ${row[zone] ?? ''}`;
     if (!sensors) return cells;
     const name = sensors.nameOf(row);
     if (!each) return name === sensors.only ? cells : 'otherSensor';
