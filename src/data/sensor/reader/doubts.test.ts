@@ -131,6 +131,6 @@ test.each([
 });
 
 test('a zone in a column of its own is read row by row', async () => {
-  const content = 'Time,Timezone,Temp C\n2026-03-07 10:00,EST,12\n2026-03-09 10:00,EDT,12';
-  expect(timesOf(await answered(content, /^In “/))).toEqual(['15:00', '14:00']);
+  const content = 'Time,Timezone,Temp C\n2026-03-08 01:00,EST,12\n2026-03-08 03:00,EDT,12';
+  expect(timesOf(await answered(content, /^In “/))).toEqual(['06:00', '07:00']);
 });
