@@ -42,6 +42,19 @@ module.exports = defineConfig([
     plugins: {'react-perf': perf},
     rules: {'react-perf/jsx-no-new-object-as-prop': 'error'},
   },
+  {
+    // A browser draws text that stands bare in a view, even one space. A phone refuses it.
+    files: ['*.tsx', 'src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map(text => ({
+          selector: `JSXElement[openingElement.name.name=/View$/] > ${text}`,
+          message: 'Put text inside a Text.',
+        })),
+      ],
+    },
+  },
   importRules(TESTS),
   {files: TESTS, languageOptions: {globals: {...globals.jest, ...globals.node}}},
   {

@@ -65,7 +65,6 @@ export const EventRow = memo(function EventRow({telling, event}: Props): ReactEl
       <View style={[styles.texts, pictured && styles.timeBelow]}>
         {pictured && time}
         <View>
-          {' '}
           {headline ? (
             <Text variant={routine ? 'bodyLarge' : 'titleMedium'}>{headline}</Text>
           ) : null}
