@@ -91,6 +91,14 @@ test('a maker’s sheet becomes entries, with a column changed by hand, and is u
   await expect(button(page, 'Export readings')).toBeHidden();
 });
 
+test('a narrow column’s list of roles breaks no word', async ({page}) => {
+  await openImport(page);
+  await chooseFile(page, 'Time,Temp C,RH\n2026-06-10 08:00,11,84');
+  await page.getByRole('combobox', {name: 'Take RH for'}).click();
+  const heightOf = async role => (await text(dialog(page), role).boundingBox())!.height;
+  expect(await heightOf('Temperature')).toBe(await heightOf('Time'));
+});
+
 test('the preview asks for an order and a unit that the file does not settle', async ({page}) => {
   await openImport(page);
   await chooseFile(page, 'Time,Temp\n06/05/2026 10:00,53.6\n');

@@ -63,6 +63,7 @@ export function OptionList({label, options, value, onPick, onClose}: Props): Rea
 
 const styles = StyleSheet.create({
   anchor: {position: 'absolute', left: 0, right: 0, height: 1, opacity: 0, overflow: 'hidden'},
-  list: {maxHeight: '75%', borderWidth: 0, borderRadius: 12, overflow: 'hidden'},
+  // The library makes it as wide as its button, which may be a table's narrow column.
+  list: {minWidth: 260, maxHeight: '75%', borderWidth: 0, borderRadius: 12, overflow: 'hidden'},
   option: {minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.l},
 });
