@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useSensorImportsQuery} from './sensorViews';
 import {ownerOf, type ImportRequest} from './usePreview';
 import {useServices} from '../../app/hooks';
+import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {Loaded} from '../../components/Loaded';
 import {BarAction} from '../../components/Screen';
@@ -17,6 +18,9 @@ import type {SensorImport} from '../../data/sensor/sensorTables';
 import {removeImport} from '../../data/sensor/sensorWrites';
 import {formatDateTime} from '../../utils/dateFormat';
 import {countOf} from '../../utils/numbers';
+
+/** A cave gains an import each week or month, and it is mostly the last that is taken back. */
+const SHOWN_AT_FIRST = 6;
 
 function ImportedFile({
   id,
@@ -57,14 +61,18 @@ function ImportedFile({
 
 export function ImportedFiles({to, title}: {to: ImportRequest['to']; title: string}): ReactElement {
   const query = useSensorImportsQuery(ownerOf(to));
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     <Loaded query={query}>
       {imports =>
         imports.length > 0 && (
           <Section title={title}>
-            {imports.map(item => (
+            {imports.slice(0, shown).map(item => (
               <ImportedFile key={item.id} {...item} />
             ))}
+            {imports.length > shown && (
+              <Button onPress={() => setShown(Infinity)}>{`Show all ${imports.length}`}</Button>
+            )}
           </Section>
         )
       }

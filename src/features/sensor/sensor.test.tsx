@@ -75,3 +75,19 @@ test('a file that disagrees is imported only once the maker agrees to replace', 
   await screen.findByText('1 row imported');
   expect(await rowsOf(services, 'sensorHours')).toMatchObject([{tempMeanC: 12}]);
 });
+
+test('of many imports the latest six are listed, and the rest on request', async () => {
+  const services = await testServices({batches: [batch]});
+  for (let day = 2; day <= 9; day++) {
+    const content = csv(`2026-06-0${day} 10:00,10`);
+    await importCsv(services, {batchId: batch.id}, content, {name: `${day}.csv`});
+  }
+  const listed = () => screen.getAllByText(/\.csv$/).map(({children}) => parseInt(children[0], 10));
+  await renderApp(services);
+  await press(/Tomme 1/);
+  await press('Import readings');
+  await screen.findByText('9.csv');
+  expect(listed()).toEqual([9, 8, 7, 6, 5, 4]);
+  await press('Show all 8');
+  expect(listed()).toEqual([9, 8, 7, 6, 5, 4, 3, 2]);
+});
