@@ -22,7 +22,7 @@ function Result({batch, view: {tasting, photos}}: {batch: Batch; view: TastingVi
       <EmptyState
         icon="silverware-fork-knife"
         title="Not tasted yet"
-        text="When you cut the wheel, score it here. That completes the batch."
+        text="Scoring the wheel here completes the batch. To cut a piece and age the rest, add an entry under Aging."
       />
     );
   }
