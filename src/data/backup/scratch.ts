@@ -65,6 +65,19 @@ export async function whileAttached<T>(
   }
 }
 
+/** The end of a statement that takes a table's rows in order, from past the key `after` if there is one. */
+function inOrder(table: TableName, after: SqlValue[]): string {
+  const {key} = TABLES[table];
+  const start = after.length > 0 ? `WHERE (${key.join()}) > ${placesFor(key.length)}` : '';
+  return `${start} ORDER BY ${key.join()}`;
+}
+
+const keyValues = (table: TableName, row: AnyRow | undefined): SqlValue[] =>
+  row ? TABLES[table].key.map(column => row[column] as SqlValue) : [];
+
+/** Cancel has to wait for one such statement. */
+const ROWS_PER_COPY = 10_000;
+
 export async function copyTables(
   log: SqlConnection,
   from: 'main' | 'scratch',
@@ -72,11 +85,21 @@ export async function copyTables(
   pace: Pace,
 ): Promise<void> {
   for (const [index, table] of TABLE_NAMES.entries()) {
-    await pace(index / TABLE_NAMES.length);
-    const columns = TABLES[table].columns.join();
-    await log.execAsync(
-      `INSERT INTO ${to}.${table} (${columns}) SELECT ${columns} FROM ${from}.${table}`,
-    );
+    const {columns, key} = TABLES[table];
+    let after: SqlValue[] = [];
+    do {
+      await pace(index / TABLE_NAMES.length);
+      const rest = `FROM ${from}.${table} ${inOrder(table, after)}`;
+      await log.runAsync(
+        `INSERT INTO ${to}.${table} (${columns.join()}) SELECT ${columns.join()} ${rest} LIMIT ${ROWS_PER_COPY}`,
+        after,
+      );
+      const [last] = await log.getAllAsync<AnyRow>(
+        `SELECT ${key.join()} ${rest} LIMIT 1 OFFSET ${ROWS_PER_COPY - 1}`,
+        after,
+      );
+      after = keyValues(table, last);
+    } while (after.length > 0);
   }
 }
 
@@ -96,16 +119,15 @@ export async function eachPage(
   const total = 1 + sum(Object.values(await countRows(scratch)));
   let done = 0;
   for (const table of TABLE_NAMES) {
-    const {columns, key} = TABLES[table];
+    const {columns} = TABLES[table];
     let after: SqlValue[] = [];
     for (let before = 0, full = true; full; before += pageSize) {
       await pace(done / total);
-      const start = before > 0 ? `WHERE (${key.join()}) > ${placesFor(key.length)}` : '';
       const rows = await scratch.getAllAsync<AnyRow>(
-        `SELECT ${columns.join()} FROM ${table} ${start} ORDER BY ${key.join()} LIMIT ${pageSize}`,
+        `SELECT ${columns.join()} FROM ${table} ${inOrder(table, after)} LIMIT ${pageSize}`,
         after,
       );
-      after = key.map(column => rows.at(-1)?.[column] as SqlValue);
+      after = keyValues(table, rows.at(-1));
       full = rows.length === pageSize;
       done += rows.length;
       await take(table, rows, before);
