@@ -22,12 +22,12 @@ import type {Step} from '../../data/makeLogs/stepTables';
 import {isCoagulating, phaseOf} from '../../data/timers/timerRules';
 
 /** A screen reader hears each change of step or phase, and never the seconds. */
-function useAnnounced(label: string): void {
+function useAnnounced(label: string | null): void {
   const announced = useRef(label);
   useEffect(() => {
     if (announced.current === label) return;
     announced.current = label;
-    AccessibilityInfo.announceForAccessibility(label);
+    if (label) AccessibilityInfo.announceForAccessibility(label);
   }, [label]);
 }
 
@@ -71,7 +71,8 @@ export function DayTimer({day, chosenId, onChoose}: Props): ReactElement {
   const start = useStartStep(day, controls, onChoose);
   const minutes = useCoagulationMinutes(day);
   const step = useNextStep(day, steps.length === 1 ? steps[0] : stepOf(day, chosenId ?? ''));
-  useAnnounced(timerLabel(timer, phase));
+  // The alarm announces zero, on any screen.
+  useAnnounced(phase === 'due' ? null : timerLabel(timer, phase));
   useEffect(() => {
     if (timer && chosenId) onChoose();
   }, [timer, chosenId, onChoose]);

@@ -107,7 +107,8 @@ test('a tick writes nothing, redraws only the face, and is not announced', async
   expect(mockRenders).toEqual({screen: 0, actions: 0});
   services.clock.time = NOW + 45 * MINUTE;
   await shows(/^Ended just now/);
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Time to cut']]);
+  await shows('Time to cut: Tomme 1');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Time to cut: Tomme 1']]);
 });
 
 test('the permission dialog costs no time, and the alert is set once it is answered', async () => {
