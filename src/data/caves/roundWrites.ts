@@ -3,8 +3,8 @@ import type {CaveReading} from './caveTables';
 import {existingBatch} from '../batches/batchReads';
 import type {CareTask} from '../care/careTables';
 import {logDone, takeBackDone, type DoneReceipt} from '../care/completionWrites';
+import {removeUnchanged} from '../database/removeUnchanged';
 import {checkRow} from '../database/tables';
-import type {Table} from '../database/types';
 import type {AgingEntry} from '../entries/entryTables';
 import type {Services} from '../services';
 
@@ -53,17 +53,6 @@ export function saveRound(services: Services, round: Round): Promise<SavedRound>
     }
     return saved;
   });
-}
-
-/** Resolves to the rows that were still as they had been written. */
-async function removeUnchanged<Row>(table: Table<Row>, written: readonly Row[]): Promise<Row[]> {
-  const removed: Row[] = [];
-  for (const row of written) {
-    if (!(await table.one(row))) continue;
-    await table.remove(row);
-    removed.push(row);
-  }
-  return removed;
 }
 
 /** Spares whatever was changed since, and resolves to what it took back. */

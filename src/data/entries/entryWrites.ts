@@ -3,6 +3,7 @@ import type {AgingEntry} from './entryTables';
 import {discardFiles} from '../../services/files/discardFiles';
 import {InputError} from '../../utils/errors';
 import {existingBatch} from '../batches/batchReads';
+import {removeUnchanged} from '../database/removeUnchanged';
 import type {Services} from '../services';
 
 /** All of them or none. */
@@ -41,15 +42,8 @@ export async function takeBackEntries(
   services: Services,
   added: readonly AgingEntry[],
 ): Promise<void> {
-  const paths = await services.repository.transact(async db => {
-    const freed: string[] = [];
-    for (const entry of added) {
-      if (!(await db.agingEntries.one(entry))) continue;
-      await db.agingEntries.remove({id: entry.id});
-      if (entry.photoPath) freed.push(entry.photoPath);
-    }
-    return freed;
-  });
+  const removed = await services.repository.transact(db => removeUnchanged(db.agingEntries, added));
+  const paths = removed.flatMap(entry => entry.photoPath ?? []);
   await discardFiles(services.files, paths);
 }
 
