@@ -2,7 +2,7 @@ import {fieldsWhere, stepOf, withStep, type Day} from './day';
 import {released} from './runRules';
 import type {Instant} from '../../utils/dates';
 import {InputError} from '../../utils/errors';
-import {MINUTE} from '../../utils/zone';
+import {CLOCK_GRACE} from '../entries/entryRules';
 import type {MakeLog} from '../makeLogs/makeLogTables';
 import {asSteps, editedPlan, type PlanEdit} from '../makeLogs/stepRules';
 import type {Step} from '../makeLogs/stepTables';
@@ -50,11 +50,8 @@ export function afterPlanEdit(day: Day, edit: PlanEdit): Day {
 
 export type StepTimes = Pick<Step, 'startedAt' | 'endedAt'>;
 
-/** A clock that runs a little ahead of the phone's is no mistake. */
-const GRACE = 5 * MINUTE;
-
 export function checkNotFuture(instant: Instant | null, now: Instant, field: string): void {
-  if (instant !== null && instant > now + GRACE)
+  if (instant !== null && instant > now + CLOCK_GRACE)
     throw new InputError('That is in the future.', field);
 }
 
