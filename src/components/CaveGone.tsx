@@ -1,12 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {EmptyState} from './EmptyState';
-import {Screen} from './Screen';
+import {Gone} from './Gone';
 
 export function CaveGone(): ReactElement {
-  return (
-    <Screen title="Cave">
-      <EmptyState icon="fridge-off-outline" title="This cave no longer exists" />
-    </Screen>
-  );
+  return <Gone title="Cave" icon="fridge-off-outline" noun="cave" />;
 }

@@ -7,8 +7,7 @@ import {selectToday} from '../../app/todaySlice';
 import {optionsOf} from '../../components/Choices';
 import {useConfirm} from '../../components/ConfirmProvider';
 import {DeleteButton} from '../../components/DeleteButton';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {Gone} from '../../components/Gone';
 import {DateField} from '../../components/form/DateField';
 import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -71,13 +70,7 @@ export function TaskFormScreen({route}: ScreenProps<'TaskForm'>): ReactElement {
     }
   }
 
-  if (taskId && !task) {
-    return (
-      <Screen title="Edit task">
-        <EmptyState icon="calendar-remove-outline" title="This task no longer exists" />
-      </Screen>
-    );
-  }
+  if (taskId && !task) return <Gone title="Edit task" icon="calendar-remove-outline" noun="task" />;
   return (
     <FormScreen title={task ? 'Edit task' : 'Add task'} onSave={save} disabled={leaving}>
       <SelectField editor={editor} name="type" label="Type" options={TYPE_OPTIONS} />

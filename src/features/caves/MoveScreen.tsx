@@ -17,9 +17,8 @@ import {selectToday} from '../../app/todaySlice';
 import {BatchGone} from '../../components/BatchGone';
 import {Button} from '../../components/Button';
 import {DeleteButton} from '../../components/DeleteButton';
-import {EmptyState} from '../../components/EmptyState';
+import {Gone} from '../../components/Gone';
 import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
 import {Note} from '../../components/Typography';
 import {DateField} from '../../components/form/DateField';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -107,13 +106,8 @@ function MoveForm({batch, corrects}: Props): ReactElement {
     finish(words, await moveWheel(services, batch.id, move));
   });
 
-  if (corrects !== undefined && !stay) {
-    return (
-      <Screen title="Correct stay">
-        <EmptyState icon="history" title="This stay no longer exists" />
-      </Screen>
-    );
-  }
+  if (corrects !== undefined && !stay)
+    return <Gone title="Correct stay" icon="history" noun="stay" />;
   return (
     <FormScreen
       title={stay ? 'Correct stay' : `Move ${batch.name}`}

@@ -9,7 +9,7 @@ import {useRecipe, selectBatches} from '../../app/heldSelectors';
 import {useAppSelector} from '../../app/hooks';
 import type {ScreenProps} from '../../app/routes';
 import {selectUnit} from '../../app/settingsSlice';
-import {EmptyState} from '../../components/EmptyState';
+import {Gone} from '../../components/Gone';
 import {Loaded} from '../../components/Loaded';
 import {BarAction, Screen} from '../../components/Screen';
 import {Heading, Note} from '../../components/Typography';
@@ -55,13 +55,7 @@ export function RecipeDetailScreen({navigation, route}: ScreenProps<'RecipeDetai
   );
   const [shown, setShown] = useState(FIRST_PAGE);
   const query = useComparisonQuery(batches.slice(0, shown));
-  if (!recipe) {
-    return (
-      <Screen title="Recipe">
-        <EmptyState icon="cheese-off" title="This recipe no longer exists" />
-      </Screen>
-    );
-  }
+  if (!recipe) return <Gone title="Recipe" icon="cheese-off" noun="recipe" />;
   return (
     <Screen
       title={recipe.name}
